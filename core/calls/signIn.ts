@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { addressSchema } from '@/core/signIn/address';
+import { codeSchema } from '@/core/signIn/code';
+
+import { takes } from './contract';
+
+export const signInCalls = {
+  requestCode: takes(z.object({ email: addressSchema })).returns(),
+  verifyCode: takes(z.object({ email: addressSchema, code: codeSchema })).returns<{
+    token: string;
+  }>(),
+};

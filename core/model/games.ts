@@ -1,0 +1,3 @@
+export type LadderPayload = { resultId: string };
+
+export type BalancePayload = { roundId: string };

@@ -1,0 +1,31 @@
+import type { ClockTime, Instant } from '@/core/time/types';
+
+import type { BalancePayload, LadderPayload } from './games';
+import type { Place } from './match';
+
+/** The `senderId` of what Noonish itself says in a chat. */
+export const SYSTEM_SENDER = 'system';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+/** `body` reads well on its own, as a preview. What the server writes holds ids, never names. */
+export type MessageContent = { body: string } & (
+  | { type: 'text'; payload: null }
+  | { type: 'time'; payload: { time: ClockTime } }
+  | { type: 'place'; payload: { place: Place } }
+  | { type: 'ladder'; payload: LadderPayload }
+  | { type: 'balance'; payload: BalancePayload }
+  | { type: 'system'; payload: { event: 'matched' | 'confirmed' | 'cancelled' } }
+);
+
+export type Message<Time = Instant> = MessageContent & {
+  id: string;
+  /** Equal to `id`: the sender picks it, so that a resend cannot make a second message. */
+  clientId: string;
+  matchId: string;
+  senderId: string;
+  /** Stored as a Firestore timestamp, which lets the rules hold it to the server's clock. */
+  sentAt: Time;
+};
+
+export type MessageOf<Type extends Message['type']> = Extract<Message, { type: Type }>;

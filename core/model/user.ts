@@ -1,0 +1,105 @@
+import type { Position } from '@/core/geo/position';
+import type { CalendarDate, Instant } from '@/core/time/types';
+
+import { RADIUS_M, type Target } from './slot';
+
+export type Profile = {
+  /** Empty until the member has set up their profile. */
+  displayName: string;
+  team: string;
+  title: string | null;
+  /** The path of the photo's own document, as `photos/{id}`. */
+  photoUrl: string | null;
+  tags: string[];
+};
+
+export type NotificationToggles = {
+  /** New matches. */
+  matches: boolean;
+  messages: boolean;
+  /** Confirmed and cancelled plans. */
+  plans: boolean;
+  reminders: boolean;
+  ratings: boolean;
+  /** Whether matches and plans also go out by email. */
+  email: boolean;
+};
+
+export type Preferences = {
+  defaultRadiusM: number;
+  defaultTarget: Target;
+  notifications: NotificationToggles;
+  sharesDiagnostics: boolean;
+  pushToken: string | null;
+};
+
+export type LocationSource = 'gps' | 'manual';
+
+export type Spot = Position & {
+  timeZone: string;
+  /** When the spot was last measured, pinned or confirmed. */
+  locatedAt: Instant;
+};
+
+/** The owner writes the profile and the preferences. Only the server writes the rest. */
+export type User = Profile &
+  Preferences & {
+    id: string;
+    authId: string;
+    email: string;
+    companyId: string;
+    isAdmin: boolean;
+    /** Any status but `active` locks the member out, whatever token they still hold. */
+    status: 'active' | 'removed' | 'suspended' | 'deleting';
+    lat: number | null;
+    lng: number | null;
+    timeZone: string | null;
+    locatedAt: Instant | null;
+    locationSource: LocationSource;
+    /** When the member cancelled matches lately, oldest first. */
+    cancellations: Instant[];
+    bannedUntil: Instant | null;
+    away: { from: CalendarDate; to: CalendarDate } | null;
+    /** When a slot of theirs last expired, unless they have been matched since. */
+    leftOutAt: Instant | null;
+    createdAt: Instant;
+  };
+
+export function hasSpot(user: User): user is User & Spot {
+  return user.lat !== null;
+}
+
+export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'createdAt'>): User {
+  return {
+    ...identity,
+    authId: identity.id,
+    displayName: '',
+    team: '',
+    title: null,
+    photoUrl: null,
+    tags: [],
+    defaultRadiusM: RADIUS_M.initial,
+    defaultTarget: 'company',
+    notifications: {
+      matches: true,
+      messages: true,
+      plans: true,
+      reminders: true,
+      ratings: true,
+      email: true,
+    },
+    sharesDiagnostics: true,
+    pushToken: null,
+    isAdmin: false,
+    status: 'active',
+    lat: null,
+    lng: null,
+    timeZone: null,
+    locatedAt: null,
+    locationSource: 'manual',
+    cancellations: [],
+    bannedUntil: null,
+    away: null,
+    leftOutAt: null,
+  };
+}

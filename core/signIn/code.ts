@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { MINUTE, SECOND } from '@/core/time/durations';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME = 10 * MINUTE;
+export const MAX_ATTEMPTS = 5;
+export const RESEND_COOLDOWN = 30 * SECOND;
+export const MAX_CODES_AN_HOUR = 5;
+
+const MALFORMED = `Enter the ${CODE_LENGTH} digits from the email.`;
+
+/** The digits of a code as it was typed or pasted: `123 456`, `123-456`, `１２３４５６`. */
+export function digitsOf(typed: string): string {
+  return typed.normalize('NFKC').replace(/\D/g, '');
+}
+
+export const codeSchema = z
+  .string(MALFORMED)
+  .max(100, MALFORMED)
+  .transform(digitsOf)
+  .pipe(z.string().length(CODE_LENGTH, MALFORMED));

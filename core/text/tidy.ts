@@ -1,0 +1,28 @@
+import { deburr } from 'es-toolkit';
+
+/** One line as it should be stored: composed, trimmed, with single spaces. */
+export function tidyLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Equal for names that differ only in case, spacing or Unicode form, such as teams and tags. */
+export function nameKey(name: string): string {
+  // Through upper case, so that "ß" meets "ss". The Turkish "İ" leaves a dot behind.
+  const folded = name
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}]/gu, '')
+    .toLowerCase();
+  return folded.toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
+}
+
+/** Text as a search compares it: lower-case words without accents or punctuation. */
+export function searchKey(text: string): string {
+  return deburr(text.normalize('NFKC').toLowerCase())
+    .normalize('NFC')
+    .replace(/['’`´]/g, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+}

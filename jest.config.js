@@ -1,0 +1,63 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/.emulators', '<rootDir>/dist'],
+};
+
+/** Packages that ship only ES modules, which Jest needs transformed. */
+const SERVER_ES_MODULES = ['jose', 'kdbush', 'geojson-vt', 'commander', 'fast-check'];
+const PHONE_ES_MODULES = [
+  '@?(jest-)?react-native[^/]*',
+  '@?expo[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@?firebase',
+  'standard-navigation',
+];
+
+const transforming = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
+
+const onNode = (displayName, testMatch) => ({
+  ...shared,
+  displayName,
+  testMatch,
+  transform: { '\\.m?[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: transforming(SERVER_ES_MODULES),
+});
+
+function onPhone(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: '<rootDir>/__tests__/support/phoneResolver.js',
+    setupFiles: ['<rootDir>/__tests__/support/phoneSetup.js'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transforming([...SERVER_ES_MODULES, ...PHONE_ES_MODULES]),
+  };
+}
+
+const NEED_EMULATORS = ['<rootDir>/functions/', '<rootDir>/__tests__/'];
+
+// Expo's own fetch is native code, which Jest can't run.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  testTimeout: 90_000,
+  workerIdleMemoryLimit: '1500MB',
+  // The Firestore SDK leaves a 45-second timer behind when it is terminated.
+  forceExit: true,
+  projects: [
+    {
+      ...onNode('unit', ['**/*.test.ts']),
+      testPathIgnorePatterns: ['/node_modules/', ...NEED_EMULATORS],
+    },
+    onNode(
+      'server',
+      NEED_EMULATORS.map((folder) => `${folder}**/*.test.ts`),
+    ),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
