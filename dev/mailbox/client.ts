@@ -1,0 +1,20 @@
+import { LOOPBACK, ports } from '@/dev/ports';
+import type { Mail } from '@/functions/src/platform/mailer';
+
+export const MAILBOX_URL = `http://${LOOPBACK}:${ports.mailbox}/messages`;
+
+export async function mailTo(address: string): Promise<Mail[]> {
+  const response = await fetch(MAILBOX_URL);
+  const mails = (await response.json()) as Mail[];
+  return mails.filter(({ to }) => to === address);
+}
+
+export function codeIn({ subject }: Mail): string | undefined {
+  return /^\d{6}/.exec(subject)?.[0];
+}
+
+export function newestCode(mails: Mail[]): string {
+  const code = mails.map(codeIn).findLast(Boolean);
+  if (!code) throw new Error('No sign-in code has arrived.');
+  return code;
+}

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { LOOPBACK, ports } from '@/dev/ports';
+import type { Mail } from '@/functions/src/platform/mailer';
+
+/** An SMTP server that keeps what it gets, and lists it at `/messages`, oldest first. */
+export async function startMailbox(onMail?: (mail: Mail) => void) {
+  const mails: Mail[] = [];
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        for (const { address } of envelope.rcptTo) {
+          const mail = { to: address, subject, text };
+          mails.push(mail);
+          onMail?.(mail);
+        }
+        done();
+      }, done);
+    },
+  });
+
+  const http = createServer((request, response) => {
+    if (request.url !== '/messages') response.writeHead(404).end();
+    else response.setHeader('Content-Type', 'application/json').end(JSON.stringify(mails));
+  });
+
+  smtp.on('error', (error) => console.error(`Mailbox: ${error.message}`));
+  await once(smtp.listen(ports.smtp, LOOPBACK).unref(), 'listening');
+  await once(http.listen(ports.mailbox, LOOPBACK).unref(), 'listening');
+}

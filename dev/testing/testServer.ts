@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CallInput, CallName } from '@/core/calls';
+import type { User } from '@/core/model/user';
+import { createLocalBackend } from '@/dev/backend/localBackend';
+import { FakePush } from '@/dev/fakePush';
+import { handlers, sweep } from '@/functions/src/features';
+import type { Backend } from '@/functions/src/platform/backend';
+import type { Mail } from '@/functions/src/platform/mailer';
+
+import { MONDAY_MORNING } from './fixtures';
+import { recordsIn } from './records';
+
+class MemoryMailer {
+  isDown = false;
+  readonly sent: Mail[] = [];
+
+  send = (mail: Mail) => {
+    if (this.isDown) return Promise.reject(new Error('The mail server is down.'));
+    this.sent.push(mail);
+    return Promise.resolve();
+  };
+}
+
+/**
+ * The real handlers in this process, on an empty project of their own in the emulators, with a
+ * clock to set. Triggers don't fire there, so a test runs the one that it is about.
+ */
+export function createTestServer() {
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const clock = { now: MONDAY_MORNING };
+  const mailer = new MemoryMailer();
+  const push = new FakePush();
+  const backend: Backend = { ...createLocalBackend(projectId), mailer, push, now: () => clock.now };
+
+  return {
+    ...recordsIn(backend.db),
+    projectId,
+    backend,
+    clock,
+    mailer,
+    push,
+    call: <Name extends CallName>(
+      caller: Pick<User, 'id'> | null,
+      name: Name,
+      data: CallInput<Name>,
+    ) => handlers[name](backend, { userId: caller?.id, data }),
+    sweep: () => sweep(backend),
+    close: () => backend.db.terminate(),
+  };
+}
+
+export type TestServer = ReturnType<typeof createTestServer>;

@@ -1,0 +1,64 @@
+import { account } from './account';
+import { chat } from './chat';
+import { company } from './company';
+import { diagnostics } from './diagnostics';
+import { games } from './games';
+import { location } from './location';
+import { matches } from './matches';
+import { matching } from './matching';
+import { notices } from './notices';
+import { attemptEach } from './platform/attemptEach';
+import type { Backend } from './platform/backend';
+import type { Handlers } from './platform/calls';
+import type { Feature } from './platform/feature';
+import { profile } from './profile';
+import { ratings } from './ratings';
+import { safety } from './safety';
+import { signIn } from './signIn';
+import { slots } from './slots';
+import { venues } from './venues';
+
+// The sweep runs the jobs in this order, so slots expire and renew before they are matched.
+const features: Feature[] = [
+  signIn,
+  profile,
+  location,
+  slots,
+  matching,
+  matches,
+  chat,
+  venues,
+  games,
+  ratings,
+  notices,
+  safety,
+  account,
+  company,
+  diagnostics,
+];
+
+export const handlers: Handlers = {
+  ...signIn.calls,
+  ...profile.calls,
+  ...location.calls,
+  ...slots.calls,
+  ...matching.calls,
+  ...matches.calls,
+  ...venues.calls,
+  ...games.calls,
+  ...ratings.calls,
+  ...safety.calls,
+  ...account.calls,
+  ...company.calls,
+  ...diagnostics.calls,
+};
+
+export const triggers = Object.fromEntries(
+  features.flatMap((feature) => Object.entries(feature.triggers ?? {})),
+);
+
+/** The work that the clock brings, every five minutes. */
+export function sweep(backend: Backend): Promise<void> {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  return attemptEach(jobs, (job) => job(backend), { atOnce: 1 });
+}

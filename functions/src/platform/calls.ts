@@ -1,0 +1,54 @@
+import { contracts, type CallName, type CallOutput, type ParsedInput } from '@/core/calls';
+import type { User } from '@/core/model/user';
+import { Refusal } from '@/core/refusal';
+
+import type { Backend } from './backend';
+import { usersIn } from './collections';
+
+type Request = { userId: string | undefined; data: unknown };
+
+export type Handler<Name extends CallName> = (
+  backend: Backend,
+  request: Request,
+) => Promise<CallOutput<Name>>;
+
+export type Handlers = { [Name in CallName]: Handler<Name> };
+
+// Shown where a schema has no message of its own, which means that the app sent what it never would.
+const UNREADABLE = 'Noonish could not read that request. Update the app and try again.';
+
+function parseInput<Name extends CallName>(name: Name, data: unknown): ParsedInput<Name> {
+  const parsed = contracts[name].input.safeParse(data, { error: () => UNREADABLE });
+  if (!parsed.success) {
+    throw new Refusal('invalid-argument', parsed.error.issues[0]?.message ?? UNREADABLE);
+  }
+  return parsed.data as ParsedInput<Name>;
+}
+
+/** A transaction that reads the caller again checks this again, as a removal may have come between. */
+export function requireActive(user: User | undefined): User {
+  if (user?.status !== 'active') {
+    throw new Refusal('permission-denied', 'Your account no longer has access to Noonish.');
+  }
+  return user;
+}
+
+/** A call that anyone can make. */
+export function publicCall<Name extends CallName>(
+  name: Name,
+  run: (backend: Backend, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
+): Handler<Name> {
+  return async (backend, { data }) => run(backend, parseInput(name, data));
+}
+
+/** A call for members. It reads membership live, because a token outlives a removal. */
+export function memberCall<Name extends CallName>(
+  name: Name,
+  run: (backend: Backend, member: User, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
+): Handler<Name> {
+  return async (backend, { userId, data }) => {
+    if (!userId) throw new Refusal('unauthenticated', 'Sign in to continue.');
+    const user = await usersIn(backend.db).doc(userId).get();
+    return run(backend, requireActive(user.data()), parseInput(name, data));
+  };
+}

@@ -1,0 +1,25 @@
+import { createTransport } from 'nodemailer';
+
+import { SECOND } from '@/core/time/durations';
+
+/** Plain text only, so that nothing a member typed can become markup. */
+export type Mail = { to: string; subject: string; text: string };
+
+export type Mailer = { send: (mail: Mail) => Promise<void> };
+
+// Short enough that the server gives up before the app does.
+const TIMEOUT = 8 * SECOND;
+
+export function createSmtpMailer(url: string, from: string): Mailer {
+  const server = new URL(url);
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    server.searchParams.set(option, String(TIMEOUT));
+  }
+  const transport = createTransport(server.href);
+
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    },
+  };
+}

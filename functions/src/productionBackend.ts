@@ -1,0 +1,31 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { requireSettings } from '@/core/settings';
+
+import { createInboxPush } from './notices/inboxPush';
+import type { Backend } from './platform/backend';
+import { createSmtpMailer } from './platform/mailer';
+
+/** The settings that live in Secret Manager. Firebase puts them into the environment. */
+export const SECRETS = ['SMTP_URL', 'HASH_KEY'];
+
+export function createProductionBackend(): Backend {
+  const settings = requireSettings({
+    SMTP_URL: process.env.SMTP_URL,
+    MAIL_FROM: process.env.MAIL_FROM,
+    HASH_KEY: process.env.HASH_KEY,
+  });
+  const app = initializeApp();
+  const db = getFirestore(app);
+
+  return {
+    db,
+    auth: getAuth(app),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    push: createInboxPush(db, Date.now),
+    hashKey: settings.HASH_KEY,
+    now: Date.now,
+  };
+}

@@ -1,0 +1,95 @@
+import { server } from '@/__tests__/support/server';
+import { RESEND_COOLDOWN } from '@/core/signIn/code';
+import { HOUR } from '@/core/time/durations';
+import { newestCode } from '@/dev/mailbox/client';
+
+const request = (email = 'kim@acme.test') => server.call(null, 'requestCode', { email });
+
+async function useUpTheHour() {
+  for (let sent = 0; sent < 5; sent++) {
+    await request();
+    server.clock.now += RESEND_COOLDOWN;
+  }
+}
+
+test('mails six digits to the plain address, not to the alias', async () => {
+  await request(' Kim+2@Acme.test ');
+
+  expect(server.mailer.sent).toMatchObject([
+    { to: 'kim@acme.test', text: expect.stringMatching(/\b\d{6}\b/) },
+  ]);
+});
+
+test.each([
+  'gmail.com',
+  'GMAIL.com',
+  'ｇｍａｉｌ.com',
+  'eu.gmail.com',
+  'naver.com',
+  'kakao.com',
+  'fastmail.com',
+  'tuta.com',
+  'privaterelay.appleid.com',
+  'mailinator.com',
+  'yahoo.com.ar',
+])('refuses an address at %s', async (domain) => {
+  await expect(request(`kim@${domain}`)).rejects.toThrow('Use your work email.');
+});
+
+test.each(['bt.com', 'nus.edu.sg', 'comp.nus.edu.sg', 'acme.com.ar', 'acme.org.ua'])(
+  'takes the employer %s, which the public lists would refuse',
+  async (domain) => {
+    await request(`kim@${domain}`);
+
+    expect(server.mailer.sent).toHaveLength(1);
+  },
+);
+
+test('refuses a malformed address as an invalid argument', async () => {
+  await expect(request('kim.acme.test')).rejects.toMatchObject({ code: 'invalid-argument' });
+});
+
+test('stores neither the code nor the address', async () => {
+  await request();
+
+  const { docs } = await server.backend.db.collection('signInCodes').get();
+  const stored = JSON.stringify(docs.map((doc) => [doc.id, doc.data()]));
+  expect(stored).not.toMatch(new RegExp(`kim|\\b${newestCode(server.mailer.sent)}\\b`));
+});
+
+test('gives a known and an unknown address the same reply', async () => {
+  const member = await server.addMember();
+
+  expect(await request(member.email)).toEqual(await request('nobody@acme.test'));
+});
+
+test('refuses a resend during the cooldown, also through an alias', async () => {
+  await request();
+
+  await expect(request('kim+again@acme.test')).rejects.toThrow('A code is on its way');
+});
+
+test('refuses a sixth code within the hour', async () => {
+  await useUpTheHour();
+
+  await expect(request()).rejects.toThrow('too many codes');
+});
+
+test('sends codes again an hour later', async () => {
+  await useUpTheHour();
+  server.clock.now += HOUR;
+
+  await request();
+
+  expect(server.mailer.sent).toHaveLength(6);
+});
+
+test('does not count a code that could not be mailed', async () => {
+  server.mailer.isDown = true;
+  for (let tries = 0; tries < 6; tries++) await expect(request()).rejects.toThrow('is down');
+  server.mailer.isDown = false;
+
+  await request();
+
+  expect(server.mailer.sent).toHaveLength(1);
+});
