@@ -1,3 +1,5 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const venues = { calls: {} } satisfies Feature;
+import { searchVenues } from './searchVenues';
+
+export const venues = { calls: { searchVenues } } satisfies Feature;

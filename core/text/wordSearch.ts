@@ -1,0 +1,25 @@
+import { uniq } from 'es-toolkit';
+
+import { searchKey } from './tidy';
+
+/** Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean, whose names run words together. */
+const UNSPACED_SCRIPT = /[\u0e01-\u0edf\u1000-\u109f\u1780-\u17f9\u3041-\u9fff\uac00-\ud7a3]/;
+
+/** From this length on, a word is looked for inside others: "burger" in "Hesburger". */
+export const LONG_WORD = 4;
+
+export function wordsOf(text: string): string[] {
+  return uniq(searchKey(text).split(' ')).filter((word) => word !== '');
+}
+
+/** A short word counts only at the start of another, so that "tea" finds no steak. */
+export function findsWord(typed: string, word: string): boolean {
+  const looksInside = typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
+  return looksInside ? word.includes(typed) : word.startsWith(typed);
+}
+
+/** 2 if every typed word starts one of `words`, 1 if all are found somehow, and 0 otherwise. */
+export function relevance(typedWords: string[], words: string[]): number {
+  if (!typedWords.every((typed) => words.some((word) => findsWord(typed, word)))) return 0;
+  return typedWords.every((typed) => words.some((word) => word.startsWith(typed))) ? 2 : 1;
+}

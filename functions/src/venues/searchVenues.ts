@@ -1,0 +1,35 @@
+import { wordsOf } from '@/core/text/wordSearch';
+import { MINUTE } from '@/core/time/durations';
+import { rankResults, rankSuggestions } from '@/core/venues/rank';
+import { termOfKind, termOfWord } from '@/core/venues/terms';
+import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
+import { memberCall } from '@/functions/src/platform/calls';
+import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
+
+import { readNearest } from './readNearest';
+
+const SEARCHES: RateLimit = {
+  name: 'searchVenues',
+  uses: 60,
+  per: MINUTE,
+  message: 'That is a lot of searches. Try again in a minute.',
+};
+
+/** Each costs a count. Words after these still narrow the results. */
+const WORDS_LOOKED_UP = 4;
+
+export const searchVenues = memberCall('searchVenues', async (backend, member, input) => {
+  const { db } = backend;
+  await spendUse(backend, member.id, SEARCHES);
+  const { midpoint, kind } = await readOwnMatch(db, db, {
+    matchId: input.matchId,
+    userId: member.id,
+  });
+
+  if (input.query.trim() === '') {
+    return rankSuggestions(await readNearest(db, midpoint, [termOfKind(kind)]), midpoint);
+  }
+  const words = wordsOf(input.query);
+  const terms = words.slice(0, WORDS_LOOKED_UP).map(termOfWord);
+  return rankResults(await readNearest(db, midpoint, terms), midpoint, words);
+});
