@@ -1,3 +1,9 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const matching = { calls: {} } satisfies Feature;
+import { countFits, explainSlot } from './hints';
+import { matchDueSlots } from './matchDueSlots';
+
+export const matching = {
+  calls: { countFits, explainSlot },
+  jobs: [matchDueSlots],
+} satisfies Feature;

@@ -1,0 +1,50 @@
+import type { Slot } from '@/core/model/slot';
+import type { Instant } from '@/core/time/types';
+
+import { findFitting } from './findFitting';
+import type { OpenReason, SlotExplanation } from './hints';
+import type { Candidate, Pool } from './pool';
+import { overlapEnough, pairFits } from './rules';
+import { snapped, snappedView } from './snappedView';
+import { variantsOf } from './variants';
+
+type Question = {
+  slot: Slot;
+  /** The owner's other open and matched slots of that date, which a longer window must not reach. */
+  busy: Pick<Slot, 'startsAt' | 'endsAt'>[];
+  pool: Pool;
+  now: Instant;
+};
+
+const because = (reason: OpenReason): SlotExplanation => ({ reason, change: null });
+
+export function explain({ slot, busy, pool, now }: Question): SlotExplanation {
+  const { own, others } = snappedView(slot, pool);
+  const partnersOf = (tried: Slot) =>
+    others.filter((other) => pairFits({ ...own, slot: snapped(tried) }, other, now));
+  const canFill = (tried: Slot, partners: Candidate[]) =>
+    findFitting(partners, tried.groupSize - 1, now) !== undefined;
+
+  const present = partnersOf(slot);
+  const seemsToFit = canFill(slot, present);
+  if (seemsToFit && slot.dueAt !== null && slot.dueAt <= now) return because('searching');
+
+  // The matcher has found no group, so one that the grid shows is really just out of reach.
+  const outOfReach = new Set(seemsToFit ? present : []);
+  function wouldMatch(tried: Slot): boolean {
+    const isReached = (other: Candidate) =>
+      !outOfReach.has(other) || Math.min(tried.radiusM, other.slot.radiusM) > slot.radiusM;
+    return canFill(tried, partnersOf(tried).filter(isReached));
+  }
+  const canBeSaved = ({ startsAt, endsAt }: Slot) =>
+    (startsAt === slot.startsAt || startsAt > now) &&
+    !busy.some((other) => other.startsAt < endsAt && startsAt < other.endsAt);
+
+  const variants = variantsOf(slot);
+  const smallest = variants.find((variant) => canBeSaved(variant.slot) && wouldMatch(variant.slot));
+  if (smallest) return { reason: smallest.reason, change: smallest.change };
+  if (!overlapEnough(slot, slot, now)) return because('tooLate');
+  if (present.length > 0) return because(seemsToFit ? 'noFit' : 'tooFew');
+  const isAnybodyClose = variants.some((variant) => partnersOf(variant.slot).length > 0);
+  return because(isAnybodyClose ? 'noFit' : 'nobody');
+}

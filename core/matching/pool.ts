@@ -1,0 +1,66 @@
+import { memoize } from 'es-toolkit';
+
+import type { Block } from '@/core/model/block';
+import type { Slot } from '@/core/model/slot';
+import type { User } from '@/core/model/user';
+import { nameKey } from '@/core/text/tidy';
+
+export type PoolSlot = Omit<
+  Slot,
+  'seriesId' | 'startTime' | 'endTime' | 'timeZone' | 'geohash' | 'state' | 'matchId' | 'dueAt'
+>;
+
+export type PoolUser = Pick<User, 'id' | 'companyId' | 'team' | 'tags' | 'leftOutAt'>;
+
+/** Open slots, with all that the matcher needs to know about their owners. */
+export type Pool = {
+  slots: PoolSlot[];
+  users: PoolUser[];
+  blocks: Pick<Block, 'blockerId' | 'blockedId'>[];
+  /** The matches that count as having met. */
+  meetings: { memberIds: string[] }[];
+};
+
+export type Member = Pick<User, 'id' | 'companyId' | 'leftOutAt'> & {
+  teamKey: string;
+  tagKeys: string[];
+  blockedIds: Set<string>;
+  metIds: Set<string>;
+};
+
+/** A slot with its owner. All the slots of one owner share one `Member`. */
+export type Candidate = { slot: PoolSlot; member: Member };
+
+/** A slot whose owner is not among the pool's users is left out. */
+export function candidatesIn({ slots, users, blocks, meetings }: Pool): Candidate[] {
+  const keyOf = memoize(nameKey);
+  const members = new Map<string, Member>();
+  for (const { id, companyId, leftOutAt, team, tags } of users) {
+    members.set(id, {
+      id,
+      companyId,
+      leftOutAt,
+      teamKey: keyOf(team),
+      tagKeys: tags.map((tag) => keyOf(tag)),
+      blockedIds: new Set(),
+      metIds: new Set(),
+    });
+  }
+  for (const { blockerId, blockedId } of blocks) {
+    members.get(blockerId)?.blockedIds.add(blockedId);
+  }
+  for (const { memberIds } of meetings) {
+    recordMeeting(memberIds.flatMap((id) => members.get(id) ?? []));
+  }
+
+  return slots.flatMap((slot) => {
+    const member = members.get(slot.userId);
+    return member ? { slot, member } : [];
+  });
+}
+
+export function recordMeeting(members: Member[]): void {
+  for (const member of members) {
+    for (const other of members) member.metIds.add(other.id);
+  }
+}

@@ -1,0 +1,60 @@
+import type { Match } from '@/core/model/match';
+import type { SlotSettings } from '@/core/model/slot';
+import { minutesOfDay } from '@/core/time/wallClock';
+
+import type { FitBand, OpenReason } from './hints';
+
+const FIT_SENTENCES: Record<FitBand, string> = {
+  none: 'Nobody fits these settings yet',
+  few: '1 to 4 people fit these settings',
+  several: '5 to 14 people fit these settings',
+  many: '15 or more people fit these settings',
+};
+
+const OPEN_SENTENCES: Record<OpenReason, string> = {
+  searching: 'Looking for a match. This takes a few minutes at most.',
+  tooLate: 'Too little of this window is left to meet.',
+  nobody: 'Nobody from another team has a slot like this near you yet.',
+  tooFew: 'This slot fits someone, but the table isn’t full yet.',
+  noFit: 'There are slots near you that day, but none fits yours yet.',
+  distance: 'Someone who fits is a little farther away.',
+  time: 'Someone nearby is free at a slightly different time.',
+  groupSize: 'Someone nearby is looking for another group size.',
+  target: 'Someone from another company nearby would fit.',
+  waiting: 'You’re waiting for someone new. Someone you’ve met would fit.',
+};
+
+const GROUP_NAMES: Record<number, string> = {
+  2: 'a pair',
+  3: 'a group of three',
+  4: 'a group of four',
+};
+
+export function describeFits(band: FitBand): string {
+  return FIT_SENTENCES[band];
+}
+
+export function describeOpenReason(reason: OpenReason): string {
+  return OPEN_SENTENCES[reason];
+}
+
+/** The label of the button that applies a suggested change to a slot. */
+export function describeChange(slot: SlotSettings, change: Partial<SlotSettings>): string {
+  const { radiusM, startTime, endTime, groupSize, target } = change;
+  if (radiusM) return `Widen to ${radiusM < 1000 ? `${radiusM} m` : `${radiusM / 1000} km`}`;
+  if (startTime) {
+    return `Start ${minutesOfDay(slot.startTime) - minutesOfDay(startTime)} minutes earlier`;
+  }
+  if (endTime) return `End ${minutesOfDay(endTime) - minutesOfDay(slot.endTime)} minutes later`;
+  if (groupSize) return `Try ${GROUP_NAMES[groupSize] ?? `a group of ${groupSize}`}`;
+  if (target) return 'Open to other companies';
+  return 'Stop waiting';
+}
+
+/** Why a match came about, as "First time meeting · you both like climbing". */
+export function describeReason(reason: Match['reason'], memberCount = 2): string {
+  const opening = reason.firstMeeting ? 'First time meeting' : 'Meeting again';
+  if (reason.sharedTags.length === 0) return opening;
+  const who = memberCount > 2 ? 'you all' : 'you both';
+  return `${opening} · ${who} like ${reason.sharedTags.slice(0, 2).join(' and ')}`;
+}

@@ -1,0 +1,61 @@
+import { groupBy, partition, uniqBy } from 'es-toolkit';
+
+import { fittingAny } from '@/core/matching/nearby';
+import { planGroups } from '@/core/matching/planGroups';
+import type { Candidate } from '@/core/matching/pool';
+import type { Slot } from '@/core/model/slot';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Backend } from '@/functions/src/platform/backend';
+import { slotsIn } from '@/functions/src/platform/collections';
+import { readAll } from '@/functions/src/platform/documents';
+
+import type { Run } from './batches';
+import { bookGroup } from './bookGroup';
+import { markLookedAt } from './markLookedAt';
+import { readOpenSlots, readOwners } from './readPool';
+
+/** How often a run plans again after losing a race. What is still unsettled is left to the sweep. */
+const MAX_ROUNDS = 3;
+
+/** Books date by date, so that only a pair's earliest meal is their first meeting. */
+async function bookGroups(backend: Backend, groups: Candidate[][], run: Run) {
+  const missed = new Set(groups);
+  async function book(group: Candidate[]) {
+    if (backend.now() < run.deadline && (await bookGroup(backend, group, run.batchId))) {
+      missed.delete(group);
+      run.booked++;
+    }
+  }
+  const byDate = Object.values(groupBy(groups, ([first]) => first?.slot.date ?? ''));
+  await attemptEach(byDate, (sameDate) => attemptEach(sameDate, book), { atOnce: 1 });
+  return { missed: [...missed].flat().map(({ slot }) => slot) };
+}
+
+/** Returns the due slots that are unsettled, as a group that was planned near them fell through. */
+async function matchOnce(backend: Backend, due: Slot[], run: Run): Promise<Slot[]> {
+  const lookedAt = backend.now();
+  // Every new group holds a due slot, so the owners of slots that fit none need not be read.
+  const nearby = (await readOpenSlots(backend.db, due)).filter(fittingAny(due, lookedAt));
+  const slots = uniqBy([...nearby, ...due], ({ id }) => id);
+  const owners = await readOwners(backend, slots);
+
+  const groups = planGroups({ slots: nearby, ...owners }, lookedAt);
+  const { missed } = await bookGroups(backend, groups, run);
+
+  const plannedIds = new Set(groups.flat().map(({ slot }) => slot.id));
+  const [unsettled, settled] = partition(due, fittingAny(missed, lookedAt));
+  const leftOpen = settled.filter(({ id }) => !plannedIds.has(id));
+  await markLookedAt(backend, leftOpen, { meetings: owners.meetings, lookedAt });
+  return unsettled;
+}
+
+/** The one path of saves and sweeps: reads what is near the due slots, plans groups and books them. */
+export async function matchAround(backend: Backend, slots: Slot[], run: Run): Promise<void> {
+  const { db, now } = backend;
+  let due = slots;
+  for (let round = 0; round < MAX_ROUNDS && due.length > 0 && now() < run.deadline; round++) {
+    const unsettled = await matchOnce(backend, due, run);
+    const refs = unsettled.map(({ id }) => slotsIn(db).doc(id));
+    due = (await readAll(db, refs)).filter(({ state }) => state === 'open');
+  }
+}

@@ -1,0 +1,14 @@
+import { chunk, flatMapAsync } from 'es-toolkit';
+import type { Query, Transaction } from 'firebase-admin/firestore';
+
+import { dataOf } from '@/functions/src/platform/documents';
+
+/** Splits values into lists that are short enough for one Firestore filter. */
+export function filterLists<Value>(values: Value[]): Value[][] {
+  return chunk(values, 30);
+}
+
+export function readQueries<Doc>(queries: Query<Doc>[], tx?: Transaction): Promise<Doc[]> {
+  const read = async (query: Query<Doc>) => dataOf(await (tx ? tx.get(query) : query.get()));
+  return flatMapAsync(queries, read, { concurrency: 20 });
+}
