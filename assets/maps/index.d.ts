@@ -1,0 +1,3 @@
+import type { Region } from '@/core/map/region';
+
+export const regions: Region[];

@@ -1,0 +1,84 @@
+import { range, sumBy } from 'es-toolkit';
+
+import { toRadians } from '@/core/geo/position';
+
+import type { Size } from './camera';
+import type { Point } from './mercator';
+import { NAME_KINDS, type NameKind } from './region';
+
+/** A name and a spot for it, in screen points. */
+export type ScreenLabel = Point & { text: string; kind: NameKind; angle: number; room: number };
+
+/** These get a badge at their spot, and their name beneath it. */
+export const BADGE_KINDS = ['station', 'landmark', 'food'] as const;
+export const BADGE_RADIUS = 8;
+
+const MAX_LABELS = 36;
+const MAX_NAME_EMS = 15;
+/** In points: the least gap between repeats of a name, and between two badges. */
+const REPEAT_GAP = 260;
+const BADGE_GAP = 84;
+
+type Options = { size: Size; fontSize: number; keepClear: Point[] };
+
+const hasBadge = ({ kind }: ScreenLabel) => BADGE_KINDS.some((badged) => badged === kind);
+
+/** Text can't be measured before it is drawn. East Asian letters are square, and others narrow. */
+function emsOf(text: string): number {
+  return sumBy(Array.from(text), (letter) => (letter >= '\u2e80' ? 1 : 0.56));
+}
+
+function fitsItsShape({ kind, room }: ScreenLabel, width: number): boolean {
+  if (kind === 'street' || kind === 'avenue') return width <= room;
+  const isArea = (kind === 'park' || kind === 'water') && room > 0;
+  return !isArea || width * 0.7 <= room;
+}
+
+export function textCenterOf(label: ScreenLabel): Point {
+  return { x: label.x, y: hasBadge(label) ? label.y + 2 * BADGE_RADIUS + 1 : label.y };
+}
+
+/** Points along the middle of a label's text, `step` apart or closer, and at its badge. */
+function spineOf(label: ScreenLabel, width: number, step: number): Point[] {
+  const { x, y } = textCenterOf(label);
+  const steps = Math.ceil(width / step);
+  const angle = toRadians(label.angle);
+  const alongText = range(steps + 1)
+    .map((index) => (index / steps - 0.5) * width)
+    .map((offset) => ({ x: x + offset * Math.cos(angle), y: y + offset * Math.sin(angle) }));
+  return [label, ...alongText];
+}
+
+const isWithin = (gap: number, a: Point, b: Point) =>
+  (a.x - b.x) ** 2 + (a.y - b.y) ** 2 < gap ** 2;
+
+function crowds(a: ScreenLabel, b: ScreenLabel): boolean {
+  if (a.text === b.text) return isWithin(REPEAT_GAP, a, b);
+  return hasBadge(a) && hasBadge(b) && isWithin(BADGE_GAP, a, b);
+}
+
+function byImportance(a: ScreenLabel, b: ScreenLabel): number {
+  return NAME_KINDS.indexOf(a.kind) - NAME_KINDS.indexOf(b.kind) || b.room - a.room;
+}
+
+/** The most important labels that lie wholly in view and touch neither each other nor `keepClear`. */
+export function placeLabels(candidates: ScreenLabel[], options: Options): ScreenLabel[] {
+  const { size, fontSize, keepClear } = options;
+  const isInView = ({ x, y }: Point) => Math.min(x, y, size.width - x, size.height - y) >= fontSize;
+  const taken = [...keepClear];
+  const isFree = (point: Point) => !taken.some((other) => isWithin(fontSize * 1.6, point, other));
+
+  const placed: ScreenLabel[] = [];
+  for (const label of candidates.filter(isInView).sort(byImportance)) {
+    const ems = emsOf(label.text);
+    if (ems > MAX_NAME_EMS || !fitsItsShape(label, ems * fontSize)) continue;
+    if (placed.some((other) => crowds(label, other))) continue;
+
+    const spine = spineOf(label, ems * fontSize, fontSize);
+    if (!spine.every(isInView) || !spine.every(isFree)) continue;
+    taken.push(...spine);
+    placed.push(label);
+    if (placed.length === MAX_LABELS) break;
+  }
+  return placed;
+}

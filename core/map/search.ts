@@ -1,0 +1,97 @@
+import { memoize, orderBy, uniqBy, without } from 'es-toolkit';
+
+import { distanceM, type Position } from '@/core/geo/position';
+import { relevance, wordsOf } from '@/core/text/wordSearch';
+
+import type { NameKind, Region } from './region';
+
+export type MapResult = {
+  id: string;
+  name: string;
+  /** A second line, such as "Station · Central Helsinki". */
+  detail: string;
+  kind: Exclude<NameKind, 'avenue' | 'office'> | 'address';
+  position: Position;
+};
+
+type Found = { result: MapResult; score: number };
+
+const MAX_RESULTS = 12;
+
+const KINDS: Record<NameKind | 'address', [MapResult['kind'], string]> = {
+  station: ['station', 'Station'],
+  district: ['district', 'Neighbourhood'],
+  avenue: ['street', 'Street'],
+  street: ['street', 'Street'],
+  water: ['water', 'Water'],
+  park: ['park', 'Park'],
+  landmark: ['landmark', 'Landmark'],
+  office: ['landmark', 'Building'],
+  food: ['food', 'Place to eat'],
+  address: ['address', 'Address'],
+};
+
+/** Folding every name takes far longer than a search, so it happens once, on the first one. */
+const indexOf = memoize((region: Region) => {
+  const { places, addresses } = region.names();
+  return {
+    places: places.map((place) => ({ place, words: wordsOf(`${place[0]} ${place[1]}`) })),
+    streets: addresses.map(([street, houses]) => ({ street, houses, words: wordsOf(street) })),
+  };
+});
+
+type Entry = [name: string, english: string, kind: keyof typeof KINDS, lat: number, lng: number];
+
+function resultOf([name, english, entryKind, lat, lng]: Entry, region: Region): MapResult {
+  const [kind, kindName] = KINDS[entryKind];
+  const detail = [english, kindName, region.name].filter(Boolean).join(' · ');
+  return { id: `${name} ${lat} ${lng}`, name, detail, kind, position: { lat, lng } };
+}
+
+function findPlaces(region: Region, typed: string[]): Found[] {
+  return indexOf(region).places.flatMap(({ place, words }) => {
+    const score = relevance(typed, words);
+    if (score === 0) return [];
+    const isTypedInFull = typed.every((word) => words.includes(word));
+    // Eateries are often named after the street or station that somebody is looking for.
+    const bonus = (isTypedInFull ? 1 : 0) + (place[2] === 'food' ? 0 : 0.5);
+    return [{ result: resultOf(place, region), score: score + bonus }];
+  });
+}
+
+function findHouses(region: Region, number: string, streetWords: string[]): Found[] {
+  if (streetWords.length === 0) return [];
+  return indexOf(region).streets.flatMap(({ street, houses, words }) => {
+    const score = relevance(streetWords, words);
+    if (score === 0) return [];
+    return houses
+      .filter(([written]) => wordsOf(written).includes(number))
+      .map(([written, lat, lng]) =>
+        resultOf([`${street} ${written}`, '', 'address', lat, lng], region),
+      )
+      .map((result) => ({ result, score: score + 2 }));
+  });
+}
+
+function findIn(region: Region, typed: string[]): Found[] {
+  const number = typed.find((word) => /^\d+[a-z]?$/.test(word));
+  if (!number) return findPlaces(region, typed);
+
+  const streetWords = without(typed, number);
+  const found = [...findHouses(region, number, streetWords), ...findPlaces(region, typed)];
+  // The street is the next best thing to a house that isn't on the map.
+  return found.length === 0 && streetWords.length > 0 ? findPlaces(region, streetWords) : found;
+}
+
+/** Streets, places and addresses: the best fits first, and among those the nearest. */
+export function searchRegions(regions: Region[], query: string, near: Position): MapResult[] {
+  // In a pasted address, the postcode and the city follow a comma.
+  const typed = wordsOf(query.split(',')[0] ?? '');
+  if (typed.length === 0) return [];
+
+  const found = regions
+    .flatMap((region) => findIn(region, typed))
+    .map(({ result, score }) => ({ result, score, metres: distanceM(near, result.position) }));
+  const results = orderBy(found, ['score', 'metres'], ['desc', 'asc']).map(({ result }) => result);
+  return uniqBy(results, ({ id }) => id).slice(0, MAX_RESULTS);
+}
