@@ -3,7 +3,7 @@ import { HOUR } from '@/core/time/durations';
 import type { CalendarDate, ClockTime, Instant } from '@/core/time/types';
 
 import type { Kind } from './slot';
-import type { Profile } from './user';
+import type { Person, Profile } from './user';
 
 /** All that the members of a match see of each other. */
 export type MemberCard = Profile & { companyId: string; companyName: string };
@@ -65,10 +65,11 @@ export function isUpcoming(match: Match, now: Instant): boolean {
   return match.state !== 'cancelled' && now < match.meetsAt;
 }
 
-export function partnerIds(match: Match, userId: string): string[] {
-  return match.memberIds.filter((id) => id !== userId);
+export function personIn(match: Match, userId: string): Person {
+  const { displayName = 'Former member', photoUrl = null } = match.cards[userId] ?? {};
+  return { id: userId, displayName, photoUrl };
 }
 
-export function memberName(match: Match, userId: string): string {
-  return match.cards[userId]?.displayName ?? 'Former member';
+export function partnersOf(match: Match, userId: string): Person[] {
+  return match.memberIds.filter((id) => id !== userId).map((id) => personIn(match, id));
 }

@@ -13,6 +13,9 @@ export type Profile = {
   tags: string[];
 };
 
+/** Enough of somebody to draw their avatar and name. */
+export type Person = Pick<User, 'id' | 'displayName' | 'photoUrl'>;
+
 export type NotificationToggles = {
   /** New matches. */
   matches: boolean;

@@ -1,0 +1,68 @@
+import { useState, type ComponentProps } from 'react';
+import { TextInput } from 'react-native';
+
+import { themedStyles, useColors } from '@/constants/theme';
+import { radius, space, typography } from '@/constants/tokens';
+
+import { FieldNote } from './field-note';
+import { Column } from './layout';
+import { Text } from './text';
+
+export type FieldProps = ComponentProps<typeof TextInput> & {
+  label: string;
+  hint?: string;
+  error?: string;
+};
+
+export function Field({ label, hint, error, onFocus, onBlur, ...input }: FieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+
+  return (
+    <Column gap="sm">
+      <Text variant="eyebrow" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+        {...input}
+      />
+      <FieldNote error={error} hint={hint} />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,23 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { space } from '@/constants/tokens';
+
+type Props = ViewProps & {
+  gap?: keyof typeof space;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+};
+
+export function Column({ gap, fill, style, ...props }: Props) {
+  return <View style={[gap && { gap: space[gap] }, fill && styles.fill, style]} {...props} />;
+}
+
+export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }) {
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
