@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
+
+import { emulatorPorts, LOOPBACK } from '@/dev/ports';
+
+import { server } from './server';
+
+/** Kim and Lee work at one company and Oli at another. Rem was removed, and still has a token. */
+export let kim, lee, oli, rem;
+
+let environment;
+
+/** Firestore as the app of this member sees it, or as somebody who is signed out for null. */
+export function dbOf(member) {
+  const context = member
+    ? environment.authenticatedContext(member.id)
+    : environment.unauthenticatedContext();
+  return context.firestore();
+}
+
+/** Rows for `test.each`: everybody but Kim. */
+export const EVERYBODY_ELSE = [
+  ['a colleague', () => lee],
+  ['an outsider', () => oli],
+  ['somebody signed out', () => null],
+];
+
+// The SDK warns of each refused write, and here those are the point.
+setLogLevel('error');
+
+beforeEach(async () => {
+  environment = await initializeTestEnvironment({
+    projectId: server.projectId,
+    firestore: {
+      host: LOOPBACK,
+      port: emulatorPorts.firestore,
+      rules: readFileSync('firestore.rules', 'utf8'),
+    },
+  });
+  [kim, lee, oli, rem] = await Promise.all([
+    server.addMember({ id: 'kim' }),
+    server.addMember({ id: 'lee' }),
+    server.addMember({ id: 'oli', companyId: 'other' }),
+    server.addMember({ id: 'rem', status: 'removed' }),
+  ]);
+});
+
+afterEach(() => environment.cleanup());
