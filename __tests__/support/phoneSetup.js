@@ -1,0 +1,26 @@
+const NodeXMLHttpRequest = require('xhr2');
+
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+
+// Native modules, each through the mock that its own package ships.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// On a phone Firestore talks through XMLHttpRequest. xhr2 refuses the empty body of its GETs.
+globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+};

@@ -1,1 +1,7 @@
-export const profileCalls = {};
+import { z } from 'zod';
+
+import { takes } from './contract';
+
+export const profileCalls = {
+  listTeams: takes(z.object({})).returns<{ teams: string[] }>(),
+};

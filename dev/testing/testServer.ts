@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CallInput, CallName } from '@/core/calls';
-import type { User } from '@/core/model/user';
 import { createLocalBackend } from '@/dev/backend/localBackend';
 import { FakePush } from '@/dev/fakePush';
-import { handlers, sweep } from '@/functions/src/features';
+import { sweep } from '@/functions/src/features';
 import type { Backend } from '@/functions/src/platform/backend';
 import type { Mail } from '@/functions/src/platform/mailer';
 
+import { callsTo } from './directCalls';
 import { MONDAY_MORNING } from './fixtures';
 import { recordsIn } from './records';
 
@@ -40,11 +39,7 @@ export function createTestServer() {
     clock,
     mailer,
     push,
-    call: <Name extends CallName>(
-      caller: Pick<User, 'id'> | null,
-      name: Name,
-      data: CallInput<Name>,
-    ) => handlers[name](backend, { userId: caller?.id, data }),
+    call: callsTo(backend),
     sweep: () => sweep(backend),
     close: () => backend.db.terminate(),
   };

@@ -1,3 +1,5 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const profile = { calls: {} } satisfies Feature;
+import { listTeams } from './listTeams';
+
+export const profile = { calls: { listTeams } } satisfies Feature;

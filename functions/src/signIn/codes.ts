@@ -51,7 +51,7 @@ export async function issueCode(backend: Backend, address: string): Promise<stri
       throw new Refusal('resource-exhausted', 'That was too many codes. Try again in an hour.');
     }
     if (newest && !newest.used && backend.now() < newest.issuedAt + RESEND_COOLDOWN) {
-      throw new Refusal('resource-exhausted', 'A code is on its way. Ask again in half a minute.');
+      throw new Refusal('already-exists', 'A code is on its way. Ask again in half a minute.');
     }
     return [...issued, { hash, issuedAt: backend.now(), wrongGuesses: 0, used: false }];
   });

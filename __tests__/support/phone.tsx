@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
+import { createStore } from 'zustand';
+
+import { App } from '@/bootstrap/app';
+import type { User } from '@/core/model/user';
+import { createLocalBackend } from '@/dev/backend/localBackend';
+import { connectToEmulators, SUPPORT_EMAIL } from '@/dev/emulatorConnection';
+import { createStage, type Stage } from '@/dev/testing/stage';
+import { startSession } from '@/services/repositories/auth';
+import { createPhoneServices, type Services } from '@/services/services';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const backend = createLocalBackend();
+const isOnline = createStore(() => true);
+
+/** A company of its own for each test of the file that imports this. */
+export let stage: Stage;
+
+let running: { services: Services; standIns: Partial<Services> } | undefined;
+
+const connectivity = {
+  watch(listener) {
+    listener(isOnline.getState());
+    return isOnline.subscribe(listener);
+  },
+};
+
+/** Starts the real app on the emulators. Without a member it finds whoever was signed in. */
+export async function openApp(member?: User, standIns: Partial<Services> = {}) {
+  const firebase = connectToEmulators({ persistence: getReactNativePersistence(AsyncStorage) });
+  if (member) await startSession(firebase, await backend.auth.createCustomToken(member.id));
+  if (!isOnline.getState()) await disableNetwork(firebase.db);
+
+  const services = {
+    ...createPhoneServices(firebase, SUPPORT_EMAIL),
+    connectivity,
+    newId: randomUUID,
+    ...standIns,
+  };
+  running = { services, standIns };
+  await render(<App services={services} />);
+  return services;
+}
+
+async function closeApp() {
+  if (!running) return;
+  await cleanup();
+  await deleteApp(running.services.firebase.auth.app);
+  running = undefined;
+}
+
+/** Kills the app and opens it again. Only what is in the phone's storage survives. */
+export async function restartApp() {
+  const standIns = running?.standIns;
+  await closeApp();
+  return openApp(undefined, standIns);
+}
+
+/** Calls and sign-in go through `fetch`. The app itself takes Firestore offline. */
+export const setAirplaneMode = (isOn: boolean) => act(() => isOnline.setState(!isOn));
+
+const realFetch = globalThis.fetch;
+globalThis.fetch = (...request) =>
+  isOnline.getState()
+    ? realFetch(...request)
+    : Promise.reject(new TypeError('Network request failed'));
+
+beforeEach(async () => {
+  // The emulators answer when they please, so updates can't all be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  stage = createStage(backend);
+  isOnline.setState(true);
+  await AsyncStorage.clear();
+});
+
+afterEach(closeApp);
+
+afterAll(() => backend.db.terminate());

@@ -1,0 +1,64 @@
+import { range } from 'es-toolkit';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { FieldNote } from '@/components/ui/field-note';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { themedStyles } from '@/constants/theme';
+import { radius } from '@/constants/tokens';
+import { CODE_LENGTH } from '@/core/signIn/code';
+
+type Props = { code: string; error?: string; onChange: (typed: string) => void };
+
+/** One unseen input lies over the cells, so that typing, pasting and autofill work as usual. */
+export function CodeCells({ code, error, onChange }: Props) {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      <View>
+        <Row aria-hidden>
+          {range(CODE_LENGTH).map((index) => (
+            <View
+              key={index}
+              style={[
+                styles.cell,
+                index === code.length && styles.next,
+                error !== undefined && styles.invalid,
+              ]}
+            >
+              <Text variant="title">{code[index]}</Text>
+            </View>
+          ))}
+        </Row>
+        <TextInput
+          aria-label="Six-digit code"
+          value={code}
+          onChangeText={onChange}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <FieldNote error={error} hint="Nothing yet? Look in your spam folder." />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cell: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  next: { borderWidth: 2, borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  // iOS sends no touches to a view that is fully transparent.
+  input: { opacity: 0.02, color: colors.surface },
+}));

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Noonish</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      html {
+        background: #808080;
+      }
+      /* As wide as a large phone. The transform keeps sheets and dialogs inside it too. */
+      body {
+        max-width: 430px;
+        margin: auto;
+        transform: scale(1);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,74 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+
+import type { Remote } from '@/core/remote';
+import { SECOND } from '@/core/time/durations';
+import { reportError } from '@/domains/diagnostics/reportError';
+import { isDenied } from '@/services/firebase/errors';
+import type { Feed, Reading } from '@/services/firebase/feeds';
+import type { StoredValue } from '@/storage/storedValue';
+
+const PATIENCE = 15 * SECOND;
+
+/** Holds a feed's data: first from the phone's cache, then from the server while it is in use. */
+export function createLiveStore<Data>(feed: Feed<Data>, cache: StoredValue<Data>) {
+  const store = createStore<Remote<Data>>(() => ({ data: undefined, hasFailed: false, retry }));
+  let users = 0;
+  let stopWatching: (() => void) | undefined;
+
+  function show(fresh: Data) {
+    const shown = store.getState().data;
+    // What has not changed keeps its identity, so its rows don't render again.
+    const data = replaceEqualDeep(shown, fresh);
+    store.setState({ data, hasFailed: false });
+    if (data !== shown) cache.write(data).catch(reportError);
+  }
+
+  function watch() {
+    const fail = () => store.setState({ hasFailed: true });
+    const timer = setTimeout(fail, PATIENCE);
+    let hasHeardFromServer = false;
+
+    function onReading({ data, isCurrent }: Reading<Data>) {
+      hasHeardFromServer ||= isCurrent;
+      // Until then an empty reading means "offline", and must not wipe what the phone has saved.
+      if (!hasHeardFromServer) return;
+      clearTimeout(timer);
+      show(data);
+    }
+
+    const unsubscribe = feed.watch(onReading, (error) => {
+      fail();
+      // Signing out and being removed end every listener in this way.
+      if (!isDenied(error)) reportError(error);
+    });
+    store.setState({ hasFailed: false });
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  function retry() {
+    stopWatching?.();
+    stopWatching = watch();
+  }
+
+  /** Keeps the feed running until the returned function is called. */
+  function retain() {
+    if (++users === 1) stopWatching = watch();
+    return () => {
+      if (--users === 0) stopWatching?.();
+    };
+  }
+
+  cache
+    .read()
+    .then((saved) => store.setState(({ data = saved }) => ({ data })))
+    .catch(reportError);
+
+  return { store, retain };
+}
+
+export type LiveStore<Data> = ReturnType<typeof createLiveStore<Data>>;

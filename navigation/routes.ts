@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Position } from '@/core/geo/position';
+
+export type TabRoutes = { Home: undefined; Matches: undefined; Settings: undefined };
+
+export type Routes = {
+  SignIn: undefined;
+  Code: { email: string };
+  Privacy: undefined;
+  Loading: undefined;
+  LockedOut: undefined;
+  ProfileSetup: undefined;
+  LocationSetup: undefined;
+  SpotPicker: { start?: Position; note?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SlotEditor: { editId?: string; copyId?: string } | undefined;
+  Slot: { slotId: string };
+  Away: undefined;
+  Spot: undefined;
+  Chat: { matchId: string };
+  VenueSearch: { matchId: string };
+  Ladder: { matchId: string; resultId?: string };
+  Balance: { matchId: string; roundId: string };
+  Rating: { matchId: string };
+  Report: { matchId: string; userId: string; messageId?: string };
+  EditProfile: undefined;
+  SlotDefaults: undefined;
+  Notifications: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  CompanyAdmin: undefined;
+  Offices: undefined;
+  OfficeEditor: { officeId?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

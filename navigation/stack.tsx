@@ -1,0 +1,156 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { BackHeader, BrandHeader } from '@/components/ui/header';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
+import { ChatScreen } from '@/screens/chat/chat-screen';
+import { CompanyAdminScreen } from '@/screens/company/company-admin-screen';
+import { OfficeEditorScreen } from '@/screens/company/office-editor-screen';
+import { OfficesScreen } from '@/screens/company/offices-screen';
+import { BalanceScreen } from '@/screens/games/balance-screen';
+import { LadderScreen } from '@/screens/games/ladder-screen';
+import { LocationSetupScreen } from '@/screens/location/location-setup-screen';
+import { SpotPickerScreen } from '@/screens/location/spot-picker-screen';
+import { SpotScreen } from '@/screens/location/spot-screen';
+import { VenueSearchScreen } from '@/screens/plans/venue-search-screen';
+import { EditProfileScreen } from '@/screens/profile/edit-profile-screen';
+import { ProfileSetupScreen } from '@/screens/profile/profile-setup-screen';
+import { RatingScreen } from '@/screens/ratings/rating-screen';
+import { BlockedUsersScreen } from '@/screens/safety/blocked-users-screen';
+import { ReportScreen } from '@/screens/safety/report-screen';
+import { LoadingScreen } from '@/screens/session/loading-screen';
+import { LockedOutScreen } from '@/screens/session/locked-out-screen';
+import { NotificationsScreen } from '@/screens/settings/notifications-screen';
+import { PrivacyScreen } from '@/screens/settings/privacy-screen';
+import { SlotDefaultsScreen } from '@/screens/settings/slot-defaults-screen';
+import { CodeScreen } from '@/screens/signIn/code-screen';
+import { SignInScreen } from '@/screens/signIn/sign-in-screen';
+import { AwayScreen } from '@/screens/slots/away-screen';
+import { SlotEditorScreen } from '@/screens/slots/slot-editor-screen';
+import { SlotScreen } from '@/screens/slots/slot-screen';
+
+import type { Flow } from './flow';
+import type { Routes } from './routes';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const NO_HEADER = { headerShown: false };
+const BRAND_HEADER = { header: () => <BrandHeader /> };
+
+const privacy = (
+  <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+);
+const spotPicker = (
+  <Stack.Screen
+    name="SpotPicker"
+    component={SpotPickerScreen}
+    options={{ title: 'Pick your spot' }}
+  />
+);
+
+/** Each flow opens on its first screen. */
+const SCREENS: Record<Flow, ReactNode> = {
+  signIn: (
+    <>
+      <Stack.Screen name="SignIn" component={SignInScreen} options={NO_HEADER} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+      {privacy}
+    </>
+  ),
+  loading: <Stack.Screen name="Loading" component={LoadingScreen} options={BRAND_HEADER} />,
+  lockedOut: <Stack.Screen name="LockedOut" component={LockedOutScreen} options={NO_HEADER} />,
+  profileSetup: (
+    <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={NO_HEADER} />
+  ),
+  locationSetup: (
+    <>
+      <Stack.Screen name="LocationSetup" component={LocationSetupScreen} options={NO_HEADER} />
+      {spotPicker}
+      {privacy}
+    </>
+  ),
+  main: (
+    <>
+      <Stack.Screen name="Tabs" component={Tabs} options={NO_HEADER} />
+      <Stack.Screen
+        name="SlotEditor"
+        component={SlotEditorScreen}
+        options={{ title: 'New slot' }}
+      />
+      <Stack.Screen name="Slot" component={SlotScreen} options={{ title: 'Your slot' }} />
+      <Stack.Screen name="Away" component={AwayScreen} options={{ title: 'I’m away' }} />
+      <Stack.Screen name="Spot" component={SpotScreen} options={{ title: 'Your spot' }} />
+      <Stack.Screen name="Chat" component={ChatScreen} options={{ title: 'Chat' }} />
+      <Stack.Screen
+        name="VenueSearch"
+        component={VenueSearchScreen}
+        options={{ title: 'Suggest a place' }}
+      />
+      <Stack.Screen name="Ladder" component={LadderScreen} options={{ title: 'Ladder game' }} />
+      <Stack.Screen name="Balance" component={BalanceScreen} options={{ title: 'Balance game' }} />
+      <Stack.Screen name="Rating" component={RatingScreen} options={{ title: 'Rating' }} />
+      <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
+      <Stack.Screen
+        name="EditProfile"
+        component={EditProfileScreen}
+        options={{ title: 'Your profile' }}
+      />
+      <Stack.Screen
+        name="SlotDefaults"
+        component={SlotDefaultsScreen}
+        options={{ title: 'Slot defaults' }}
+      />
+      <Stack.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ title: 'Notifications' }}
+      />
+      <Stack.Screen
+        name="BlockedUsers"
+        component={BlockedUsersScreen}
+        options={{ title: 'Blocked users' }}
+      />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={{ title: 'Delete account' }}
+      />
+      <Stack.Screen
+        name="CompanyAdmin"
+        component={CompanyAdminScreen}
+        options={{ title: 'Company admin' }}
+      />
+      <Stack.Screen name="Offices" component={OfficesScreen} options={{ title: 'Offices' }} />
+      <Stack.Screen
+        name="OfficeEditor"
+        component={OfficeEditorScreen}
+        options={{ title: 'Office' }}
+      />
+      {spotPicker}
+      {privacy}
+    </>
+  ),
+};
+
+function header({ navigation, options }: NativeStackHeaderProps) {
+  return (
+    <BackHeader
+      title={options.title}
+      onBack={() => navigation.goBack()}
+      action={options.headerRight?.({})}
+    />
+  );
+}
+
+export function FlowStack({ flow }: { flow: Flow }) {
+  return (
+    <Stack.Navigator screenOptions={{ header }}>
+      {/* The key also closes a screen that both the old and the new flow have. */}
+      <Stack.Group navigationKey={flow}>{SCREENS[flow]}</Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { BrandHeader } from '@/components/ui/header';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { useColors } from '@/constants/theme';
+import { useUnreadCount } from '@/domains/chat/useUnreadCount';
+import { MatchesScreen } from '@/screens/chat/matches-screen';
+import { HomeScreen } from '@/screens/home/home-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, { active: IconName; idle: IconName }> = {
+  Home: { active: 'sunny', idle: 'sunny-outline' },
+  Matches: { active: 'chatbubbles', idle: 'chatbubbles-outline' },
+  Settings: { active: 'settings', idle: 'settings-outline' },
+};
+
+export function Tabs() {
+  const colors = useColors();
+  const unread = useUnreadCount();
+  const badge = { tabBarBadge: unread, tabBarAccessibilityLabel: `Matches, ${unread} unread` };
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        header: () => <BrandHeader />,
+        tabBarAccessibilityLabel: name,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: { color: colors.onFill },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={ICONS[name][focused ? 'active' : 'idle']}
+            tone={focused ? 'primary' : 'muted'}
+            size={24}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Matches" component={MatchesScreen} options={unread > 0 ? badge : {}} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

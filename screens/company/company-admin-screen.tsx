@@ -1,0 +1,3 @@
+export function CompanyAdminScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OfficesScreen() {
+  return null;
+}

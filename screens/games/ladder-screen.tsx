@@ -1,0 +1,3 @@
+export function LadderScreen() {
+  return null;
+}

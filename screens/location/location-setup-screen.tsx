@@ -1,0 +1,3 @@
+export function LocationSetupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpotPickerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VenueSearchScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RatingScreen() {
+  return null;
+}

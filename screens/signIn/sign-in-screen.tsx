@@ -1,0 +1,39 @@
+import { Welcome } from '@/components/signIn/welcome';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { Screen } from '@/components/ui/screen';
+import { useEmailForm } from '@/domains/signIn/useEmailForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const form = useEmailForm((email) => navigation.navigate('Code', { email }));
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <Welcome />
+      <Card hero>
+        <FormField
+          control={form.control}
+          name="email"
+          label="Work email"
+          placeholder="name@company.com"
+          hint="Its domain tells us where you work."
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.submit}
+        />
+        <Button label="Email me a code" pending={form.isPending} onPress={form.submit} />
+      </Card>
+      <Button
+        label="What Noonish collects"
+        variant="plain"
+        compact
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </Screen>
+  );
+}

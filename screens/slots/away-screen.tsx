@@ -1,0 +1,3 @@
+export function AwayScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SlotEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SlotScreen() {
+  return null;
+}

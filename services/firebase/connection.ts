@@ -1,0 +1,21 @@
+import type { FirebaseApp } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+import { REGION } from '@/core/calls';
+
+export type Firebase = { auth: Auth; db: Firestore; functions: Functions };
+
+export function connectFirebase(app: FirebaseApp, persistence: Persistence): Firebase {
+  return {
+    auth: initializeAuth(app, { persistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app, REGION),
+  };
+}
+
+/** Firestore can't see a phone's connection, and left alone it waits up to a minute to retry. */
+export function tellConnectivity({ db }: Firebase, isOnline: boolean): Promise<void> {
+  return isOnline ? enableNetwork(db) : disableNetwork(db);
+}

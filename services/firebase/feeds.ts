@@ -1,0 +1,59 @@
+import {
+  onSnapshot,
+  type DocumentReference,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Unsubscribe,
+} from 'firebase/firestore';
+
+export type Reading<Data> = {
+  data: Data;
+  /** False while it comes from the SDK's memory, which after a start offline is simply empty. */
+  isCurrent: boolean;
+};
+
+/** Data that Firestore keeps up to date. Feeds with one key hold the same data for one account. */
+export type Feed<Data> = {
+  key: string;
+  watch: (
+    onReading: (reading: Reading<Data>) => void,
+    onError: (error: Error) => void,
+  ) => Unsubscribe;
+};
+
+// Without this, a listener isn't told when the server confirms what it has already seen.
+const OPTIONS = { includeMetadataChanges: true };
+
+export function documentFeed<Doc>(ref: DocumentReference): Feed<Doc | null> {
+  return {
+    key: ref.path,
+    watch: (onReading, onError) =>
+      onSnapshot(
+        ref,
+        OPTIONS,
+        (snapshot) =>
+          onReading({
+            data: (snapshot.data() ?? null) as Doc | null,
+            isCurrent: !snapshot.metadata.fromCache,
+          }),
+        onError,
+      ),
+  };
+}
+
+export function queryFeed<Doc>(
+  key: string,
+  query: Query,
+  read = (doc: QueryDocumentSnapshot) => doc.data() as Doc,
+): Feed<Doc[]> {
+  return {
+    key,
+    watch: (onReading, onError) =>
+      onSnapshot(
+        query,
+        OPTIONS,
+        ({ docs, metadata }) => onReading({ data: docs.map(read), isCurrent: !metadata.fromCache }),
+        onError,
+      ),
+  };
+}

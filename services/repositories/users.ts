@@ -1,0 +1,41 @@
+import { doc, getDoc, updateDoc, runTransaction, type UpdateData } from 'firebase/firestore';
+
+import type { Preferences, Profile, User } from '@/core/model/user';
+import type { Photo } from '@/core/profile/photo';
+import type { Firebase } from '@/services/firebase/connection';
+import { documentFeed } from '@/services/firebase/feeds';
+import { acknowledged } from '@/services/firebase/requests';
+
+export function userFeed({ db }: Firebase, userId: string) {
+  return documentFeed<User>(doc(db, 'users', userId));
+}
+
+export function savePreferences({ db }: Firebase, userId: string, change: UpdateData<Preferences>) {
+  return acknowledged(updateDoc(doc(db, 'users', userId), change));
+}
+
+/** Saves a profile together with its new photo, if it has one, and deletes the photo it had. */
+export function saveProfile(
+  { db }: Firebase,
+  userId: string,
+  profile: Profile,
+  jpegBase64: string | null,
+) {
+  const userRef = doc(db, 'users', userId);
+
+  return acknowledged(
+    runTransaction(db, async (tx) => {
+      const { photoUrl: storedUrl } = (await tx.get(userRef)).data() as User;
+      tx.update(userRef, profile);
+      if (profile.photoUrl === storedUrl) return;
+      if (storedUrl) tx.delete(doc(db, storedUrl));
+      if (profile.photoUrl && jpegBase64) {
+        tx.set(doc(db, profile.photoUrl), { ownerId: userId, jpegBase64 } satisfies Photo);
+      }
+    }),
+  );
+}
+
+export async function loadPhoto({ db }: Firebase, photoUrl: string): Promise<Photo | undefined> {
+  return (await getDoc(doc(db, photoUrl))).data() as Photo | undefined;
+}
