@@ -29,6 +29,8 @@ export type Match = {
   /** By user id. Whoever has no card here is a former member. */
   cards: Record<string, MemberCard>;
   state: MatchState;
+  /** Whose leaving ended the match. Everybody else is told. */
+  cancelledBy?: string;
   reason: { firstMeeting: boolean; sharedTags: string[] };
   timeZone: string;
   /** The time that all the slots share. */
