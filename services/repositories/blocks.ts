@@ -1,0 +1,62 @@
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  type FieldValue,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type Timestamp,
+} from 'firebase/firestore';
+
+import { blockId, type Block } from '@/core/model/block';
+import type { Firebase } from '@/services/firebase/connection';
+import { isDenied } from '@/services/firebase/errors';
+import { queryFeed } from '@/services/firebase/feeds';
+import { acknowledged } from '@/services/firebase/requests';
+
+type Pair = Pick<Block, 'blockerId' | 'blockedId'>;
+
+function blocksBy(db: Firestore, blockerId: string) {
+  return query(collection(db, 'blocks'), where('blockerId', '==', blockerId));
+}
+
+function refOf(db: Firestore, { blockerId, blockedId }: Pair) {
+  return doc(db, 'blocks', blockId(blockerId, blockedId));
+}
+
+function readBlock(snapshot: QueryDocumentSnapshot): Block {
+  const block = snapshot.data({ serverTimestamps: 'estimate' }) as Block<Timestamp>;
+  return { ...block, createdAt: block.createdAt.toMillis() };
+}
+
+/** The rules refuse to make or lift a block twice, so a refused retry looks at how things stand. */
+async function isStored(db: Firestore, { blockerId, blockedId }: Pair): Promise<boolean> {
+  const ofPair = query(blocksBy(db, blockerId), where('blockedId', '==', blockedId));
+  return !(await getDocsFromServer(ofPair)).empty;
+}
+
+export function blocksFeed({ db }: Firebase, blockerId: string) {
+  return queryFeed('blocks', blocksBy(db, blockerId), readBlock);
+}
+
+export async function addBlock({ db }: Firebase, block: Omit<Block, 'createdAt'>) {
+  const stored: Block<FieldValue> = { ...block, createdAt: serverTimestamp() };
+  try {
+    await acknowledged(setDoc(refOf(db, block), stored));
+  } catch (error) {
+    if (!isDenied(error) || !(await isStored(db, block))) throw error;
+  }
+}
+
+export async function liftBlock({ db }: Firebase, pair: Pair) {
+  try {
+    await acknowledged(deleteDoc(refOf(db, pair)));
+  } catch (error) {
+    if (!isDenied(error) || (await isStored(db, pair))) throw error;
+  }
+}
