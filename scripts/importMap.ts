@@ -22,7 +22,6 @@ async function importMap(file: string, options: { name: string; bbox?: string })
   writeRegion(region, { name, date });
 
   console.log(describeImport(region, folder));
-  console.log('Next, seed the venues and release the app. See docs/maps.md.');
 }
 
 program

@@ -4,10 +4,27 @@ import { toRadians } from '@/core/geo/position';
 
 import type { Size } from './camera';
 import type { Point } from './mercator';
-import { NAME_KINDS, type NameKind } from './region';
+import type { LabelKind } from './region';
 
 /** A name and a spot for it, in screen points. */
-export type ScreenLabel = Point & { text: string; kind: NameKind; angle: number; room: number };
+export type ScreenLabel = Point & {
+  text: string;
+  kind: LabelKind | 'distance';
+  angle: number;
+  room: number;
+};
+
+const BY_IMPORTANCE: ScreenLabel['kind'][] = [
+  'distance',
+  'station',
+  'district',
+  'avenue',
+  'water',
+  'park',
+  'street',
+  'landmark',
+  'food',
+];
 
 /** These get a badge at their spot, and their name beneath it. */
 export const BADGE_KINDS = ['station', 'landmark', 'food'] as const;
@@ -15,9 +32,9 @@ export const BADGE_RADIUS = 8;
 
 const MAX_LABELS = 36;
 const MAX_NAME_EMS = 15;
-/** In points: the least gap between repeats of a name, and between two badges. */
+/** In points: the least gap between repeats of a name, and between two badges or districts. */
 const REPEAT_GAP = 260;
-const BADGE_GAP = 84;
+const PLACE_GAP = 84;
 
 type Options = { size: Size; fontSize: number; keepClear: Point[] };
 
@@ -30,7 +47,7 @@ function emsOf(text: string): number {
 
 function fitsItsShape({ kind, room }: ScreenLabel, width: number): boolean {
   if (kind === 'street' || kind === 'avenue') return width <= room;
-  const isArea = (kind === 'park' || kind === 'water') && room > 0;
+  const isArea = kind === 'park' || (kind === 'water' && room > 0);
   return !isArea || width * 0.7 <= room;
 }
 
@@ -54,11 +71,12 @@ const isWithin = (gap: number, a: Point, b: Point) =>
 
 function crowds(a: ScreenLabel, b: ScreenLabel): boolean {
   if (a.text === b.text) return isWithin(REPEAT_GAP, a, b);
-  return hasBadge(a) && hasBadge(b) && isWithin(BADGE_GAP, a, b);
+  const areAlike = [a, b].every(hasBadge) || [a, b].every(({ kind }) => kind === 'district');
+  return areAlike && isWithin(PLACE_GAP, a, b);
 }
 
 function byImportance(a: ScreenLabel, b: ScreenLabel): number {
-  return NAME_KINDS.indexOf(a.kind) - NAME_KINDS.indexOf(b.kind) || b.room - a.room;
+  return BY_IMPORTANCE.indexOf(a.kind) - BY_IMPORTANCE.indexOf(b.kind) || b.room - a.room;
 }
 
 /** The most important labels that lie wholly in view and touch neither each other nor `keepClear`. */

@@ -5,19 +5,11 @@ export type RoadLayer = 'lane' | 'street' | 'avenue' | 'highway';
 export type LineLayer = 'stream' | 'footpath' | 'rail' | RoadLayer;
 export type Layer = AreaLayer | LineLayer;
 
-/** What has a name, in the order in which labels get room on the map. */
-export const NAME_KINDS = [
-  'station',
-  'district',
-  'avenue',
-  'water',
-  'park',
-  'street',
-  'landmark',
-  'food',
-  'office',
-] as const;
-export type NameKind = (typeof NAME_KINDS)[number];
+export type LabelKind =
+  'station' | 'district' | 'avenue' | 'street' | 'water' | 'park' | 'landmark' | 'food';
+
+/** Offices and other named buildings can be searched, but are too many to write on the map. */
+export type NameKind = LabelKind | 'office';
 
 /** A tile's side, in the units of its shapes and labels. */
 export const TILE_UNITS = 1024;
@@ -25,7 +17,7 @@ export const TILE_UNITS = 1024;
 /** `room` is how long the text may be, or 0 for a point, whose name has no shape to fit in. */
 export type Label = [
   text: string,
-  kind: NameKind,
+  kind: LabelKind,
   x: number,
   y: number,
   angle: number,

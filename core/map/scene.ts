@@ -2,7 +2,7 @@ import { metresPerPointOf, toScreen, type Camera, type Size } from './camera';
 import { frameOf, shareOfView, type Frame } from './frames';
 import type { ScreenLabel } from './labels';
 import type { Point } from './mercator';
-import { TILE_UNITS, type Layer, type NameKind, type Region } from './region';
+import { TILE_UNITS, type Layer, type LabelKind, type Region } from './region';
 import { detailAt, tileAt, tileKey, tilesAcross, tilesBetween } from './tileGrid';
 
 /** All that a camera sees. */
@@ -18,12 +18,14 @@ export type Scene = {
 };
 
 /** In metres per point: from further away, these would bury the streets. */
-const SHOWN_WITHIN: Partial<Record<NameKind, number>> = { food: 1.3, landmark: 2.4, district: 16 };
+const SHOWN_WITHIN: Partial<Record<LabelKind, number>> = { food: 1.3, landmark: 2.4, district: 16 };
 
-export function sceneOf(regions: Region[], camera: Camera, size: Size): Scene {
+/** It reaches `margin` points beyond the view, whose top left corner is 0, 0 on the screen. */
+export function sceneOf(regions: Region[], camera: Camera, size: Size, margin = 0): Scene {
   const metresPerPoint = metresPerPointOf(camera);
   const detail = detailAt(metresPerPoint);
-  const reach = { x: size.width / 2 / camera.scale, y: size.height / 2 / camera.scale };
+  const canvas = { width: size.width + 2 * margin, height: size.height + 2 * margin };
+  const reach = { x: canvas.width / 2 / camera.scale, y: canvas.height / 2 / camera.scale };
   const northWest = { x: camera.x - reach.x, y: camera.y - reach.y };
   const southEast = { x: camera.x + reach.x, y: camera.y + reach.y };
 
@@ -32,7 +34,9 @@ export function sceneOf(regions: Region[], camera: Camera, size: Size): Scene {
   const origin = toScreen({ x: first.x / across, y: first.y / across }, camera, size);
   const unit = camera.scale / across / TILE_UNITS;
 
-  const inView = regions.filter((region) => shareOfView([frameOf(region, camera, size)], size) > 0);
+  const inView = regions.filter(
+    (region) => shareOfView([frameOf(region, camera, canvas)], canvas) > 0,
+  );
   const tiles = tilesBetween(northWest, southEast, detail).flatMap((cell) =>
     inView
       .flatMap((region) => region.tiles[detail]()[tileKey(cell)] ?? [])

@@ -1,4 +1,4 @@
-import { memoize, orderBy, uniqBy, without } from 'es-toolkit';
+import { memoize, orderBy, uniqBy } from 'es-toolkit';
 
 import { distanceM, type Position } from '@/core/geo/position';
 import { relevance, wordsOf } from '@/core/text/wordSearch';
@@ -65,7 +65,7 @@ function findHouses(region: Region, number: string, streetWords: string[]): Foun
     const score = relevance(streetWords, words);
     if (score === 0) return [];
     return houses
-      .filter(([written]) => wordsOf(written).includes(number))
+      .filter(([written]) => parseInt(written, 10) === parseInt(number, 10))
       .map(([written, lat, lng]) =>
         resultOf([`${street} ${written}`, '', 'address', lat, lng], region),
       )
@@ -74,10 +74,12 @@ function findHouses(region: Region, number: string, streetWords: string[]): Foun
 }
 
 function findIn(region: Region, typed: string[]): Found[] {
-  const number = typed.find((word) => /^\d+[a-z]?$/.test(word));
+  const at = typed.findIndex((word) => /^\d+[a-z]?$/.test(word));
+  const number = typed[at];
   if (!number) return findPlaces(region, typed);
 
-  const streetWords = without(typed, number);
+  // The number comes first or follows the street. What follows both is a stair or a floor.
+  const streetWords = at === 0 ? typed.slice(1) : typed.slice(0, at);
   const found = [...findHouses(region, number, streetWords), ...findPlaces(region, typed)];
   // The street is the next best thing to a house that isn't on the map.
   return found.length === 0 && streetWords.length > 0 ? findPlaces(region, streetWords) : found;

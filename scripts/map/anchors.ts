@@ -1,8 +1,8 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, uniqBy } from 'es-toolkit';
 
 import { toDegrees } from '@/core/geo/position';
 import { toWorld, worldWidthM, type Point } from '@/core/map/mercator';
-import { TILE_UNITS, type Detail, type NameKind } from '@/core/map/region';
+import { TILE_UNITS, type Detail, type LabelKind } from '@/core/map/region';
 import { tilesAcross } from '@/core/map/tileGrid';
 
 import { positionAt, type Line } from './feature';
@@ -10,13 +10,15 @@ import { endsOf, joinLines } from './lines';
 import type { Site, Street } from './survey';
 
 /** A spot where a name may be written. The point and the room are in units of the world. */
-export type Anchor = Point & { text: string; kind: NameKind; angle: number; room: number };
+export type Anchor = Point & { text: string; kind: LabelKind; angle: number; room: number };
 
 type Run = [Point, Point];
 
 /** In tile units: how far a street may bend under its name, and the shortest run to hold one. */
 const MAX_BEND = 8;
-const MIN_RUN = 110;
+const MIN_RUN = 150;
+
+const CROWD_DEGREES = 0.0005;
 
 const lengthOf = ([a, b]: Run) => Math.hypot(b.x - a.x, b.y - a.y);
 const middleOf = ([a, b]: Run) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
@@ -68,12 +70,15 @@ export function streetAnchors(streets: Street[], detail: Detail): Anchor[] {
   });
 }
 
-export function siteAnchor({ name, kind, position, acrossM }: Site): Anchor {
-  return {
-    ...toWorld(position),
-    text: name,
-    kind,
-    angle: 0,
-    room: acrossM / worldWidthM(position.lat),
-  };
+/** Of the eateries in one cell of about 50 m, no view has room for more than one. */
+function crowdOf({ id, kind, position }: Site): string {
+  const cell = [position.lat, position.lng].map((degrees) => Math.round(degrees / CROWD_DEGREES));
+  return kind === 'food' ? String(cell) : id;
+}
+
+export function siteAnchors(sites: Site[]): Anchor[] {
+  return uniqBy(sites, crowdOf).flatMap(({ name, kind, position, acrossM }) => {
+    const room = acrossM / worldWidthM(position.lat);
+    return kind === 'office' ? [] : [{ ...toWorld(position), text: name, kind, angle: 0, room }];
+  });
 }

@@ -1,5 +1,5 @@
 import type { Bounds } from '@/core/geo/bounds';
-import type { Position } from '@/core/geo/position';
+import { distanceM, type Position } from '@/core/geo/position';
 import { tidyLine } from '@/core/text/tidy';
 
 export type Vertex = [lng: number, lat: number];
@@ -31,6 +31,10 @@ export function boundsOf(geometries: Geometry[]): Bounds {
     bounds.north = Math.max(bounds.north, lat);
   }
   return bounds;
+}
+
+export function diagonalM({ west, south, east, north }: Bounds): number {
+  return distanceM({ lat: south, lng: west }, { lat: north, lng: east });
 }
 
 /** The local name, and the English one where it differs. Either is empty if there is none. */

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { centerOf, type Bounds } from '@/core/geo/bounds';
@@ -9,6 +10,9 @@ import { boundsOf, type OsmFeature } from './feature';
 
 /** Every region ships inside the app, at up to 100 kB for a square kilometre of dense city. */
 const MAX_AREA_KM2 = 100;
+
+/** A few far-off buildings come along with an extract, such as those of a campus's other site. */
+const STRAY_SHARE = 0.001;
 
 const lng = z.number().min(-180).max(180);
 const lat = z.number().min(-85).max(85);
@@ -55,5 +59,14 @@ export function builtUpBounds(features: OsmFeature[]): Bounds {
   if (built.length < 2) {
     throw new Refusal('invalid-argument', "The file doesn't show what it covers. Give --bbox.");
   }
-  return boundsOf(built.map(({ geometry }) => geometry));
+  const extents = built.map(({ geometry }) => boundsOf([geometry]));
+  const strays = Math.floor(extents.length * STRAY_SHARE);
+  const outermost = (side: keyof Bounds, order: 'asc' | 'desc') =>
+    orderBy(extents, [side], [order])[strays]?.[side] ?? 0;
+  return {
+    west: outermost('west', 'asc'),
+    south: outermost('south', 'asc'),
+    east: outermost('east', 'desc'),
+    north: outermost('north', 'desc'),
+  };
 }

@@ -23,5 +23,6 @@ export function describeImport(
     row(skipped.namelessVenues, 'venues without a name'),
     row(skipped.outside, 'features outside the bounds'),
     row(skipped.unused, 'features that the map has no use for, such as trees and benches'),
+    'Next, seed the venues and release the app. See docs/maps.md.',
   ].join('\n');
 }

@@ -1,10 +1,18 @@
 import { centerOf, contains, intersects, type Bounds } from '@/core/geo/bounds';
-import { distanceM, type Position } from '@/core/geo/position';
+import type { Position } from '@/core/geo/position';
 import type { Layer, NameKind } from '@/core/map/region';
 import { tidyLine } from '@/core/text/tidy';
 
 import { layerOf, nameKindOf } from './classify';
-import { boundsOf, namesOf, type Geometry, type Line, type OsmFeature, type Tags } from './feature';
+import {
+  boundsOf,
+  diagonalM,
+  namesOf,
+  type Geometry,
+  type Line,
+  type OsmFeature,
+  type Tags,
+} from './feature';
 
 type Named = { name: string; english: string; kind: NameKind };
 
@@ -37,7 +45,7 @@ function addLine(survey: Survey, feature: OsmFeature, line: Line) {
 function addSite(survey: Survey, feature: OsmFeature, extent: Bounds) {
   const { id, properties: tags } = feature;
   const position = centerOf(extent);
-  const acrossM = 2 * distanceM(position, { lat: extent.north, lng: extent.east });
+  const acrossM = diagonalM(extent);
   const kind = nameKindOf(feature);
   if (kind) survey.sites.push({ ...namesOf(tags), kind, id, position, acrossM, tags });
 

@@ -8,24 +8,32 @@ import {
   type Detail,
   type Label,
   type Layer,
-  type NameKind,
+  type LabelKind,
   type Tile,
   type Tiles,
 } from '@/core/map/region';
 import { TILE_ZOOM, tileAt, tileKey, tilesAcross, tilesBetween } from '@/core/map/tileGrid';
 
-import { siteAnchor, streetAnchors, type Anchor } from './anchors';
+import { siteAnchors, streetAnchors, type Anchor } from './anchors';
+import { boundsOf, diagonalM } from './feature';
 import type { Shape, Survey } from './survey';
 
-/** What would be too small or too dense to make out. Offices are only there to be searched. */
-const LEFT_OUT: Record<Detail, { layers: Layer[]; names: NameKind[] }> = {
-  near: { layers: [], names: ['office', 'district'] },
-  middle: { layers: ['footpath'], names: ['office', 'food', 'landmark'] },
+/** What would be too dense or too small to make out, and only slow the drawing down. */
+const LEFT_OUT: Record<Detail, { areasUnderM: number; layers: Layer[]; names: LabelKind[] }> = {
+  near: { areasUnderM: 12, layers: [], names: ['district'] },
+  middle: { areasUnderM: 45, layers: ['footpath'], names: ['food', 'landmark'] },
   far: {
+    areasUnderM: 110,
     layers: ['footpath', 'lane', 'building', 'plaza'],
-    names: ['office', 'food', 'landmark', 'street', 'station'],
+    names: ['food', 'landmark', 'street', 'station'],
   },
 };
+
+function isDrawnAt(detail: Detail, { layer, geometry }: Shape): boolean {
+  const { layers, areasUnderM } = LEFT_OUT[detail];
+  if (layers.includes(layer)) return false;
+  return geometry.type === 'LineString' || diagonalM(boundsOf([geometry])) >= areasUnderM;
+}
 
 function pathOf(features: LegacyFeature[]): string {
   const lines = features.flatMap((feature) => (feature.type === 1 ? [] : feature.geometry));
@@ -44,7 +52,7 @@ function pathOf(features: LegacyFeature[]): string {
 
 function shapeCutter(shapes: Shape[], detail: Detail): (tile: Point) => Tile['shapes'] {
   const features = shapes
-    .filter(({ layer }) => !LEFT_OUT[detail].layers.includes(layer))
+    .filter((shape) => isDrawnAt(detail, shape))
     .map(({ layer, geometry }) => ({
       type: 'Feature' as const,
       id: layer,
@@ -54,7 +62,7 @@ function shapeCutter(shapes: Shape[], detail: Detail): (tile: Point) => Tile['sh
   const index = new GeoJSONVT(
     { type: 'FeatureCollection', features },
     // geojson-vt doesn't simplify at its highest zoom, so that lies one beyond ours.
-    { maxZoom: TILE_ZOOM[detail] + 1, extent: TILE_UNITS, tolerance: 1.2, buffer: 2 },
+    { maxZoom: TILE_ZOOM[detail] + 1, extent: TILE_UNITS, tolerance: 1.5, buffer: 2 },
   );
 
   return ({ x, y }) => {
@@ -79,7 +87,7 @@ export function cutTiles(
   detail: Detail,
 ): Tiles {
   const shapesIn = shapeCutter(shapes, detail);
-  const anchors = [...streetAnchors(streets, detail), ...sites.map(siteAnchor)]
+  const anchors = [...streetAnchors(streets, detail), ...siteAnchors(sites)]
     .filter(({ kind }) => !LEFT_OUT[detail].names.includes(kind))
     .filter((anchor) => contains(bounds, toPosition(anchor)));
   const anchorsByTile = groupBy(anchors, (anchor) => tileKey(tileAt(anchor, detail)));

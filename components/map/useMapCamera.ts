@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { distanceM, type Position } from '@/core/geo/position';
+import { cameraAt, hasOutrun, type Camera } from '@/core/map/camera';
+import { toPosition } from '@/core/map/mercator';
+
+/** In points: how far beyond the view the map is drawn, so that a drag uncovers no blank. */
+export const MARGIN = 96;
+
+const OPENING_METRES_PER_POINT = 1.2;
+
+const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
+
+const isSameSpot = (a: Position, b: Position) => distanceM(a, b) < 1;
+
+/**
+ * The `live` camera changes with every frame of a gesture, on the UI thread. React hears of it, and
+ * draws for it, only when it comes to rest or nears the edge of what is `drawn`.
+ */
+export function useMapCamera(center: Position, onCenterChange: (center: Position) => void) {
+  const [placed, setPlaced] = useState(() => cameraAt(center, OPENING_METRES_PER_POINT));
+  const [rested, setRested] = useState(placed);
+  const [drawn, setDrawn] = useState(placed);
+  const live = useSharedValue(placed);
+
+  const [lastCenter, setLastCenter] = useState(center);
+  if (!isSameSpot(center, lastCenter)) {
+    setLastCenter(center);
+    // A parent that hands back what it was told hasn't asked for a move.
+    if (!isSameSpot(center, toPosition(rested))) {
+      const camera = cameraAt(center, OPENING_METRES_PER_POINT);
+      setPlaced(camera);
+      setRested(camera);
+      setDrawn(camera);
+    }
+  }
+  useEffect(() => live.set(placed), [live, placed]);
+
+  useAnimatedReaction(
+    () => (hasOutrun(live.get(), drawn, MARGIN * 0.6) ? drawn : null),
+    (outrun, before) => {
+      if (outrun && outrun !== before) scheduleOnRN(setDrawn, live.get());
+    },
+  );
+
+  function rest(camera: Camera) {
+    setRested(camera);
+    setDrawn(camera);
+    if (!isSameSpot(toPosition(camera), center)) onCenterChange(toPosition(camera));
+  }
+
+  function glideTo(camera: Camera) {
+    'worklet';
+    live.set(
+      withTiming(camera, GLIDE, (finished) => {
+        if (finished) scheduleOnRN(rest, camera);
+      }),
+    );
+  }
+
+  return { live, drawn, rested, glideTo };
+}
+
+export type MapCamera = ReturnType<typeof useMapCamera>;
