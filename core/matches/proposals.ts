@@ -1,0 +1,101 @@
+import { union } from 'es-toolkit';
+
+import { isUpcoming, type Match, type Place, type Proposal } from '@/core/model/match';
+import { Refusal } from '@/core/refusal';
+import type { ClockTime, Instant } from '@/core/time/types';
+
+import { hasPassed, instantIn, isAgreed, isSamePlace, timesOnOffer } from './plan';
+
+/** Who proposes or accepts which proposal, and when. */
+export type Move = { userId: string; proposalId: string; now: Instant };
+
+function requireUpcoming(match: Match, now: Instant): void {
+  if (match.state === 'cancelled') {
+    throw new Refusal('failed-precondition', 'This match has been cancelled.');
+  }
+  if (!isUpcoming(match, now)) {
+    throw new Refusal('failed-precondition', 'It’s too late to change this plan.');
+  }
+}
+
+function requireOnOffer(match: Match, time: ClockTime, now: Instant): void {
+  if (hasPassed(match, time, now)) {
+    throw new Refusal('failed-precondition', 'That time has passed. Propose a later one.');
+  }
+  if (!timesOnOffer(match, now).includes(time)) {
+    throw new Refusal('invalid-argument', 'Choose a time when everyone is free.');
+  }
+}
+
+function acceptedAlsoBy<Choice>(userId: string, proposal: Proposal<Choice>): Proposal<Choice> {
+  return { ...proposal, acceptedBy: union(proposal.acceptedBy, [userId]) };
+}
+
+function newProposal<Choice>(choice: Choice, { proposalId, userId }: Move): Proposal<Choice> {
+  return { id: proposalId, choice, acceptedBy: [userId] };
+}
+
+function confirmedIfComplete(match: Match): Match {
+  const isComplete = match.meetTime !== null && match.venueName !== null;
+  return isComplete ? { ...match, state: 'confirmed' } : match;
+}
+
+function withTimeProposal(match: Match, timeProposal: Proposal<ClockTime>): Match {
+  if (!isAgreed(match, timeProposal)) return { ...match, timeProposal };
+  const meetTime = timeProposal.choice;
+  const meetsAt = instantIn(match, meetTime);
+  return confirmedIfComplete({ ...match, timeProposal, meetTime, meetsAt });
+}
+
+function withPlaceProposal(match: Match, placeProposal: Proposal<Place>): Match {
+  if (!isAgreed(match, placeProposal)) return { ...match, placeProposal };
+  const { venueId, name, position } = placeProposal.choice;
+  return confirmedIfComplete({
+    ...match,
+    placeProposal,
+    venueId,
+    venueName: name,
+    venueLat: position?.lat ?? null,
+    venueLng: position?.lng ?? null,
+  });
+}
+
+/** Proposing what is proposed already accepts it, so two people who want the same agree. */
+export function afterProposingTime(match: Match, time: ClockTime, move: Move): Match {
+  requireUpcoming(match, move.now);
+  requireOnOffer(match, time, move.now);
+  const standing = match.timeProposal;
+  return withTimeProposal(
+    match,
+    standing.choice === time ? acceptedAlsoBy(move.userId, standing) : newProposal(time, move),
+  );
+}
+
+export function afterProposingPlace(match: Match, place: Place, move: Move): Match {
+  requireUpcoming(match, move.now);
+  const standing = match.placeProposal;
+  const isStanding = standing && isSamePlace(standing.choice, place);
+  return withPlaceProposal(
+    match,
+    isStanding ? acceptedAlsoBy(move.userId, standing) : newProposal(place, move),
+  );
+}
+
+export function afterAccepting(match: Match, { userId, proposalId, now }: Move): Match {
+  requireUpcoming(match, now);
+  const { timeProposal, placeProposal } = match;
+  if (proposalId === timeProposal.id) {
+    requireOnOffer(match, timeProposal.choice, now);
+    return withTimeProposal(match, acceptedAlsoBy(userId, timeProposal));
+  }
+  if (proposalId === placeProposal?.id) {
+    return withPlaceProposal(match, acceptedAlsoBy(userId, placeProposal));
+  }
+  throw new Refusal('failed-precondition', 'A newer proposal has replaced this one.');
+}
+
+/** Whether a move confirmed the plan, or replaced a part of a confirmed one. */
+export function hasNewPlan(before: Match, after: Match): boolean {
+  const parts = ['meetTime', 'venueId', 'venueName'] as const;
+  return after.state === 'confirmed' && parts.some((part) => before[part] !== after[part]);
+}
