@@ -17,6 +17,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 // On a phone Firestore talks through XMLHttpRequest. xhr2 refuses the empty body of its GETs.
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
