@@ -1,3 +1,11 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const games = { calls: {} } satisfies Feature;
+import { answerBalanceRound } from './answerBalanceRound';
+import { checkBalanceRound, closeOverdueRounds } from './closeOnTime';
+import { startBalanceRound } from './startBalanceRound';
+import { startLadder } from './startLadder';
+
+export const games = {
+  calls: { startLadder, startBalanceRound, answerBalanceRound, checkBalanceRound },
+  jobs: [closeOverdueRounds],
+} satisfies Feature;

@@ -1,3 +1,5 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const ratings = { calls: {} } satisfies Feature;
+import { rateMatch } from './rateMatch';
+
+export const ratings = { calls: { rateMatch } } satisfies Feature;
