@@ -1,1 +1,52 @@
-export const slotCalls = {};
+import { z } from 'zod';
+
+import { idSchema } from '@/core/model/id';
+import { slotSettingsSchema, WEEKDAYS } from '@/core/model/slot';
+import { awaySchema } from '@/core/slots/away';
+import { calendarDateSchema, type CalendarDate } from '@/core/time/types';
+
+import { takes } from './contract';
+
+export const weekdaysSchema = z
+  .array(z.literal(WEEKDAYS))
+  .min(1, 'Choose at least one day.')
+  .max(WEEKDAYS.length);
+
+const skippedDatesSchema = z.array(calendarDateSchema).max(15).default([]);
+
+/** A change applies to one date, or to all the open dates of its series and their repeat. */
+export const scopeSchema = z.enum(['date', 'series']);
+export type Scope = z.infer<typeof scopeSchema>;
+
+/** The dates that were saved, or else those that clash, in which case nothing was saved. */
+export type SaveReply = { outcome: 'saved' | 'clash'; dates: CalendarDate[] };
+
+export const slotCalls = {
+  postSlots: takes(
+    z.object({
+      /** The phone picks it, so that a retry finds the series instead of posting it again. */
+      seriesId: idSchema.max(36),
+      settings: slotSettingsSchema,
+      weekdays: weekdaysSchema,
+      skippedDates: skippedDatesSchema,
+      repeats: z.boolean().default(false),
+    }),
+  ).returns<SaveReply>(),
+  editSlot: takes(
+    z.object({
+      slotId: idSchema,
+      settings: slotSettingsSchema,
+      scope: scopeSchema,
+      skippedDates: skippedDatesSchema,
+    }),
+  ).returns<SaveReply>(),
+  /** A matched slot is refused: it goes through `cancelMatch`, once the member has been warned. */
+  deleteSlot: takes(z.object({ slotId: idSchema, scope: scopeSchema })).returns(),
+  cancelMatch: takes(z.object({ matchId: idSchema })).returns(),
+  changeRepeat: takes(
+    z.object({ repeatId: idSchema, change: z.enum(['stop', 'resume']) }),
+  ).returns(),
+  setAway: takes(z.object({ away: awaySchema.nullable() })).returns(),
+  /** Lets the phone read the wall clock at the spot without knowing any time zone's rules. */
+  readSpotClock: takes(z.object({})).returns<{ utcOffsetMinutes: number }>(),
+};

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { Position } from '@/core/geo/position';
-import type { CalendarDate, ClockTime, Instant } from '@/core/time/types';
+import { clockTimeSchema, type CalendarDate, type Instant } from '@/core/time/types';
+import { minutesOfDay } from '@/core/time/wallClock';
 
 export const kindSchema = z.enum(['lunch', 'coffee']);
 export type Kind = z.infer<typeof kindSchema>;
@@ -13,17 +14,31 @@ export const MIN_OVERLAP_MINUTES: Record<Kind, number> = { lunch: 30, coffee: 15
 
 export const RADIUS_M = { min: 200, max: 3000, initial: 500 } as const;
 
+export const GROUP_SIZES = [2, 3, 4];
+
+/** Monday to Friday, numbered as in ISO 8601. */
+export const WEEKDAYS = [1, 2, 3, 4, 5];
+
 /** What a member chooses for a slot, apart from its date. */
-export type SlotSettings = {
-  kind: Kind;
-  startTime: ClockTime;
-  endTime: ClockTime;
-  groupSize: number;
-  radiusM: number;
-  target: Target;
-  /** Pass over people whom the member has met, until a day before the start. */
-  waitsForNew: boolean;
-};
+export const slotSettingsSchema = z
+  .object({
+    kind: kindSchema,
+    startTime: clockTimeSchema,
+    endTime: clockTimeSchema,
+    groupSize: z.literal(GROUP_SIZES),
+    radiusM: z.int().min(RADIUS_M.min).max(RADIUS_M.max),
+    target: targetSchema,
+    /** Pass over people whom the member has met, until a day before the start. */
+    waitsForNew: z.boolean(),
+  })
+  .superRefine(({ kind, startTime, endTime }, context) => {
+    const minutes = minutesOfDay(endTime) - minutesOfDay(startTime);
+    const needed = MIN_OVERLAP_MINUTES[kind];
+    if (minutes <= 0) context.addIssue('A slot has to end after it starts.');
+    else if (minutes < needed) context.addIssue(`A ${kind} needs at least ${needed} minutes.`);
+  });
+
+export type SlotSettings = z.infer<typeof slotSettingsSchema>;
 
 /** A slot carries its owner's position, so only the owner reads it. */
 export type Slot = SlotSettings &
@@ -38,8 +53,30 @@ export type Slot = SlotSettings &
     endsAt: Instant;
     geohash: string;
     state: 'open' | 'matched' | 'expired' | 'cancelled';
+    /** A slot keeps the match that its owner cancelled. */
     matchId: string | null;
     /** When the matcher next needs to look at this open slot, if ever. */
     dueAt: Instant | null;
     createdAt: Instant;
   };
+
+/** "Repeat every week" for one series, whose id it has. */
+export type Repeat = {
+  id: string;
+  userId: string;
+  settings: SlotSettings;
+  weekdays: number[];
+  /** Coming dates that were left out because another slot was in the way. */
+  skippedDates: CalendarDate[];
+  /** When the repeat is next topped up, or null while it is paused. */
+  renewsAt: Instant | null;
+  /** When it was posted or last resumed. */
+  startedAt: Instant;
+};
+
+/** A deleted slot stays on record, so that neither a retry nor a repeat brings its date back. */
+export const DELETED = { state: 'cancelled', matchId: null, dueAt: null } satisfies Partial<Slot>;
+
+export function isDeleted({ state, matchId }: Slot): boolean {
+  return state === DELETED.state && matchId === DELETED.matchId;
+}

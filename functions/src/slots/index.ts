@@ -1,3 +1,17 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const slots = { calls: {} } satisfies Feature;
+import { cancelMatch } from './cancelMatch';
+import { changeRepeat } from './changeRepeat';
+import { deleteSlot, editSlot } from './editSlot';
+import { eraseOldSlots, expireSlots } from './expireSlots';
+import { postSlots } from './postSlots';
+import { readSpotClock } from './readSpotClock';
+import { renewDueRepeats } from './renewDueRepeats';
+import { setAway } from './setAway';
+import { slotsFollowMember } from './slotsFollowMember';
+
+export const slots = {
+  calls: { postSlots, editSlot, deleteSlot, cancelMatch, changeRepeat, setAway, readSpotClock },
+  triggers: { slotsFollowMember },
+  jobs: [expireSlots, eraseOldSlots, renewDueRepeats],
+} satisfies Feature;

@@ -1,0 +1,60 @@
+// All that turns a wall clock into instants and back. Only the server does that.
+
+import { geohashForLocation } from 'geofire-common';
+
+import type { Repeat, Slot } from '@/core/model/slot';
+import type { Spot, User } from '@/core/model/user';
+import type { Instant } from '@/core/time/types';
+import { daysAfter } from '@/core/time/wallClock';
+import { dateAt, instantAt, timeAt } from '@/core/time/zones';
+
+import { isAwayOn } from './away';
+import { datesAhead, type SpotClock } from './dates';
+
+// One time for everybody, so that a day's renewals reach the matcher as one pool.
+const RENEWAL_TIME = '07:00';
+
+type Series = Pick<Repeat, 'id' | 'settings' | 'weekdays' | 'skippedDates'>;
+
+function clockAt({ timeZone }: Spot, now: Instant): SpotClock {
+  return { date: dateAt(now, timeZone), time: timeAt(now, timeZone) };
+}
+
+/** The fields of a slot that follow from its owner's spot. */
+export function placement(
+  { date, startTime, endTime }: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
+  { lat, lng, timeZone }: Spot,
+) {
+  return {
+    lat,
+    lng,
+    geohash: geohashForLocation([lat, lng]),
+    timeZone,
+    startsAt: instantAt(date, startTime, timeZone),
+    endsAt: instantAt(date, endTime, timeZone),
+  };
+}
+
+/** The open slots that a series asks for in the next 14 days. */
+export function slotsAhead(series: Series, owner: User & Spot, now: Instant): Slot[] {
+  const { id: seriesId, settings, weekdays, skippedDates } = series;
+  return datesAhead(weekdays, settings.startTime, clockAt(owner, now))
+    .filter((date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away))
+    .map((date) => ({
+      ...settings,
+      ...placement({ ...settings, date }, owner),
+      id: `${seriesId}_${date}`,
+      userId: owner.id,
+      seriesId,
+      date,
+      state: 'open',
+      matchId: null,
+      dueAt: now,
+      createdAt: now,
+    }));
+}
+
+export function nextRenewalAt(spot: Spot, now: Instant): Instant {
+  const { date, time } = clockAt(spot, now);
+  return instantAt(daysAfter(date, time < RENEWAL_TIME ? 0 : 1), RENEWAL_TIME, spot.timeZone);
+}

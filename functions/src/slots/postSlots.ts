@@ -1,0 +1,53 @@
+import type { Repeat } from '@/core/model/slot';
+import type { Spot, User } from '@/core/model/user';
+import { Refusal } from '@/core/refusal';
+import { banEndsAt } from '@/core/slots/ban';
+import { clashingDates } from '@/core/slots/overlap';
+import { nextRenewalAt, slotsAhead } from '@/core/slots/placement';
+import { describeBan } from '@/core/slots/wording';
+import { formatDate } from '@/core/time/format';
+import type { Instant } from '@/core/time/types';
+import { dateAt } from '@/core/time/zones';
+import { memberCall } from '@/functions/src/platform/calls';
+import { slotsIn } from '@/functions/src/platform/collections';
+
+import { readCurrentSlots, readOwner, repeatsIn } from './ownSlots';
+import { saveAndMatch } from './saveSlots';
+
+function refuseIfBanned(owner: User & Spot, now: Instant): void {
+  const endsAt = banEndsAt(owner, now);
+  if (endsAt === null) return;
+  throw new Refusal('failed-precondition', describeBan(formatDate(dateAt(endsAt, owner.timeZone))));
+}
+
+export const postSlots = memberCall('postSlots', (backend, { id: userId }, input) => {
+  const { db } = backend;
+  const { settings, weekdays, skippedDates } = input;
+  // With the owner's id in front, nobody can pick the id of somebody else's series.
+  const series = { id: `${userId}_${input.seriesId}`, userId, settings, weekdays, skippedDates };
+
+  return saveAndMatch(backend, async (tx) => {
+    const [owner, stored] = await Promise.all([
+      readOwner(tx, db, userId),
+      readCurrentSlots(tx, backend, userId),
+    ]);
+    const postedBefore = stored.filter(({ seriesId }) => seriesId === series.id);
+    if (postedBefore.length > 0) return { saved: postedBefore };
+
+    const now = backend.now();
+    refuseIfBanned(owner, now);
+    const slots = slotsAhead(series, owner, now);
+    if (slots.length === 0) {
+      throw new Refusal('failed-precondition', 'That leaves no date to post. Choose another day.');
+    }
+    const clashes = clashingDates(slots, stored);
+    if (clashes.length > 0) return { clashes };
+
+    for (const slot of slots) tx.create(slotsIn(db).doc(slot.id), slot);
+    if (input.repeats) {
+      const repeat: Repeat = { ...series, renewsAt: nextRenewalAt(owner, now), startedAt: now };
+      tx.set(repeatsIn(db).doc(repeat.id), repeat);
+    }
+    return { saved: slots };
+  });
+});

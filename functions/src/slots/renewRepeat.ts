@@ -1,0 +1,46 @@
+import { differenceBy } from 'es-toolkit';
+
+import type { Repeat, Slot } from '@/core/model/slot';
+import { hasSpot } from '@/core/model/user';
+import { banEndsAt } from '@/core/slots/ban';
+import { clashingDates } from '@/core/slots/overlap';
+import { nextRenewalAt, slotsAhead } from '@/core/slots/placement';
+import { dateAt } from '@/core/time/zones';
+import type { Backend } from '@/functions/src/platform/backend';
+import { slotsIn, usersIn } from '@/functions/src/platform/collections';
+import { readAll } from '@/functions/src/platform/documents';
+
+import { readCurrentSlots, repeatsIn } from './ownSlots';
+
+/** Posts the slots that a running repeat lacks in the next 14 days, and returns them. */
+export function renewRepeat(backend: Backend, { id, userId }: Repeat): Promise<Slot[]> {
+  const { db } = backend;
+  const ref = repeatsIn(db).doc(id);
+
+  return db.runTransaction(async (tx) => {
+    const [[repeat], [owner], stored] = await Promise.all([
+      readAll(tx, [ref]),
+      readAll(tx, [usersIn(db).doc(userId)]),
+      readCurrentSlots(tx, backend, userId),
+    ]);
+    if (!repeat?.renewsAt) return [];
+    if (owner?.status !== 'active' || !hasSpot(owner)) {
+      tx.delete(ref);
+      return [];
+    }
+
+    const now = backend.now();
+    const wanted = banEndsAt(owner, now) ? [] : slotsAhead(repeat, owner, now);
+    const missing = differenceBy(wanted, stored, (slot) => slot.id);
+    const clashes = clashingDates(missing, stored);
+    const posted = missing.filter(({ date }) => !clashes.includes(date));
+    const stillSkipped = repeat.skippedDates.filter((date) => date >= dateAt(now, owner.timeZone));
+
+    for (const slot of posted) tx.create(slotsIn(db).doc(slot.id), slot);
+    tx.update(ref, {
+      skippedDates: [...stillSkipped, ...clashes],
+      renewsAt: nextRenewalAt(owner, now),
+    });
+    return posted;
+  });
+}

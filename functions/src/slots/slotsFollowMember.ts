@@ -1,0 +1,15 @@
+import type { User } from '@/core/model/user';
+import { onWrite } from '@/functions/src/platform/feature';
+
+import { markOpenSlotsDue } from './markDue';
+
+const MATCHED_ON = ['lat', 'lng', 'timeZone', 'team', 'companyId'] as const;
+
+export const slotsFollowMember = onWrite<User>(
+  'users/{userId}',
+  async (backend, { before, after }) => {
+    if (before && after && MATCHED_ON.some((field) => before[field] !== after[field])) {
+      await markOpenSlotsDue(backend, after.id);
+    }
+  },
+);
