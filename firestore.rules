@@ -111,6 +111,8 @@ service cloud.firestore {
         function isOwnText(message) {
           return hasExactly(message, ['id', 'clientId', 'matchId', 'senderId', 'type', 'body', 'payload', 'sentAt'])
             && message.id == messageId && message.clientId == messageId && message.matchId == matchId
+            // The server's ids never start like this, so nobody can take one ahead of it.
+            && messageId.matches('text-[0-9a-f-]{36}')
             && message.senderId == request.auth.uid && message.sentAt == request.time
             && message.type == 'text' && message.payload == null && isText(message.body, 2000);
         }

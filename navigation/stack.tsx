@@ -51,6 +51,13 @@ const spotPicker = (
     options={{ title: 'Pick your spot' }}
   />
 );
+const deleteAccount = (
+  <Stack.Screen
+    name="DeleteAccount"
+    component={DeleteAccountScreen}
+    options={{ title: 'Delete account' }}
+  />
+);
 
 /** Each flow opens on its first screen. */
 const SCREENS: Record<Flow, ReactNode> = {
@@ -62,7 +69,12 @@ const SCREENS: Record<Flow, ReactNode> = {
     </>
   ),
   loading: <Stack.Screen name="Loading" component={LoadingScreen} options={BRAND_HEADER} />,
-  lockedOut: <Stack.Screen name="LockedOut" component={LockedOutScreen} options={NO_HEADER} />,
+  lockedOut: (
+    <>
+      <Stack.Screen name="LockedOut" component={LockedOutScreen} options={NO_HEADER} />
+      {deleteAccount}
+    </>
+  ),
   profileSetup: (
     <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={NO_HEADER} />
   ),
@@ -114,11 +126,7 @@ const SCREENS: Record<Flow, ReactNode> = {
         component={BlockedUsersScreen}
         options={{ title: 'Blocked users' }}
       />
-      <Stack.Screen
-        name="DeleteAccount"
-        component={DeleteAccountScreen}
-        options={{ title: 'Delete account' }}
-      />
+      {deleteAccount}
       <Stack.Screen
         name="CompanyAdmin"
         component={CompanyAdminScreen}

@@ -54,6 +54,8 @@ export type User = Profile &
     isAdmin: boolean;
     /** Any status but `active` locks the member out, whatever token they still hold. */
     status: 'active' | 'removed' | 'suspended' | 'deleting';
+    /** When an admin removed them. It stays through a suspension, so neither lifts the other. */
+    removedAt: Instant | null;
     lat: number | null;
     lng: number | null;
     timeZone: string | null;
@@ -95,6 +97,7 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
     pushToken: null,
     isAdmin: false,
     status: 'active',
+    removedAt: null,
     lat: null,
     lng: null,
     timeZone: null,

@@ -25,6 +25,11 @@ function parseInput<Name extends CallName>(name: Name, data: unknown): ParsedInp
   return parsed.data as ParsedInput<Name>;
 }
 
+function requireSignedIn(userId: string | undefined): string {
+  if (!userId) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  return userId;
+}
+
 /** A transaction that reads the caller again checks this again, as a removal may have come between. */
 export function requireActive(user: User | undefined): User {
   if (user?.status !== 'active') {
@@ -41,14 +46,22 @@ export function publicCall<Name extends CallName>(
   return async (backend, { data }) => run(backend, parseInput(name, data));
 }
 
+/** A call for anybody who is signed in, also when they are locked out. */
+export function accountCall<Name extends CallName>(
+  name: Name,
+  run: (backend: Backend, userId: string, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
+): Handler<Name> {
+  return async (backend, { userId, data }) =>
+    run(backend, requireSignedIn(userId), parseInput(name, data));
+}
+
 /** A call for members. It reads membership live, because a token outlives a removal. */
 export function memberCall<Name extends CallName>(
   name: Name,
   run: (backend: Backend, member: User, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
 ): Handler<Name> {
   return async (backend, { userId, data }) => {
-    if (!userId) throw new Refusal('unauthenticated', 'Sign in to continue.');
-    const user = await usersIn(backend.db).doc(userId).get();
+    const user = await usersIn(backend.db).doc(requireSignedIn(userId)).get();
     return run(backend, requireActive(user.data()), parseInput(name, data));
   };
 }
