@@ -1,1 +1,16 @@
-export const locationCalls = {};
+import { z } from 'zod';
+
+import { positionSchema } from '@/core/geo/position';
+
+import { takes } from './contract';
+
+export const locationCalls = {
+  /** Pins the spot or lets it follow the phone. Sending the spot as it stands confirms it. */
+  setSpot: takes(
+    positionSchema.extend({
+      source: z.enum(['gps', 'manual']),
+      /** The phone sent this by itself, so it gives way to a pin. */
+      isRefresh: z.boolean().default(false),
+    }),
+  ).returns(),
+};

@@ -1,1 +1,34 @@
-export function useSpotRefresh(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { Refusal } from '@/core/refusal';
+import { useIsOnline } from '@/domains/app/connection';
+import { reportError } from '@/domains/diagnostics/reportError';
+import { showFailure } from '@/domains/feedback/toasts';
+import { Unreachable } from '@/services/firebase/requests';
+
+import { useSpot } from './useSpot';
+import { useSpotTracker } from './useSpotTracker';
+
+function onFailure(error: unknown) {
+  // Nobody asked for this request: the spot stands, and a later opening tries again.
+  if (error instanceof Unreachable) return;
+  if (error instanceof Refusal) showFailure(error.message);
+  else reportError(error);
+}
+
+/** Refreshes the spot when the app opens, returns from the background or comes back online. */
+export function useSpotRefresh(): void {
+  const tracker = useSpotTracker();
+  const spot = useSpot();
+  const isOnline = useIsOnline();
+  const refresh = useEffectEvent(() => void tracker.refresh(spot, { isOnline }).catch(onFailure));
+
+  useEffect(() => {
+    if (AppState.currentState !== 'background') refresh();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refresh();
+    });
+    return () => subscription.remove();
+  }, [isOnline]);
+}

@@ -1,3 +1,5 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const location = { calls: {} } satisfies Feature;
+import { setSpot } from './setSpot';
+
+export const location = { calls: { setSpot } } satisfies Feature;

@@ -1,0 +1,76 @@
+import { createStore } from 'zustand';
+
+import type { CallInput } from '@/core/calls';
+import type { Position } from '@/core/geo/position';
+import { judgeFix, type Located } from '@/core/location/fix';
+import type { Tracking } from '@/core/location/prompt';
+import { isRefreshDue, type OwnSpot } from '@/core/location/spot';
+import type { Instant } from '@/core/time/types';
+import type { Locator } from '@/services/locator';
+import type { StoredValue } from '@/storage/storedValue';
+
+export type SpotChoice = Pick<OwnSpot, 'position' | 'source'>;
+
+type Parts = {
+  locator: Locator;
+  now: () => Instant;
+  setSpot: (input: CallInput<'setSpot'>) => Promise<void>;
+  savedEarlier: StoredValue<Position | null>;
+};
+
+/** The phone's side of a member's spot: finding it, saving it and keeping it fresh. */
+export function createSpotTracker({ locator, now, setSpot, savedEarlier }: Parts) {
+  // The app opens with a refresh, so there is nothing to ask until that has ended.
+  const store = createStore<Tracking>(() => ({
+    earlier: null,
+    access: 'granted',
+    isRefreshing: true,
+  }));
+  let triedAt: Instant | null = null;
+
+  function setEarlier(earlier: Position | null) {
+    store.setState({ earlier });
+    return savedEarlier.write(earlier);
+  }
+
+  /** Finds the phone because the member asked, so it may prompt, and it needn't wait its turn. */
+  async function locate(): Promise<Located> {
+    const access = await locator.requestAccess();
+    store.setState({ access });
+    if (access !== 'granted' && access !== 'approximate') return { problem: access };
+
+    const fix = await locator.readFix();
+    return access === 'granted' ? judgeFix(fix) : { problem: access, near: fix?.position };
+  }
+
+  /** The spot that a member leaves to follow their phone stays on offer. */
+  async function choose({ position, source }: SpotChoice, current: OwnSpot | null) {
+    await setSpot({ lat: position.lat, lng: position.lng, source });
+    await setEarlier(source === 'gps' && current ? current.position : null);
+  }
+
+  async function moveToPhone(spot: OwnSpot) {
+    triedAt = now();
+    const located = judgeFix(await locator.readFix());
+    if ('problem' in located) return;
+    // Saved first, as the server may move the spot even if its reply is lost.
+    if (!store.getState().earlier) await setEarlier(spot.position);
+    await setSpot({ ...located.position, source: 'gps', isRefresh: true });
+  }
+
+  /** Runs unasked, so it never prompts. A pinned spot leaves the phone's location alone. */
+  async function refresh(spot: OwnSpot, { isOnline }: { isOnline: boolean }) {
+    try {
+      if (spot.source === 'manual') return;
+      const access = await locator.checkAccess();
+      store.setState({ access, earlier: (await savedEarlier.read()) ?? null });
+      if (access !== 'granted' || !isOnline || !isRefreshDue(spot, triedAt, now())) return;
+      store.setState({ isRefreshing: true });
+      await moveToPhone(spot);
+    } finally {
+      store.setState({ isRefreshing: false });
+    }
+  }
+
+  return { store, locate, choose, refresh, forgetEarlier: () => setEarlier(null) };
+}
