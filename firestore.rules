@@ -129,6 +129,10 @@ service cloud.firestore {
       // Answers reach a round's document only when it closes.
       match /balanceRounds/{roundId} {
         allow read: if isInMatch(matchId);
+
+        match /answers/{userId} {
+          allow get: if isOwner(userId);
+        }
       }
     }
 

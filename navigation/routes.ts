@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Position } from '@/core/geo/position';
+import type { LocationProblem } from '@/core/location/fix';
 
 export type TabRoutes = { Home: undefined; Matches: undefined; Settings: undefined };
 
@@ -13,7 +14,7 @@ export type Routes = {
   LockedOut: undefined;
   ProfileSetup: undefined;
   LocationSetup: undefined;
-  SpotPicker: { start?: Position; note?: string } | undefined;
+  SpotPicker: { start?: Position; problem?: LocationProblem } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SlotEditor: { editId?: string; copyId?: string } | undefined;
   Slot: { slotId: string };
