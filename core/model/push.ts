@@ -5,7 +5,8 @@ export type PushPayload = {
   /** The same for every retry of one event, so that nobody is told twice. */
   id: string;
 } & (
-  | { type: 'matched' | 'message' | 'confirmed' | 'cancelled' | 'rate'; matchId: string }
+  | { type: 'matched' | 'confirmed' | 'cancelled' | 'rate'; matchId: string }
+  | { type: 'message'; matchId: string; messageId: string }
   | { type: 'repeatPaused' }
 );
 
@@ -15,7 +16,10 @@ type PushService = {
   /** Asks for permission, and returns an id of this installation, or null when it is refused. */
   register: () => Promise<string | null>;
   /** Listens for the signed-in member, until the returned function is called. */
-  onMessage: (listener: (payload: PushPayload) => void) => () => void;
+  onMessage: (
+    listener: (payload: PushPayload) => void,
+    onError: (error: unknown) => void,
+  ) => () => void;
   send: (userId: string, payload: PushPayload) => Promise<void>;
 };
 
