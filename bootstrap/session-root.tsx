@@ -3,6 +3,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { PhotoLoaderContext } from '@/components/ui/avatar';
+import { useServices } from '@/domains/app/services';
+import { useClearedNotifications } from '@/domains/notices/useClearedNotifications';
 import { usePhotoLoader } from '@/domains/profile/usePhotoLoader';
 import { AccountContext, type Account } from '@/domains/session/account';
 import { MemberContext, useStoredUser } from '@/domains/session/member';
@@ -18,6 +20,8 @@ const ONE_TRY = { networkMode: 'always', retry: false } as const;
 function Navigation({ session }: { session: Session }) {
   const theme = useNavigationTheme();
   const flow = flowOf(session);
+  useClearedNotifications(useServices().notifier, flow === 'signIn' || flow === 'lockedOut');
+
   return (
     <NavigationContainer theme={theme}>
       <FlowStack flow={flow} />

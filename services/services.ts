@@ -1,12 +1,18 @@
 import { randomUUID } from 'expo-crypto';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
+import type { PushReceiver } from '@/core/model/push';
 import type { Instant } from '@/core/time/types';
 
+import { addToCalendar } from './calendar';
 import { createConnectivity, type Connectivity } from './connectivity';
 import type { Firebase } from './firebase/connection';
 import { locator, type Locator } from './locator';
+import { openDirections } from './mapsApp';
+import { createNotifier, type Notifier } from './notifier';
 import { pickPhoto } from './photoPicker';
+import { createPushReceiver } from './pushReceiver';
+import { shareText } from './shareText';
 
 /** All that the app touches outside itself. The entry point builds it and hands it in. */
 export type Services = {
@@ -16,7 +22,13 @@ export type Services = {
   newId: () => string;
   connectivity: Connectivity;
   locator: Locator;
+  push: PushReceiver;
+  notifier: Notifier;
   pickPhoto: typeof pickPhoto;
+  shareText: typeof shareText;
+  openDirections: typeof openDirections;
+  addToCalendar: typeof addToCalendar;
+  isScreenReaderOn: () => Promise<boolean>;
   /** Makes the keyboard and the system's own sheets follow the app's theme. */
   setSystemScheme: typeof Appearance.setColorScheme;
 };
@@ -29,7 +41,13 @@ export function createPhoneServices(firebase: Firebase, supportEmail: string): S
     newId: randomUUID,
     connectivity: createConnectivity(),
     locator,
+    push: createPushReceiver(firebase),
+    notifier: createNotifier(),
     pickPhoto,
+    shareText,
+    openDirections,
+    addToCalendar,
+    isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
     setSystemScheme: Appearance.setColorScheme,
   };
 }

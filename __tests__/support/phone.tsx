@@ -11,6 +11,8 @@ import { App } from '@/bootstrap/app';
 import type { User } from '@/core/model/user';
 import { createLocalBackend } from '@/dev/backend/localBackend';
 import { connectToEmulators, SUPPORT_EMAIL } from '@/dev/emulatorConnection';
+import { FakeNotifier } from '@/dev/fakeNotifier';
+import { FakePush } from '@/dev/fakePush';
 import { createStage, type Stage } from '@/dev/testing/stage';
 import { startSession } from '@/services/repositories/auth';
 import { createPhoneServices, type Services } from '@/services/services';
@@ -42,6 +44,8 @@ export async function openApp(member?: User, standIns: Partial<Services> = {}) {
     ...createPhoneServices(firebase, SUPPORT_EMAIL),
     connectivity,
     newId: randomUUID,
+    push: new FakePush(),
+    notifier: new FakeNotifier(),
     ...standIns,
   };
   running = { services, standIns };

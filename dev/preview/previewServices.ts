@@ -2,9 +2,13 @@ import { noop } from 'es-toolkit';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { connectToEmulators, SUPPORT_EMAIL } from '@/dev/emulatorConnection';
+import { FakeNotifier } from '@/dev/fakeNotifier';
+import { FakePush } from '@/dev/fakePush';
 import { createPhoneServices, type Services } from '@/services/services';
 
 import { createPreviewLocator } from './locator';
+import { otherApps } from './otherApps';
+import { shareText } from './shareText';
 
 /** The phone's services, with stand-ins for what a browser lacks. */
 export function createPreviewServices(): Services {
@@ -12,6 +16,11 @@ export function createPreviewServices(): Services {
   return {
     ...createPhoneServices(firebase, SUPPORT_EMAIL),
     locator: createPreviewLocator(),
+    push: new FakePush(),
+    notifier: new FakeNotifier(),
+    ...otherApps,
+    shareText,
+    isScreenReaderOn: () => Promise.resolve(false),
     setSystemScheme: noop,
   };
 }

@@ -10,6 +10,12 @@ export type Mailer = { send: (mail: Mail) => Promise<void> };
 // Short enough that the server gives up before the app does.
 const TIMEOUT = 8 * SECOND;
 
+/** Nodemailer's errors name the recipient, and errors end up in the logs. */
+function throwWithoutAddress(error: unknown): never {
+  const { code, responseCode } = error as { code?: string; responseCode?: number };
+  throw new Error(`Mail was not sent: ${JSON.stringify({ code, responseCode })}`);
+}
+
 export function createSmtpMailer(url: string, from: string): Mailer {
   const server = new URL(url);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
@@ -19,7 +25,9 @@ export function createSmtpMailer(url: string, from: string): Mailer {
 
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .catch(throwWithoutAddress);
     },
   };
 }
