@@ -29,3 +29,22 @@ export type Message<Time = Instant> = MessageContent & {
 };
 
 export type MessageOf<Type extends Message['type']> = Extract<Message, { type: Type }>;
+
+/** The rules hold members to this prefix, so nobody can take an id that the server will need. */
+export function textMessageId(uuid: string): string {
+  return `text-${uuid}`;
+}
+
+export type NewText = Pick<Message, 'id' | 'matchId' | 'senderId' | 'body'>;
+
+export type SendStatus = 'sending' | 'sent' | 'failed';
+
+/** A member's own message as the phone keeps it, until it comes back with the chat. */
+export type OutboxEntry = NewText & { writtenAt: Instant; status: SendStatus };
+
+/** Exists once the member has opened the chat. `readUpTo` is a `sentAt`, never the phone's time. */
+export type ReadMark = { userId: string; matchId: string; readUpTo: Instant };
+
+export function readMarkId(userId: string, matchId: string): string {
+  return `${userId}_${matchId}`;
+}

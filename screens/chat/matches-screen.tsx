@@ -1,3 +1,98 @@
-export function MatchesScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { MoreToLoad } from '@/components/chat/more-to-load';
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Heading } from '@/components/ui/heading';
+import { Column } from '@/components/ui/layout';
+import { Loaded } from '@/components/ui/loaded';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
+import { matchListRows, type MatchListRow } from '@/core/chat/matchList';
+import { useIsOnline } from '@/domains/app/connection';
+import { useNow } from '@/domains/app/useNow';
+import { useMatchHistory } from '@/domains/matches/useMatches';
+
+import { MatchItem } from './match-item';
+
+function renderRow({ item }: { item: MatchListRow }) {
+  if (item.type === 'heading') {
+    return (
+      <Text variant="eyebrow" tone="muted" role="heading" style={styles.heading}>
+        {item.title}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.match}>
+      <MatchItem match={item.match} />
+    </View>
+  );
 }
+
+function Opening() {
+  const isOnline = useIsOnline();
+  return (
+    <Column gap="lg">
+      <Heading
+        eyebrow="Matches"
+        title="Your tables"
+        message="Agree on a place and a time, then go."
+      />
+      {!isOnline && (
+        <Banner
+          tone="muted"
+          icon="cloud-offline"
+          message="Offline. This list may be out of date."
+        />
+      )}
+    </Column>
+  );
+}
+
+function NoMatches() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="chatbubbles"
+      title="No matches yet"
+      message="When a slot of yours fits someone’s, your chat opens here."
+      action={{ label: 'Post a slot', onPress: () => navigation.navigate('SlotEditor') }}
+    />
+  );
+}
+
+export function MatchesScreen() {
+  const matches = useMatchHistory();
+  const now = useNow();
+
+  if (!matches.data?.length) {
+    return (
+      <Screen edges={[]}>
+        <Opening />
+        <Loaded from={matches}>{() => <NoMatches />}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <FlashList
+      data={matchListRows(matches.data, now)}
+      renderItem={renderRow}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={Opening}
+      ListFooterComponent={matches.older && <MoreToLoad what="older matches" {...matches.older} />}
+      onEndReached={matches.older?.load}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.gutter },
+  heading: { paddingTop: space.xl },
+  match: { paddingTop: space.md },
+});

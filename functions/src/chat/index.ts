@@ -1,3 +1,16 @@
-import type { Feature } from '@/functions/src/platform/feature';
+import { onWrite, type Feature } from '@/functions/src/platform/feature';
 
-export const chat = { triggers: {} } satisfies Feature;
+import { keepLastMessage } from './lastMessage';
+import type { StoredMessage } from './messages';
+
+export const chat = {
+  triggers: {
+    onMessageWritten: onWrite<StoredMessage>(
+      'matches/{matchId}/messages/{messageId}',
+      async (backend, { before, after }) => {
+        const message = after ?? before;
+        if (message) await keepLastMessage(backend, message.matchId);
+      },
+    ),
+  },
+} satisfies Feature;

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { themedStyles } from '@/constants/theme';
+import { space } from '@/constants/tokens';
+import type { MessageOf } from '@/core/model/message';
+
+const EVENTS = {
+  matched: { icon: 'sparkles', tone: 'primary' },
+  confirmed: { icon: 'checkmark-circle', tone: 'success' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+} as const;
+
+export function DaySeparator({ day }: { day: string }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.centered}>
+      <View style={styles.rule} />
+      <Text variant="eyebrow" tone="muted" role="heading">
+        {day}
+      </Text>
+      <View style={styles.rule} />
+    </Row>
+  );
+}
+
+export function SystemLine({ message }: { message: MessageOf<'system'> }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.centered}>
+      <Pill label={message.body} {...EVENTS[message.payload.event]} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  centered: { justifyContent: 'center', paddingVertical: space.xs },
+  rule: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+}));

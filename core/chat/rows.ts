@@ -1,0 +1,97 @@
+import { formatISO } from 'date-fns';
+
+import type { Message, MessageOf, OutboxEntry, SendStatus } from '@/core/model/message';
+import { MINUTE } from '@/core/time/durations';
+import type { CalendarDate, Instant } from '@/core/time/types';
+
+type Bubble = { senderId: string; body: string; startsGroup: boolean; endsGroup: boolean };
+
+/** Everything that a chat's thread shows, one row each. */
+export type ChatRow = { id: string; at: Instant } & (
+  | { type: 'day'; date: CalendarDate }
+  | ({ type: 'incoming' } & Bubble)
+  | ({ type: 'outgoing'; status: SendStatus } & Bubble)
+  | { type: 'proposal'; message: MessageOf<'time' | 'place'> }
+  | { type: 'game'; message: MessageOf<'ladder' | 'balance'> }
+  | { type: 'system'; message: MessageOf<'system'> }
+);
+
+export type RowOf<Type extends ChatRow['type']> = Extract<ChatRow, { type: Type }>;
+
+type Thread = {
+  userId: string;
+  /** Newest first. */
+  messages: Message[];
+  outbox: OutboxEntry[];
+  blockedIds: string[];
+};
+
+/** A longer silence starts a new group of bubbles. */
+const GROUP_GAP = 5 * MINUTE;
+
+const ALONE = { startsGroup: true, endsGroup: true };
+
+function messageRow(message: Message, userId: string): ChatRow {
+  const { id, sentAt: at, senderId, body } = message;
+  switch (message.type) {
+    case 'text':
+      return senderId === userId
+        ? { type: 'outgoing', id, at, senderId, body, status: 'sent', ...ALONE }
+        : { type: 'incoming', id, at, senderId, body, ...ALONE };
+    case 'time':
+    case 'place':
+      return { type: 'proposal', id, at, message };
+    case 'ladder':
+    case 'balance':
+      return { type: 'game', id, at, message };
+    case 'system':
+      return { type: 'system', id, at, message };
+  }
+}
+
+function outboxRow({ id, writtenAt, senderId, body, status }: OutboxEntry): ChatRow {
+  return { type: 'outgoing', id, at: writtenAt, senderId, body, status, ...ALONE };
+}
+
+function withDays(rows: ChatRow[]): ChatRow[] {
+  let lastDate = '';
+  return rows.flatMap((row): ChatRow[] => {
+    const date = formatISO(row.at, { representation: 'date' });
+    // An unsent message from yesterday stands last, and must not bring yesterday back.
+    if (date <= lastDate) return [row];
+    lastDate = date;
+    return [{ type: 'day', id: `day/${date}`, at: row.at, date }, row];
+  });
+}
+
+function isBubble(row: ChatRow | undefined) {
+  return row?.type === 'incoming' || row?.type === 'outgoing';
+}
+
+function areGrouped(above: ChatRow | undefined, below: ChatRow | undefined): boolean {
+  if (!isBubble(above) || !isBubble(below) || below.at - above.at > GROUP_GAP) return false;
+  if (above.type === 'outgoing' && below.type === 'outgoing') {
+    // One mark speaks for a whole group, and each failed message needs its own Retry.
+    return above.status === below.status && above.status !== 'failed';
+  }
+  return above.senderId === below.senderId;
+}
+
+function withGroups(rows: ChatRow[]): ChatRow[] {
+  return rows.map((row, index) => {
+    if (!isBubble(row)) return row;
+    const startsGroup = !areGrouped(rows[index - 1], row);
+    return { ...row, startsGroup, endsGroup: !areGrouped(row, rows[index + 1]) };
+  });
+}
+
+/** The thread from top to bottom: what the server has, then what only this phone has. */
+export function chatRows({ userId, messages, outbox, blockedIds }: Thread): ChatRow[] {
+  const arrivedIds = new Set(messages.map(({ id }) => id));
+  const arrived = messages
+    .filter(({ type, senderId }) => type === 'system' || !blockedIds.includes(senderId))
+    .map((message) => messageRow(message, userId))
+    .reverse();
+  const waiting = outbox.filter(({ id }) => !arrivedIds.has(id)).map(outboxRow);
+  return withGroups(withDays([...arrived, ...waiting]));
+}

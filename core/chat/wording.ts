@@ -1,0 +1,49 @@
+import { uniq } from 'es-toolkit';
+
+import { partnersOf, personIn, stateAt, type Match } from '@/core/model/match';
+import { SYSTEM_SENDER } from '@/core/model/message';
+import { tidyLine } from '@/core/text/tidy';
+import type { Instant } from '@/core/time/types';
+
+const STATES = {
+  proposed: { label: 'Planning', tone: 'primary' },
+  confirmed: { label: 'Confirmed', tone: 'success' },
+  done: { label: 'Done', tone: 'muted' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+} as const;
+
+export function describeState(match: Match, now: Instant) {
+  return STATES[stateAt(match, now)];
+}
+
+export function partnerNames(match: Match, userId: string): string {
+  return partnersOf(match, userId)
+    .map(({ displayName }) => displayName)
+    .join(', ');
+}
+
+/** A partner's team, with their company if it isn't the reader's. A former member has none. */
+export function describeTeam(match: Match, partnerId: string, userId: string): string | undefined {
+  const card = match.cards[partnerId];
+  if (!card) return undefined;
+  const isColleague = card.companyId === match.cards[userId]?.companyId;
+  return isColleague ? card.team : `${card.team} at ${card.companyName}`;
+}
+
+export function partnerTeams(match: Match, userId: string): string {
+  const teams = partnersOf(match, userId).flatMap(
+    ({ id }) => describeTeam(match, id, userId) ?? [],
+  );
+  return uniq(teams).join(', ');
+}
+
+/** The chat's last message on one line. */
+export function previewOf(match: Match, userId: string, blockedIds: string[]): string {
+  if (!match.lastMessage) return 'No messages yet';
+  const { senderId } = match.lastMessage;
+  const line = tidyLine(match.lastMessage.body);
+  if (blockedIds.includes(senderId)) return 'Message hidden';
+  if (senderId === userId) return `You: ${line}`;
+  if (senderId === SYSTEM_SENDER || match.memberIds.length === 2) return line;
+  return `${personIn(match, senderId).displayName}: ${line}`;
+}

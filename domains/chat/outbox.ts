@@ -1,0 +1,51 @@
+import type { OutboxEntry, SendStatus } from '@/core/model/message';
+import { Refusal } from '@/core/refusal';
+import { DAY } from '@/core/time/durations';
+import { createOutboxStore } from '@/storage/outboxStore';
+import type { StoredValue } from '@/storage/storedValue';
+
+/** So many of the longest messages still fit in the 2 MB that Android can read as one value. */
+const MAX_UNSENT = 250;
+
+/** How long a sent message waits for its chat to be opened online again. */
+const KEEP_SENT_FOR = 14 * DAY;
+
+export function countUnsent(entries: OutboxEntry[]): number {
+  return entries.filter(({ status }) => status !== 'sent').length;
+}
+
+/** The member's own messages, from the tap on Send until they come back with their chat. */
+export function createOutbox(stored: StoredValue<OutboxEntry[]>) {
+  const { store, update, restore } = createOutboxStore(stored);
+
+  return {
+    store,
+    restore,
+
+    add: (message: Omit<OutboxEntry, 'status'>) =>
+      update((entries) => {
+        if (countUnsent(entries) >= MAX_UNSENT) {
+          const reason = `${MAX_UNSENT} messages are still unsent. Connect to send those first.`;
+          throw new Refusal('resource-exhausted', reason);
+        }
+        const longAgo = message.writtenAt - KEEP_SENT_FOR;
+        const kept = entries.filter(
+          ({ status, writtenAt }) => status !== 'sent' || writtenAt > longAgo,
+        );
+        return [...kept, { ...message, status: 'sending' }];
+      }),
+
+    setStatus: (id: string, status: SendStatus) =>
+      update((entries) => entries.map((entry) => (entry.id === id ? { ...entry, status } : entry))),
+
+    discard: (id: string) => update((entries) => entries.filter((entry) => entry.id !== id)),
+
+    /** For when the server has shown a chat, which then holds all that was sent to it. */
+    forgetSent: (matchId: string) =>
+      update((entries) =>
+        entries.filter((entry) => entry.matchId !== matchId || entry.status !== 'sent'),
+      ),
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;

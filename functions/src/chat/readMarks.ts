@@ -1,0 +1,4 @@
+import type { ReadMark } from '@/core/model/message';
+import { collection } from '@/functions/src/platform/collections';
+
+export const readMarksIn = collection<ReadMark>('readMarks');

@@ -1,0 +1,70 @@
+import { ScrollView, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Composer } from '@/components/chat/composer';
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { themedStyles } from '@/constants/theme';
+import { space } from '@/constants/tokens';
+import type { Match } from '@/core/model/match';
+import { useIsOnline } from '@/domains/app/connection';
+import { useDraft } from '@/domains/chat/useDraft';
+
+/** The only part that reads the draft, so typing renders nothing else. */
+function DraftComposer({ matchId }: { matchId: string }) {
+  const { text, change, send } = useDraft(matchId);
+  return <Composer text={text} onChange={change} onSend={send} />;
+}
+
+export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolean }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const isOpen = match.state !== 'cancelled';
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}
+    >
+      {isOpen && !isOnline && (
+        <View style={styles.gutter}>
+          <Banner
+            tone="lunch"
+            icon="cloud-offline"
+            message="Offline — messages will send when connected."
+          />
+        </View>
+      )}
+      {isOpen && isOnline && !isTyping && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.gutter, styles.actions]}
+        ></ScrollView>
+      )}
+      {isOpen ? (
+        <DraftComposer matchId={match.id} />
+      ) : (
+        <Text variant="callout" tone="muted" centered style={styles.closed}>
+          This chat closed when the match was cancelled.
+        </Text>
+      )}
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: {
+    gap: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  gutter: { paddingHorizontal: space.lg },
+  actions: { gap: space.sm },
+  closed: { padding: space.md },
+}));

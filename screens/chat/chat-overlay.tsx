@@ -1,0 +1,59 @@
+import { Button } from '@/components/ui/button';
+import { LinkRow, RowGroup } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { isUpcoming, partnersOf, type Match } from '@/core/model/match';
+import { useNow } from '@/domains/app/useNow';
+import { useAccount } from '@/domains/session/account';
+import { SafetySheet } from '@/screens/safety/safety-sheet';
+import { CancelMatchDialog } from '@/screens/slots/cancel-match-dialog';
+
+/** What can cover a chat. There is one at most, as iOS shows one modal at a time. */
+export type Overlay =
+  { type: 'menu' } | { type: 'cancel' } | { type: 'safety'; userId: string; messageId?: string };
+
+type Props = { match: Match; onOpen: (overlay: Overlay) => void; onClose: () => void };
+
+function ChatMenu({ match, onOpen, onClose }: Props) {
+  const { userId } = useAccount();
+  const now = useNow();
+  return (
+    <Sheet title="Chat options" onClose={onClose}>
+      <RowGroup>
+        {partnersOf(match, userId).map(({ id, displayName }) => (
+          <LinkRow
+            key={id}
+            icon="shield-checkmark"
+            label={displayName}
+            detail="Block or report"
+            onPress={() => onOpen({ type: 'safety', userId: id })}
+          />
+        ))}
+      </RowGroup>
+      {isUpcoming(match, now) && (
+        <Button
+          label="Cancel the match"
+          variant="danger"
+          onPress={() => onOpen({ type: 'cancel' })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function ChatOverlay({ overlay, match, onOpen, onClose }: Props & { overlay: Overlay }) {
+  switch (overlay.type) {
+    case 'menu':
+      return <ChatMenu match={match} onOpen={onOpen} onClose={onClose} />;
+    case 'cancel':
+      return <CancelMatchDialog match={match} onClose={onClose} />;
+    case 'safety':
+      return (
+        <SafetySheet
+          match={match}
+          userId={overlay.userId}
+          messageId={overlay.messageId}
+          onClose={onClose}
+        />
+      );
+  }
+}

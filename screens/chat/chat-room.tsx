@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/layout';
+import { partnerNames } from '@/core/chat/wording';
+import type { Match } from '@/core/model/match';
+import { useAccount } from '@/domains/session/account';
+
+import { ChatFooter } from './chat-footer';
+import { ChatOverlay, type Overlay } from './chat-overlay';
+import { Thread } from './thread';
+
+export function ChatRoom({ match }: { match: Match }) {
+  const navigation = useNavigation();
+  const title = partnerNames(match, useAccount().userId);
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const [overlay, setOverlay] = useState<Overlay>();
+
+  const open = useCallback((next: Overlay) => {
+    Keyboard.dismiss();
+    setOverlay(next);
+  }, []);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: () => (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Chat options"
+          onPress={() => open({ type: 'menu' })}
+        />
+      ),
+    });
+  }, [navigation, open, title]);
+
+  return (
+    <Column fill>
+      <Thread match={match} onOpen={open} />
+      <ChatFooter match={match} isTyping={isTyping} />
+      {overlay && (
+        <ChatOverlay
+          match={match}
+          overlay={overlay}
+          onOpen={open}
+          onClose={() => setOverlay(undefined)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,68 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IncomingMessage } from '@/components/chat/incoming-message';
+import { OutgoingMessage } from '@/components/chat/outgoing-message';
+import { DaySeparator, SystemLine } from '@/components/chat/thread-lines';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
+import type { ChatRow, RowOf } from '@/core/chat/rows';
+import { personIn, type Match } from '@/core/model/match';
+import { formatDay } from '@/core/time/format';
+import { useNow } from '@/domains/app/useNow';
+import { useFailedMessages } from '@/domains/chat/useFailedMessages';
+
+import type { Overlay } from './chat-overlay';
+
+type Props = { row: ChatRow; match: Match; onOpen: (overlay: Overlay) => void };
+
+function Day({ row }: { row: RowOf<'day'> }) {
+  return <DaySeparator day={formatDay(row.date, useNow())} />;
+}
+
+function OwnMessage({ row }: { row: RowOf<'outgoing'> }) {
+  const { retry, discard } = useFailedMessages();
+  return (
+    <OutgoingMessage row={row} onRetry={() => retry(row.id)} onDiscard={() => discard(row.id)} />
+  );
+}
+
+function RowContent({ row, match, onOpen }: Props) {
+  switch (row.type) {
+    case 'day':
+      return <Day row={row} />;
+    case 'incoming':
+      return (
+        <IncomingMessage
+          row={row}
+          sender={personIn(match, row.senderId)}
+          showsName={match.memberIds.length > 2 || !match.cards[row.senderId]}
+          onSafety={() => onOpen({ type: 'safety', userId: row.senderId, messageId: row.id })}
+        />
+      );
+    case 'outgoing':
+      return <OwnMessage row={row} />;
+    case 'proposal':
+      return <Text>{row.message.body}</Text>;
+    case 'game':
+      return <Text>{row.message.body}</Text>;
+    case 'system':
+      return <SystemLine message={row.message} />;
+  }
+}
+
+/** Rows are built anew for each message that comes, so they are compared by value. */
+export const ThreadRow = memo(function ThreadRow(props: Props) {
+  const continuesGroup = 'startsGroup' in props.row && !props.row.startsGroup;
+  return (
+    <View style={[styles.row, continuesGroup && styles.joined]}>
+      <RowContent {...props} />
+    </View>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingTop: space.md },
+  joined: { paddingTop: 2 },
+});

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { MoreToLoad } from '@/components/chat/more-to-load';
+import { PartnerCards } from '@/components/chat/partner-cards';
+import { ThreadList } from '@/components/chat/thread-list';
+import { Column } from '@/components/ui/layout';
+import type { Match } from '@/core/model/match';
+import { useMarkAsRead } from '@/domains/chat/useReadMarks';
+import { useThread } from '@/domains/chat/useThread';
+import { useBlockedIds } from '@/domains/safety/useBlockedIds';
+import { useAccount } from '@/domains/session/account';
+
+import type { Overlay } from './chat-overlay';
+import { ThreadRow } from './thread-row';
+
+type Props = { match: Match; onOpen: (overlay: Overlay) => void };
+
+export function Thread({ match, onOpen }: Props) {
+  const { userId } = useAccount();
+  const blockedIds = useBlockedIds();
+  const isFocused = useIsFocused();
+  const { rows, history } = useThread(match.id);
+  useMarkAsRead(match.id, isFocused ? history.data?.[0]?.sentAt : undefined);
+
+  const missing = history.data ? history.older : { ...history, load: history.retry };
+  const header = missing ? (
+    <MoreToLoad what="earlier messages" load={missing.load} hasFailed={missing.hasFailed} />
+  ) : (
+    <PartnerCards
+      match={match}
+      userId={userId}
+      blockedIds={blockedIds}
+      onSafety={(partnerId) => onOpen({ type: 'safety', userId: partnerId })}
+    />
+  );
+
+  return (
+    <ThreadList
+      // The list starts from its end only when it mounts, so it mounts again with the messages.
+      key={history.data ? 'loaded' : 'loading'}
+      rows={rows}
+      renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
+      header={header}
+      footer={<Column gap="md"></Column>}
+      onTopReached={history.older?.load}
+    />
+  );
+}

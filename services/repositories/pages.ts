@@ -1,0 +1,48 @@
+import {
+  getDocsFromServer,
+  limit,
+  query,
+  startAfter,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+
+import type { Page } from '@/core/pages';
+import { queryFeed, type Feed } from '@/services/firebase/feeds';
+
+/** A list too long to read at once: its latest page is live, and older ones are read on demand. */
+export type Pages<Item> = {
+  latest: Feed<Page<Item>>;
+  readAfter: (item: Item) => Promise<Page<Item>>;
+};
+
+type List<Item> = {
+  key: string;
+  newestFirst: Query;
+  pageSize: number;
+  read: (docs: QueryDocumentSnapshot[]) => Item[];
+  /** An item's values for the fields that the query is ordered by. */
+  cursorOf: (item: Item) => unknown[];
+};
+
+export function pagesOf<Item>(list: List<Item>): Pages<Item> {
+  const { key, newestFirst, pageSize, read, cursorOf } = list;
+  const onePage = query(newestFirst, limit(pageSize));
+  const { watch } = queryFeed(key, onePage, (doc) => doc);
+  const pageOf = (docs: QueryDocumentSnapshot[]) => ({
+    items: read(docs),
+    hasOlder: docs.length === pageSize,
+  });
+
+  return {
+    latest: {
+      key,
+      watch: (onReading, onError) =>
+        watch(({ data, isCurrent }) => onReading({ data: pageOf(data), isCurrent }), onError),
+    },
+    async readAfter(item) {
+      const { docs } = await getDocsFromServer(query(onePage, startAfter(...cursorOf(item))));
+      return pageOf(docs);
+    },
+  };
+}
