@@ -5,8 +5,8 @@ import { distanceM, type Position } from '@/core/geo/position';
 import type { Region } from '@/core/map/region';
 import type { Office } from '@/core/model/company';
 
-/** As "Near Kaivokatu 8" in "Central Helsinki". `area` is null where no map is bundled. */
-export type PlaceName = { title: string; area: string | null };
+/** As "Near Kaivokatu 8" in "Central Helsinki". */
+export type PlaceName = { title: string; area: string };
 
 type Named = Position & { name: string };
 
@@ -36,7 +36,7 @@ function landmarksOf(region: Region): Named[] {
 
 export function namePlace(position: Position, offices: Office[], regions: Region[]): PlaceName {
   const region = regions.find(({ bounds }) => contains(bounds, position));
-  const area = region?.name ?? null;
+  const area = region?.name ?? 'No street map here. Matching works as usual.';
   const office = nearest(offices, position, AT_OFFICE_M);
   if (office) return { title: office.name, area };
 

@@ -1,6 +1,11 @@
+import { formatDistanceStrict } from 'date-fns';
+
 import type { LocationSource } from '@/core/model/user';
+import { MINUTE } from '@/core/time/durations';
+import type { Instant } from '@/core/time/types';
 
 import type { LocationProblem } from './fix';
+import type { OwnSpot } from './spot';
 
 export const SOURCE_NAMES: Record<LocationSource, string> = {
   manual: 'Pinned',
@@ -15,3 +20,10 @@ export const PROBLEM_MESSAGES: Record<LocationProblem, string> = {
   noFix: 'Your phone couldn’t find where it is.',
   poorFix: 'Your phone only knows roughly where it is.',
 };
+
+/** As "Confirmed 3 days ago" or "Updated just now". */
+export function describeAge({ source, locatedAt }: OwnSpot, now: Instant): string {
+  const verb = source === 'gps' ? 'Updated' : 'Confirmed';
+  if (now - locatedAt < MINUTE) return `${verb} just now`;
+  return `${verb} ${formatDistanceStrict(locatedAt, now, { roundingMethod: 'floor' })} ago`;
+}
