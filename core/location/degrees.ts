@@ -13,6 +13,8 @@ const FORMS = [
   `(?<side1>[NSEW]) ?(?<size1>${SIZE})(?:${BETWEEN})?(?<side2>[NSEW]) ?(?<size2>${SIZE})`,
 ].map((form) => new RegExp(`^${form}$`));
 
+const LABELLED = /^LAT(?:ITUDE)?[:= ]+(.+)(?:LONGITUDE|LONG?|LNG)[:= ]+(.+)$/;
+
 /** "60,17 24,94" has decimal commas. In "60.17,24.94" the comma parts the two. */
 function withDecimalPoints(text: string): string {
   return text.includes('.') ? text : text.replace(/(\d+),(\d+)/g, '$1.$2');
@@ -26,10 +28,10 @@ function angleOf(size: string, side: string): number {
 
 /** Reads two angles. The latitude comes first, unless their letters say otherwise. */
 export function positionInDegrees(text: string): Position | null {
-  const written = withDecimalPoints(text.toUpperCase());
+  const written = withDecimalPoints(text.toUpperCase().replace(LABELLED, '$1$2'));
   const found = FORMS.map((form) => form.exec(written)?.groups).find(Boolean);
   // Two bare whole numbers are coordinates half typed, and many kilometres off.
-  if (!found || !/[.°NSEW]/.test(written)) return null;
+  if (!found || !/[.°]/.test(written)) return null;
 
   const { size1 = '', side1 = '', size2 = '', side2 = '' } = found;
   const sides = side1 + side2;

@@ -1,7 +1,8 @@
 import type { Position } from '@/core/geo/position';
 
-const LAT = String.raw`(?<lat>-?\d+(?:\.\d+)?)`;
-const LNG = String.raw`(?<lng>-?\d+(?:\.\d+)?)`;
+// Only numbers with a fraction count, as "q=12,+5th+Avenue" and "geo:0,0" stand for addresses.
+const LAT = String.raw`(?<lat>-?\d+\.\d+)`;
+const LNG = String.raw`(?<lng>-?\d+\.\d+)`;
 const COMMA = String.raw`(?:,|%2C)(?:[+ ]|%20)*`;
 
 /** A link can hold both a marked place and the middle of the view, so the places come first. */
@@ -14,8 +15,7 @@ const PATTERNS = [
   `[?&]mlat=${LAT}&mlon=${LNG}`,
   `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${LAT}${COMMA}${LNG}`,
   `/(?:place|search)/${LAT}${COMMA}${LNG}`,
-  // Android writes "geo:0,0" before an address that has no coordinates.
-  `geo:(?!0,0\\?)${LAT},${LNG}`,
+  `geo:${LAT},${LNG}`,
   `[?&](?:ll|center)=${LAT}${COMMA}${LNG}`,
   `/@${LAT},${LNG}`,
   `#map=[\\d.]+/${LAT}/${LNG}`,

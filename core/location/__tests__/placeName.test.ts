@@ -1,0 +1,37 @@
+import { boundsAround } from '@/core/geo/bounds';
+import { namePlace } from '@/core/location/placeName';
+import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
+
+const { lng } = HELSINKI;
+const region = {
+  name: 'Downtown',
+  bounds: boundsAround(HELSINKI, 2000),
+  names: () => ({
+    places: [
+      ['Old Park', '', 'park', metresNorth(300).lat, lng],
+      ['Corner Café', '', 'food', HELSINKI.lat, lng],
+    ],
+    addresses: [['Kaivokatu', [['8', metresNorth(30).lat, lng]]]],
+  }),
+};
+const titleAt = (position, offices = []) => namePlace(position, offices, [region]).title;
+
+test('names a position by the nearest address, passing over places to eat', () => {
+  expect(namePlace(HELSINKI, [], [region])).toEqual({ title: 'Near Kaivokatu 8', area: 'Downtown' });
+});
+
+test('names it by a landmark where that is nearer', () => {
+  expect(titleAt(metresNorth(250))).toBe('Near Old Park');
+});
+
+test('prefers the company’s own name for an office', () => {
+  expect(titleAt(HELSINKI, [{ name: 'HQ', ...metresNorth(50) }])).toBe('HQ');
+});
+
+test('doesn’t name it after an office down the street', () => {
+  expect(titleAt(HELSINKI, [{ name: 'HQ', ...metresNorth(100) }])).toBe('Near Kaivokatu 8');
+});
+
+test('gives coordinates outside every region', () => {
+  expect(titleAt({ lat: -34.6037, lng: -58.3816 })).toBe('34.6037°\u00a0S, 58.3816°\u00a0W');
+});
