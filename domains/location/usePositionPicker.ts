@@ -16,7 +16,10 @@ export function usePositionPicker(start = DEFAULT_START, firstProblem?: Location
   const [query, setQuery] = useState('');
   const [problem, setProblem] = useState(firstProblem);
   const position = chosen ?? start;
-  const found = useMemo(() => (query.trim() ? findPlaces(query, position) : null), [query, position]);
+  const found = useMemo(
+    () => (query.trim() ? findPlaces(query, position) : null),
+    [query, position],
+  );
 
   function jumpTo(place: Position) {
     Keyboard.dismiss();

@@ -26,7 +26,12 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
 
   const footer = (
     <>
-      <Button label="Use my location" icon="navigate" pending={locate.isPending} onPress={locate.run} />
+      <Button
+        label="Use my location"
+        icon="navigate"
+        pending={locate.isPending}
+        onPress={locate.run}
+      />
       <Button
         label="Pick a spot on the map"
         variant="plain"

@@ -33,7 +33,15 @@ type Props = {
 };
 
 /** A whole screen: a map under a pin, which search, pasted coordinates and the phone can move. */
-export function PositionPicker({ start, problem, offices, confirmLabel, pending, onPick, children }: Props) {
+export function PositionPicker({
+  start,
+  problem,
+  offices,
+  confirmLabel,
+  pending,
+  onPick,
+  children,
+}: Props) {
   const picker = usePositionPicker(start, problem);
   const { position, found, locate } = picker;
   const { title, area } = usePlaceName(position);

@@ -38,7 +38,13 @@ export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
 
   return (
     <Screen
-      footer={<Button label="Pick another spot" icon="map" onPress={() => navigation.navigate('SpotPicker')} />}
+      footer={
+        <Button
+          label="Pick another spot"
+          icon="map"
+          onPress={() => navigation.navigate('SpotPicker')}
+        />
+      }
     >
       <Card>
         <PlaceMap position={spot.position} height={180} />
@@ -49,7 +55,12 @@ export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
         />
       </Card>
       <Column gap="sm">
-        <SegmentedControl label="Your spot" options={SOURCES} value={spot.source} onChange={switchTo} />
+        <SegmentedControl
+          label="Your spot"
+          options={SOURCES}
+          value={spot.source}
+          onChange={switchTo}
+        />
         {problem ? (
           <ProblemBanner problem={problem} advice="Your spot stays where it is." />
         ) : (

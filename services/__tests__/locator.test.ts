@@ -60,11 +60,14 @@ test('gives up on a fix after 15 seconds', async () => {
   expect(await fix).toBeNull();
 });
 
-test.each(['ERR_LOCATION_UNAVAILABLE', 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'])('has no fix after %s', async (code) => {
-  Location.getCurrentPositionAsync.mockRejectedValue(nativeError(code));
+test.each(['ERR_LOCATION_UNAVAILABLE', 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'])(
+  'has no fix after %s',
+  async (code) => {
+    Location.getCurrentPositionAsync.mockRejectedValue(nativeError(code));
 
-  expect(await locator.readFix()).toBeNull();
-});
+    expect(await locator.readFix()).toBeNull();
+  },
+);
 
 test('doesn’t hide a fault of the build', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(nativeError('ERR_NO_PERMISSION_IN_MANIFEST'));

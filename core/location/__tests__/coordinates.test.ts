@@ -1,10 +1,12 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { distanceM } from '@/core/geo/position';
 import { readCoordinates } from '@/core/location/coordinates';
 import { formatCoordinates } from '@/core/location/placeName';
 
-const at = (lat, lng) => ({ position: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) } });
+const at = (lat, lng) => ({
+  position: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) },
+});
 
 test.each([
   ['Google Maps', '60.1699, 24.9384'],

@@ -6,7 +6,10 @@ test('takes a fix that is good to 150 m', () => {
 });
 
 test('keeps a worse fix only as somewhere to open the map', () => {
-  expect(judgeFix({ position: HELSINKI, accuracyM: 151 })).toEqual({ problem: 'poorFix', near: HELSINKI });
+  expect(judgeFix({ position: HELSINKI, accuracyM: 151 })).toEqual({
+    problem: 'poorFix',
+    near: HELSINKI,
+  });
 });
 
 test('distrusts a fix of unknown accuracy', () => {

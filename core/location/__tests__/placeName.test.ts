@@ -17,7 +17,10 @@ const region = {
 const titleAt = (position, offices = []) => namePlace(position, offices, [region]).title;
 
 test('names a position by the nearest address, passing over places to eat', () => {
-  expect(namePlace(HELSINKI, [], [region])).toEqual({ title: 'Near Kaivokatu 8', area: 'Downtown' });
+  expect(namePlace(HELSINKI, [], [region])).toEqual({
+    title: 'Near Kaivokatu 8',
+    area: 'Downtown',
+  });
 });
 
 test('names it by a landmark where that is nearer', () => {

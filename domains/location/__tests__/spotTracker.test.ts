@@ -103,12 +103,15 @@ describe('opening the app', () => {
 });
 
 describe('with access withdrawn', () => {
-  test.each(['denied', 'blocked', 'servicesOff', 'approximate'])('%s is noticed before a refresh is due', async (problem) => {
-    locator.access = problem;
-    await openAfter(MINUTE);
+  test.each(['denied', 'blocked', 'servicesOff', 'approximate'])(
+    '%s is noticed before a refresh is due',
+    async (problem) => {
+      locator.access = problem;
+      await openAfter(MINUTE);
 
-    expect(prompt()).toEqual({ kind: 'noAccess', problem });
-  });
+      expect(prompt()).toEqual({ kind: 'noAccess', problem });
+    },
+  );
 
   test('opening the app shows no system prompt', async () => {
     locator.access = 'denied';

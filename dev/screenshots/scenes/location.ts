@@ -1,0 +1,68 @@
+import { DAY } from '@/core/time/durations';
+import type { Scene } from '@/dev/screenshots/scene';
+import { metresNorth } from '@/dev/testing/fixtures';
+
+const NEWCOMER = { lat: null, lng: null, timeZone: null, locatedAt: null };
+const OFFICES = [
+  { id: 'hq', name: 'Headquarters', lat: 60.1688, lng: 24.9455 },
+  { id: 'lab', name: 'Kaisaniemi Research and Design Workshops', lat: 60.1722, lng: 24.948 },
+];
+
+export const settingUpLocation: Scene = async ({ stage, signIn, tap, type, see, snap }) => {
+  await signIn(await stage.addMember(NEWCOMER));
+  await see('Where do you work?');
+  await snap('location-setup');
+  await tap('Use my location');
+  await see('Is this where you work?');
+  await snap('location-first-fix');
+  await tap('Pick another spot');
+  await snap('location-picker');
+  await type('Search or paste', 'aleksanterin');
+  await snap('location-search');
+  await type('Search or paste', 'Teheran-ro 152');
+  await snap('location-search-empty');
+  await type('Search or paste', 'https://maps.app.goo.gl/a1B2c3');
+  await snap('location-short-link');
+  await type('Search or paste', '37,5000° N, 127,0365° E');
+  await tap('Coordinates');
+  await snap('location-unmapped');
+};
+
+export const pickingWithLocationBlocked: Scene = async ({
+  page,
+  stage,
+  signIn,
+  tap,
+  see,
+  snap,
+}) => {
+  await page.goto(new URL('?location=blocked', page.url()).href);
+  await stage.addCompany({ offices: OFFICES });
+  await signIn(await stage.addMember(NEWCOMER));
+  await see('Headquarters');
+  await snap('location-setup-offices');
+  await tap('Use my location');
+  await see('Open settings');
+  await snap('location-picker-blocked');
+};
+
+export const movingWithThePhone: Scene = async ({ stage, signIn, tap, see, snap }) => {
+  await stage.addCompany({ offices: OFFICES });
+  const yesterday = { ...metresNorth(4200), locatedAt: Date.now() - DAY };
+  await signIn(await stage.addMember({ ...yesterday, locationSource: 'gps' }));
+  await see('Pin earlier spot');
+  await snap('location-moved');
+  await tap('Settings');
+  await tap('Your spot');
+  await see('Follow my phone');
+  await snap('location-spot');
+  await tap('Pin Headquarters');
+  await see('Confirmed just now');
+  await snap('location-spot-pinned');
+};
+
+export const confirmingAnOldSpot: Scene = async ({ stage, signIn, see, snap }) => {
+  await signIn(await stage.addMember({ locatedAt: Date.now() - 9 * DAY }));
+  await see('Yes, still here');
+  await snap('location-stale');
+};
