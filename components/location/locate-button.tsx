@@ -22,7 +22,7 @@ export function LocateButton({ pending, onPress }: { pending: boolean; onPress: 
 const useStyles = themedStyles((colors) => ({
   corner: {
     position: 'absolute',
-    right: space.md,
+    left: space.md,
     bottom: space.xxl,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
