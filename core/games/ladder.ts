@@ -23,7 +23,7 @@ export function laneAfter(lane: number, rung: number): number {
   return lane === rung + 1 ? rung : lane;
 }
 
-export function endOfLane(lane: number, rungs: number[]): number {
+function endOfLane(lane: number, rungs: number[]): number {
   return rungs.reduce(laneAfter, lane);
 }
 
@@ -60,14 +60,11 @@ function roleFrom(lane: number, { roles, rungs }: Pick<Ladder, 'roles' | 'rungs'
   return role;
 }
 
-/** One way down a ladder. A free lane has no member, so its role goes to nobody. */
-export type Descent = { start: number; end: number; userId: string | null; role: string };
-
-export function descentsOf(ladder: Ladder): Descent[] {
+/** Where each lane leads, the free ones too. */
+export function descentsOf(ladder: Ladder) {
   return range(ladder.roles.length).map((start) => ({
     start,
     end: endOfLane(start, ladder.rungs),
-    userId: ladder.assignments[start]?.userId ?? null,
     role: roleFrom(start, ladder),
   }));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Kind } from '@/core/model/slot';
 import { lineSchema } from '@/core/text/characters';
 import { nameKey } from '@/core/text/tidy';
 
@@ -11,3 +12,25 @@ const HOW_MANY = `A ladder takes ${MIN_ROLES} to ${MAX_ROLES} roles.`;
 export const roleSchema = lineSchema(24).refine((role) => nameKey(role) !== '', 'Enter a role.');
 
 export const rolesSchema = z.array(roleSchema).min(MIN_ROLES, HOW_MANY).max(MAX_ROLES, HOW_MANY);
+
+type RoleSet = { name: string; roles: string[] };
+
+const SMALL_JOBS: Record<Kind, string[]> = {
+  lunch: ['Picks the place', 'Books the table', 'Leads the way', 'Watches the clock'],
+  coffee: ['Gets the order', 'Finds the seats', 'Picks the pastry', 'Watches the clock'],
+};
+
+/** Ready suggestions, with a role for each player. */
+export function roleSetsFor(kind: Kind, playerCount: number): [RoleSet, ...RoleSet[]] {
+  const set = (name: string, roles: string[]) => ({ name, roles: roles.slice(0, playerCount) });
+  return [
+    set('Small jobs', SMALL_JOBS[kind]),
+    set('Who pays', ['Pays', 'Off the hook', 'Off the hook', 'Off the hook']),
+    set('Icebreakers', [
+      'Brings a fun fact',
+      'Asks the first question',
+      'Shares a local tip',
+      'Tells a joke',
+    ]),
+  ];
+}

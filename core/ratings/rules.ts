@@ -1,8 +1,12 @@
 import { partnersOf, stateAt, type Match } from '@/core/model/match';
+import type { Rating } from '@/core/model/rating';
 import { Refusal } from '@/core/refusal';
+import { DAY } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
 export const LOW_RATINGS_TO_FLAG = 3;
+
+const ASKED_FOR = 7 * DAY;
 
 export function isLow(stars: number): boolean {
   return stars === 1 || stars === 2;
@@ -23,4 +27,17 @@ export function subjectOf(match: Match, raterId: string, aboutId: string | null)
   }
   const [partnerId = null, ...others] = partnerIds;
   return others.length === 0 ? partnerId : aboutId;
+}
+
+/** The meals that Home asks about, the latest first. An older one can still be rated in its chat. */
+export function matchesToRate(matches: Match[], ratings: Rating[], now: Instant): Match[] {
+  const ratedIds = new Set(ratings.map(({ matchId }) => matchId));
+  return matches
+    .filter((match) => whyNotRatable(match, now) === null && !ratedIds.has(match.id))
+    .filter(({ meetsAt }) => now - meetsAt < ASKED_FOR)
+    .sort((a, b) => b.meetsAt - a.meetsAt);
+}
+
+export function describeStars(stars: number): string {
+  return stars === 1 ? '1 star' : `${stars} stars`;
 }

@@ -1,3 +1,52 @@
-export function RatingScreen() {
-  return null;
+import { useEffect } from 'react';
+
+import { LoadedScreen } from '@/components/games/loaded-screen';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import type { Match } from '@/core/model/match';
+import { describeStars, whyNotRatable } from '@/core/ratings/rules';
+import { useNow } from '@/domains/app/useNow';
+import { useMatch } from '@/domains/matches/useMatches';
+import { useOwnRating } from '@/domains/ratings/useOwnRating';
+import { useRatingForm } from '@/domains/ratings/useRatingForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { RatingEditor } from './rating-editor';
+
+export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
+  const { matchId } = route.params;
+  const form = useRatingForm(matchId);
+  const rating = useOwnRating(matchId).data;
+  const now = useNow();
+
+  // In an effect, so that the form's leave guard has let go by then.
+  useEffect(() => {
+    if (form.isSaved) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [form.isSaved, navigation]);
+
+  function closedWith(title: string, message: string) {
+    const action = { label: 'Go back', onPress: () => navigation.goBack() };
+    return (
+      <Screen>
+        <EmptyState icon="star" title={title} message={message} action={action} />
+      </Screen>
+    );
+  }
+
+  function contentFor(match: Match) {
+    if (rating && rating.clientId !== form.clientId) {
+      return closedWith(
+        'Already rated',
+        `You gave this ${match.kind} ${describeStars(rating.stars)}.`,
+      );
+    }
+    const obstacle = whyNotRatable(match, now);
+    return obstacle ? (
+      closedWith('Not open for rating', obstacle)
+    ) : (
+      <RatingEditor match={match} form={form} />
+    );
+  }
+
+  return <LoadedScreen from={useMatch(matchId)}>{contentFor}</LoadedScreen>;
 }

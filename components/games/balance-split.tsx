@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+
+import { AvatarStack } from '@/components/ui/avatar-stack';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { idsOn, optionOn } from '@/core/games/balance';
+import { SIDES, type BalanceAnswer, type BalanceOptions } from '@/core/model/games';
+import { personIn, type Match } from '@/core/model/match';
+
+import { SIDE_TONES } from './gameLook';
+import { SplitBar } from './split-bar';
+
+type Props = { match: Match; question: BalanceOptions; answers: BalanceAnswer[] };
+
+/** How a round came out, with who chose what under each end of the bar. */
+export function BalanceSplit({ match, question, answers }: Props) {
+  return (
+    <Column gap="md">
+      {answers.length > 0 && (
+        <SplitBar onA={idsOn('A', answers).length} onB={idsOn('B', answers).length} />
+      )}
+      <Row gap="lg" style={styles.sides}>
+        {SIDES.map((side) => {
+          const option = optionOn(side, question);
+          const people = idsOn(side, answers).map((userId) => personIn(match, userId));
+          const names = people.map(({ displayName }) => displayName).join(', ') || 'Nobody';
+          const textStyle = side === 'B' && styles.endText;
+          return (
+            <Column
+              key={side}
+              gap="xs"
+              fill
+              accessible
+              aria-label={`${option}: ${names}`}
+              style={side === 'B' && styles.end}
+            >
+              <Text variant="label" tone={SIDE_TONES[side]} style={textStyle}>
+                {option}
+              </Text>
+              <AvatarStack people={people} size={32} />
+              <Text variant="small" tone="muted" style={textStyle}>
+                {names}
+              </Text>
+            </Column>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
+  endText: { textAlign: 'right' },
+});

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import type { LadderResult } from '@/core/model/games';
+
+import { useLadderReveal } from './useLadderReveal';
+
+/** The members go down one after another. The free lanes are uncovered with the last of them. */
+export function useLadderRun({ id, assignments, roles }: LadderResult) {
+  const { skipsRun, markWatched } = useLadderReveal(id);
+  const [lane, setLane] = useState(0);
+  const runningLane = skipsRun ? roles.length : lane;
+
+  function finish() {
+    setLane(roles.length);
+    markWatched();
+  }
+
+  return {
+    runningLane,
+    isOver: runningLane === roles.length,
+    arrive: () => (lane + 1 < assignments.length ? setLane(lane + 1) : finish()),
+    finish,
+    canReplay: !skipsRun,
+    replay: () => setLane(0),
+  };
+}

@@ -1,0 +1,17 @@
+import type { Match } from '@/core/model/match';
+import { matchesToRate } from '@/core/ratings/rules';
+import { useServices } from '@/domains/app/services';
+import { useNow } from '@/domains/app/useNow';
+import { useLive } from '@/domains/live/useLive';
+import { MATCHES_A_PAGE, useMatches } from '@/domains/matches/useMatches';
+import { useAccount } from '@/domains/session/account';
+import { latestRatingsFeed } from '@/services/repositories/ratings';
+
+/** The recent meals that wait for the member's rating, the latest first. */
+export function useMatchesToRate(): Match[] {
+  const feed = latestRatingsFeed(useServices().firebase, useAccount().userId, MATCHES_A_PAGE);
+  const ratings = useLive(feed).data;
+  const matches = useMatches().data;
+  const now = useNow();
+  return matches && ratings ? matchesToRate(matches, ratings, now) : [];
+}

@@ -1,0 +1,47 @@
+import { CountdownRing } from '@/components/games/countdown-ring';
+import { SidePicker } from '@/components/games/side-picker';
+import { AvatarStack } from '@/components/ui/avatar-stack';
+import { Banner } from '@/components/ui/banner';
+import { Heading } from '@/components/ui/heading';
+import { Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { describeProgress } from '@/core/games/balance';
+import type { BalanceRound } from '@/core/model/games';
+import { personIn, type Match } from '@/core/model/match';
+import { useIsOnline } from '@/domains/app/connection';
+import { useOwnSide } from '@/domains/games/useRound';
+import { useRoundClock } from '@/domains/games/useRoundClock';
+
+type Props = { match: Match; round: BalanceRound };
+
+function Progress({ match, round }: Props) {
+  return (
+    <Row gap="md">
+      <CountdownRing timeLeft={useRoundClock(round)} />
+      <Column fill>
+        <Text variant="label">{describeProgress(round)}</Text>
+      </Column>
+      <AvatarStack people={round.answeredIds.map((userId) => personIn(match, userId))} size={32} />
+    </Row>
+  );
+}
+
+export function OpenRound({ match, round }: Props) {
+  const { side, pick } = useOwnSide(round);
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen footer={<Progress match={match} round={round} />}>
+      <Heading
+        eyebrow="This or that"
+        title={side ? 'Locked in' : 'Pick a side'}
+        message="Picks stay secret until everyone has answered or the time is up."
+      />
+      {!isOnline && (
+        <Banner tone="muted" icon="cloud-offline" message="You’re offline. Reconnect to play on." />
+      )}
+      <SidePicker question={round} picked={side} onPick={pick} />
+    </Screen>
+  );
+}
