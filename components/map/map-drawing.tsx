@@ -5,7 +5,7 @@ import { regions } from '@/assets/maps';
 import { MAP_FONT_SIZE } from '@/constants/mapPalette';
 import { toScreen, type Camera, type Size } from '@/core/map/camera';
 import { shareOfView } from '@/core/map/frames';
-import { placeLabels } from '@/core/map/labels';
+import { placeLabels, type Cover } from '@/core/map/labels';
 import type { Point } from '@/core/map/mercator';
 import { distanceRings } from '@/core/map/scale';
 import { sceneOf } from '@/core/map/scene';
@@ -24,6 +24,7 @@ const FOOTER_HEIGHT = 16;
 type Props = {
   camera: Camera;
   size: Size;
+  isCovered: Cover;
   /** How far it draws beyond the view, in points. A phone backs all of it with a bitmap. */
   margin?: number;
   /** The point of the world that distance rings go around, if not the camera's. */
@@ -33,6 +34,7 @@ type Props = {
 export const MapDrawing = memo(function MapDrawing({
   camera,
   size,
+  isCovered,
   margin = 0,
   ringsAround = camera,
 }: Props) {
@@ -42,11 +44,10 @@ export const MapDrawing = memo(function MapDrawing({
     shareOfView(scene.frames, size) < MIN_MAPPED_SHARE
       ? distanceRings(toScreen(ringsAround, camera, size), scene.metresPerPoint)
       : [];
-  const underPin = [0, 14, 28].map((up) => ({ x: size.width / 2, y: size.height / 2 - up }));
   const labels = placeLabels([...rings.map(({ label }) => label), ...scene.labels], {
     size: { ...size, height: size.height - FOOTER_HEIGHT },
     fontSize: MAP_FONT_SIZE.label,
-    keepClear: underPin,
+    isCovered,
   });
   const [width, height] = [size.width + 2 * margin, size.height + 2 * margin];
 

@@ -37,7 +37,10 @@ export function MapFrame({ metresPerPoint, children, style, ...props }: Props) {
       {size.width > 0 && size.height > 0 && children(size)}
       <View aria-hidden style={styles.footer}>
         <View style={note}>
-          <View style={[styles.bar, { width: barM / metresPerPoint, borderColor: ink }]} />
+          <View
+            testID="scale-bar"
+            style={[styles.bar, { width: barM / metresPerPoint, borderColor: ink }]}
+          />
           <Text {...text}>{describeDistance(barM)}</Text>
         </View>
         <View style={note}>

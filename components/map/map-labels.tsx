@@ -32,6 +32,7 @@ function Names({ labels, palette }: Props) {
     const { x, y } = textCenterOf(label);
     const text = {
       transform: `translate(${x} ${y}) rotate(${label.angle})`,
+      fontFamily: 'System',
       fontSize: MAP_FONT_SIZE.label,
       fontWeight: label.kind === 'street' ? '500' : '600',
       textAnchor: 'middle',

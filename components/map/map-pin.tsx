@@ -2,6 +2,10 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { useColors } from '@/constants/theme';
+import type { Cover } from '@/core/map/labels';
+
+export const isUnderPin: Cover = ({ x, y }, { width, height }) =>
+  Math.abs(x - width / 2) < 22 && y > height / 2 - 48 && y < height / 2 + 12;
 
 /** Its tip is the middle of its drawing, so centring the drawing puts the tip on the spot. */
 export function MapPin() {

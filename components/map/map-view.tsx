@@ -6,9 +6,10 @@ import { Column } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import type { Position } from '@/core/geo/position';
 import { metresPerPointOf, panned, zoomed, type Size } from '@/core/map/camera';
+import type { Cover } from '@/core/map/labels';
 
 import { MapFrame } from './map-frame';
-import { MapPin } from './map-pin';
+import { isUnderPin, MapPin } from './map-pin';
 import { MovingMap } from './moving-map';
 import { MARGIN, useMapCamera, type MapCamera } from './useMapCamera';
 import { useMapGestures } from './useMapGestures';
@@ -21,13 +22,26 @@ const NUDGES = [
   { name: 'west', label: 'Move the pin west', x: 40, y: 0 },
 ];
 
+const ZOOM_CORNER = { width: 64, height: 136 };
+
+const isCovered: Cover = (point, size) =>
+  isUnderPin(point, size) ||
+  (size.width - point.x < ZOOM_CORNER.width && size.height - point.y < ZOOM_CORNER.height);
+
 function DraggableMap({ camera, size }: { camera: MapCamera; size: Size }) {
   const gestures = useMapGestures(camera, size);
   const { live, drawn, rested } = camera;
   return (
     <GestureDetector gesture={gestures}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <MovingMap live={live} camera={drawn} ringsAround={rested} size={size} margin={MARGIN} />
+        <MovingMap
+          live={live}
+          camera={drawn}
+          ringsAround={rested}
+          size={size}
+          margin={MARGIN}
+          isCovered={isCovered}
+        />
       </View>
     </GestureDetector>
   );

@@ -6,7 +6,7 @@ import { cameraAt } from '@/core/map/camera';
 
 import { MapDrawing } from './map-drawing';
 import { MapFrame } from './map-frame';
-import { MapPin } from './map-pin';
+import { isUnderPin, MapPin } from './map-pin';
 
 const METRES_PER_POINT = 1.5;
 
@@ -24,7 +24,7 @@ export function PlaceMap({ position: { lat, lng }, height = 132 }: Props) {
     >
       {(size) => (
         <>
-          <MapDrawing camera={camera} size={size} />
+          <MapDrawing camera={camera} size={size} isCovered={isUnderPin} />
           <MapPin />
         </>
       )}

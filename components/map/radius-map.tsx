@@ -8,15 +8,25 @@ import { radius } from '@/constants/tokens';
 import type { Position } from '@/core/geo/position';
 import { describeDistance } from '@/core/geo/wording';
 import { cameraAt } from '@/core/map/camera';
+import type { Cover } from '@/core/map/labels';
 import { ringShare } from '@/core/map/radius';
 
 import { MapFrame } from './map-frame';
 import { MovingMap } from './moving-map';
 
-const HEIGHT = 232;
+const HEIGHT = 248;
 
 /** In points: enough to fill the view while the map zooms in by one step. */
 const MARGIN = 48;
+
+const SPOT_SIZE = 18;
+
+function underRingOrSpot(ringSize: number): Cover {
+  return ({ x, y }, { width, height }) => {
+    const fromSpot = Math.hypot(x - width / 2, y - height / 2);
+    return fromSpot < SPOT_SIZE || Math.abs(fromSpot - ringSize / 2) < 7;
+  };
+}
 
 type Props = { center: Position; radiusM: number };
 
@@ -25,10 +35,17 @@ export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
   const styles = useStyles();
   const ringSize = ringShare(radiusM) * HEIGHT;
   const metresPerPoint = (2 * radiusM) / ringSize;
-  const camera = useMemo(() => cameraAt({ lat, lng }, metresPerPoint), [lat, lng, metresPerPoint]);
+  const view = useMemo(
+    () => ({
+      camera: cameraAt({ lat, lng }, metresPerPoint),
+      isCovered: underRingOrSpot(ringSize),
+    }),
+    [lat, lng, metresPerPoint, ringSize],
+  );
+  const { camera } = view;
 
   // While the slider is dragged, the last drawing is scaled until there is time for the next.
-  const drawn = useDeferredValue(camera);
+  const drawn = useDeferredValue(view);
   const scale = useDerivedValue(() => withTiming(camera.scale));
   const live = useDerivedValue(() => ({ ...camera, scale: scale.get() }));
   const ring = useAnimatedStyle(() => ({ width: withTiming(ringSize) }));
@@ -41,7 +58,7 @@ export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
     >
       {(size) => (
         <>
-          <MovingMap live={live} camera={drawn} size={size} margin={MARGIN} />
+          <MovingMap live={live} {...drawn} size={size} margin={MARGIN} />
           <Animated.View testID="radius-ring" style={[styles.ring, ring]} />
           <View style={styles.spot} />
         </>
@@ -58,12 +75,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: colors.primary,
-    backgroundColor: tint(colors.primary, 0.08),
+    backgroundColor: tint(colors.primary, 0.06),
   },
   spot: {
     position: 'absolute',
-    width: 18,
-    height: 18,
+    width: SPOT_SIZE,
+    height: SPOT_SIZE,
     borderRadius: radius.pill,
     borderWidth: 3,
     borderColor: colors.knob,

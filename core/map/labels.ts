@@ -17,11 +17,11 @@ export type ScreenLabel = Point & {
 const BY_IMPORTANCE: ScreenLabel['kind'][] = [
   'distance',
   'station',
-  'district',
   'avenue',
-  'water',
+  'district',
   'park',
   'street',
+  'water',
   'landmark',
   'food',
 ];
@@ -36,7 +36,10 @@ const MAX_NAME_EMS = 15;
 const REPEAT_GAP = 260;
 const PLACE_GAP = 84;
 
-type Options = { size: Size; fontSize: number; keepClear: Point[] };
+/** Whether something on top of the map, such as a pin, hides a point of the view. */
+export type Cover = (point: Point, size: Size) => boolean;
+
+type Options = { size: Size; fontSize: number; isCovered: Cover };
 
 const hasBadge = ({ kind }: ScreenLabel) => BADGE_KINDS.some((badged) => badged === kind);
 
@@ -46,7 +49,7 @@ function emsOf(text: string): number {
 }
 
 function fitsItsShape({ kind, room }: ScreenLabel, width: number): boolean {
-  if (kind === 'street' || kind === 'avenue') return width <= room;
+  if (kind === 'street' || kind === 'avenue') return width * 0.85 <= room;
   const isArea = kind === 'park' || (kind === 'water' && room > 0);
   return !isArea || width * 0.7 <= room;
 }
@@ -79,12 +82,13 @@ function byImportance(a: ScreenLabel, b: ScreenLabel): number {
   return BY_IMPORTANCE.indexOf(a.kind) - BY_IMPORTANCE.indexOf(b.kind) || b.room - a.room;
 }
 
-/** The most important labels that lie wholly in view and touch neither each other nor `keepClear`. */
+/** The most important labels that can be seen whole and don't touch each other. */
 export function placeLabels(candidates: ScreenLabel[], options: Options): ScreenLabel[] {
-  const { size, fontSize, keepClear } = options;
+  const { size, fontSize, isCovered } = options;
   const isInView = ({ x, y }: Point) => Math.min(x, y, size.width - x, size.height - y) >= fontSize;
-  const taken = [...keepClear];
-  const isFree = (point: Point) => !taken.some((other) => isWithin(fontSize * 1.6, point, other));
+  const taken: Point[] = [];
+  const isFree = (point: Point) =>
+    !isCovered(point, size) && !taken.some((other) => isWithin(fontSize * 1.6, point, other));
 
   const placed: ScreenLabel[] = [];
   for (const label of candidates.filter(isInView).sort(byImportance)) {

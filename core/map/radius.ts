@@ -22,7 +22,7 @@ export function nearestStep(radiusM: number): number {
 /** The ring's share of the map's height. It grows with the radius while the map zooms out. */
 export function ringShare(radiusM: number): number {
   const progress = Math.log(radiusM / RADIUS_M.min) / Math.log(RADIUS_M.max / RADIUS_M.min);
-  return 0.66 + 0.26 * Math.sqrt(progress);
+  return 0.68 + 0.18 * Math.sqrt(progress);
 }
 
 export function describeRadius(radiusM: number): string {

@@ -8,7 +8,7 @@ import type { Point } from './mercator';
 const ROUND_DISTANCES_M = [5000, 2000, 1000, 500, 200, 100, 50, 20];
 
 const RINGS = 12;
-const MAX_RING_GAP = 90;
+const MAX_RING_GAP = 85;
 
 /** The longest round distance that fits in so many points. */
 export function roundDistanceWithin(points: number, metresPerPoint: number): number {

@@ -1,4 +1,4 @@
-import { maxBy, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, uniqBy } from 'es-toolkit';
 
 import { toDegrees } from '@/core/geo/position';
 import { toWorld, worldWidthM, type Point } from '@/core/map/mercator';
@@ -58,7 +58,7 @@ function turnedAlike(line: Line): Line {
 
 export function streetAnchors(streets: Street[], detail: Detail): Anchor[] {
   const unit = 1 / (tilesAcross(detail) * TILE_UNITS);
-  return [...Map.groupBy(streets, ({ name }) => name)].flatMap(([text, ways]) => {
+  return Object.entries(groupBy(streets, ({ name }) => name)).flatMap(([text, ways]) => {
     const kind = ways.some((way) => way.kind === 'avenue') ? 'avenue' : 'street';
     return joinLines(ways.map(({ line }) => turnedAlike(line)))
       .flatMap((line) => straightRuns(line.map(positionAt).map(toWorld), MAX_BEND * unit))

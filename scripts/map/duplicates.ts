@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { distanceM } from '@/core/geo/position';
 import { nameKey } from '@/core/text/tidy';
 
@@ -31,6 +33,6 @@ function mergeNamesakes(namesakes: Site[]): Site[] {
 
 /** A place is often mapped twice, as a point and as its building. What either knows is kept. */
 export function mergeDuplicates(sites: Site[]): Site[] {
-  const byName = Map.groupBy(sites, ({ kind, name }) => `${kind} ${nameKey(name)}`);
-  return [...byName.values()].flatMap(mergeNamesakes);
+  const byName = groupBy(sites, ({ kind, name }) => `${kind} ${nameKey(name)}`);
+  return Object.values(byName).flatMap(mergeNamesakes);
 }

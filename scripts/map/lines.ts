@@ -1,4 +1,4 @@
-import { windowed } from 'es-toolkit';
+import { groupBy, windowed } from 'es-toolkit';
 
 import type { Line, Vertex } from './feature';
 
@@ -16,7 +16,7 @@ export function endsOf<Item>(line: Item[]): [Item, Item] {
 
 /** OpenStreetMap holds a street or a coast in many short ways. This joins them head to tail. */
 export function joinLines(lines: Line[]): Line[] {
-  const byStart = Map.groupBy(lines, (line) => String(line[0]));
+  const byStart = groupBy(lines, (line) => String(line[0]));
   const ends = new Set(lines.map((line) => String(line.at(-1))));
   const unused = new Set(lines);
 
@@ -26,7 +26,7 @@ export function joinLines(lines: Line[]): Line[] {
     while (next) {
       unused.delete(next);
       joined.push(...next.slice(1));
-      next = byStart.get(String(joined.at(-1)))?.find((line) => unused.has(line));
+      next = byStart[String(joined.at(-1))]?.find((line) => unused.has(line));
     }
     return joined;
   }

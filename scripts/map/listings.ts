@@ -1,4 +1,4 @@
-import { maxBy, round, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, round, uniq, uniqBy } from 'es-toolkit';
 
 import { contains, type Bounds } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
@@ -15,7 +15,8 @@ const rounded = ({ lat, lng }: Position) => [round(lat, 5), round(lng, 5)] as co
 
 /** One entry a street, halfway along its longest stretch. */
 function listStreets(streets: Street[], bounds: Bounds): NamedPlace[] {
-  return [...Map.groupBy(streets, ({ name }) => name)].flatMap(([name, ways]): NamedPlace[] => {
+  const byName = groupBy(streets, ({ name }) => name);
+  return Object.entries(byName).flatMap(([name, ways]): NamedPlace[] => {
     const stretches = joinLines(ways.map(({ line }) => line)).map((line) =>
       line.map(positionAt).filter((position) => contains(bounds, position)),
     );
@@ -41,7 +42,7 @@ export function listNames({ streets, sites, addresses }: Survey, bounds: Bounds)
     kind,
     ...rounded(position),
   ]);
-  const byStreet = [...Map.groupBy(addresses, ({ street }) => street)];
+  const byStreet = Object.entries(groupBy(addresses, ({ street }) => street));
   return {
     places: [...listStreets(streets, bounds), ...places],
     addresses: byStreet.map(([street, houses]) => [street, listHouses(houses)]),

@@ -8,7 +8,7 @@ import { Refusal } from '@/core/refusal';
 import { layerOf, nameKindOf } from './classify';
 import { boundsOf, type OsmFeature } from './feature';
 
-/** Every region ships inside the app, at up to 100 kB for a square kilometre of dense city. */
+/** Every region ships inside the app, at about 120 kB for a square kilometre of dense city. */
 const MAX_AREA_KM2 = 100;
 
 /** A few far-off buildings come along with an extract, such as those of a campus's other site. */

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { relevance, wordsOf } from '@/core/text/wordSearch';
+import { relevance, termOfWord, wordsOf } from '@/core/text/wordSearch';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 import { aVenue } from '@/dev/testing/venues';
 
 import { rankResults, rankSuggestions } from '../rank';
-import { termOfWord, termsOfVenue, wordsOfVenue } from '../terms';
+import { termsOfVenue, wordsOfVenue } from '../terms';
 import { describeCategory } from '../wording';
 
 const namesFor = (query, venues) =>

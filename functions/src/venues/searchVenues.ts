@@ -1,7 +1,7 @@
-import { wordsOf } from '@/core/text/wordSearch';
+import { termOfWord, wordsOf } from '@/core/text/wordSearch';
 import { MINUTE } from '@/core/time/durations';
 import { rankResults, rankSuggestions } from '@/core/venues/rank';
-import { termOfKind, termOfWord } from '@/core/venues/terms';
+import { termOfKind } from '@/core/venues/terms';
 import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
 import { memberCall } from '@/functions/src/platform/calls';
 import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
