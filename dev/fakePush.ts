@@ -14,7 +14,10 @@ export class FakePush implements PushReceiver, PushSender {
   };
 
   send = (userId: string, payload: PushPayload) => {
-    this.sent.push({ userId, payload });
+    const isRetry = this.sent.some(
+      (sent) => sent.userId === userId && sent.payload.id === payload.id,
+    );
+    if (!isRetry) this.sent.push({ userId, payload });
     return Promise.resolve();
   };
 

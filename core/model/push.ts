@@ -20,6 +20,7 @@ type PushService = {
     listener: (payload: PushPayload) => void,
     onError: (error: unknown) => void,
   ) => () => void;
+  /** Does nothing when the member has had a payload with this id. */
   send: (userId: string, payload: PushPayload) => Promise<void>;
 };
 

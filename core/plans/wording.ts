@@ -1,10 +1,48 @@
-import { upperFirst } from 'es-toolkit';
+import { difference, upperFirst, without } from 'es-toolkit';
 
-import { partnersOf, type Match } from '@/core/model/match';
+import { personIn, type Match } from '@/core/model/match';
 import { listWords } from '@/core/text/listWords';
+import { formatDay, formatTime, formatWindow } from '@/core/time/format';
+import type { Instant } from '@/core/time/types';
+
+import type { Standing } from './standing';
+
+/** Who reads the words, when, and on which clock. */
+export type Reader = { userId: string; now: Instant; is24Hour: boolean };
+
+const SETTLED = {
+  agreed: 'Everyone has accepted',
+  replaced: 'Replaced by a newer proposal',
+  lapsed: 'Not accepted in time',
+  cancelled: 'The match was cancelled',
+};
+
+function namesOf(match: Match, userIds: string[]): string {
+  return listWords(userIds.map((id) => personIn(match, id).displayName));
+}
 
 /** As "Lunch with Kim and Lee". */
 export function describeMeal(match: Match, userId: string): string {
-  const names = partnersOf(match, userId).map(({ displayName }) => displayName);
-  return `${upperFirst(match.kind)} with ${listWords(names)}`;
+  return `${upperFirst(match.kind)} with ${namesOf(match, without(match.memberIds, userId))}`;
+}
+
+/** As "Tomorrow · 12:15", or with the shared window while no time is agreed. */
+export function describeWhen(
+  { date, meetTime, window }: Match,
+  { now, is24Hour }: Omit<Reader, 'userId'>,
+): string {
+  const time = meetTime
+    ? formatTime(meetTime, is24Hour)
+    : formatWindow(window.startTime, window.endTime, is24Hour);
+  return `${formatDay(date, now)} · ${time}`;
+}
+
+export function describeStanding(standing: Standing, match: Match, userId: string): string {
+  if (standing.status !== 'open') return SETTLED[standing.status];
+  const { acceptedBy } = standing;
+  if (acceptedBy.length === 0) return 'Nobody has accepted yet';
+  if (acceptedBy.includes(userId)) {
+    return `Waiting for ${namesOf(match, difference(match.memberIds, acceptedBy))}`;
+  }
+  return `${namesOf(match, acceptedBy)} ${acceptedBy.length === 1 ? 'has' : 'have'} accepted`;
 }

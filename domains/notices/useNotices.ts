@@ -1,1 +1,43 @@
-export function useNotices(): void {}
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/domains/app/services';
+import { useMatches } from '@/domains/matches/useMatches';
+import { useMember } from '@/domains/session/member';
+import { savePushToken } from '@/services/repositories/notices';
+
+import { reportUnlessDenied } from './reportUnlessDenied';
+import { useBanners } from './useBanners';
+import { useDestinations } from './useDestinations';
+import { usePushToken } from './usePushToken';
+import { useReminders } from './useReminders';
+
+function useSavedToken(token: string | null | undefined) {
+  const { firebase } = useServices();
+  const member = useMember();
+  // Only a change on this phone saves it, or a member's two phones would take turns for ever.
+  const save = useEffectEvent((pushToken: string | null) => {
+    if (pushToken === member.pushToken) return;
+    savePushToken(firebase, member.id, pushToken).catch(reportUnlessDenied);
+  });
+
+  useEffect(() => {
+    if (token !== undefined) save(token);
+  }, [token]);
+}
+
+function useTaps() {
+  const { notifier } = useServices();
+  const open = useEffectEvent(useDestinations().open);
+  useEffect(() => notifier.onTap((destination) => open(destination)), [notifier]);
+}
+
+export function useNotices(): void {
+  const { data: matches } = useMatches();
+  // The phone asks once there is something to hear about, when the reason is plain.
+  const token = usePushToken(Boolean(matches?.length));
+
+  useSavedToken(token);
+  useBanners(Boolean(token));
+  useReminders(matches, token);
+  useTaps();
+}

@@ -6,6 +6,7 @@ import {
   limit,
   onSnapshot,
   query,
+  updateDoc,
   where,
   writeBatch,
   type Firestore,
@@ -62,6 +63,11 @@ export function watchInbox(firebase: Firebase, listener: Listener, onError: OnEr
     stopAuth();
     stopInbox?.();
   };
+}
+
+/** Nobody waits for this write, so it may take until the phone is online. */
+export function savePushToken({ db }: Firebase, userId: string, pushToken: string | null) {
+  return updateDoc(doc(db, 'users', userId), { pushToken });
 }
 
 export async function loadMatch({ db }: Firebase, matchId: string) {

@@ -1,3 +1,13 @@
-import type { Feature } from '@/functions/src/platform/feature';
+import { onWrite, type Feature } from '@/functions/src/platform/feature';
 
-export const notices = { triggers: {} } satisfies Feature;
+import { announceBatch, announceMatch, announceMessage } from './announce';
+import { retryEmails } from './emails';
+
+export const notices = {
+  triggers: {
+    announceMatch: onWrite('matches/{matchId}', announceMatch),
+    announceMessage: onWrite('matches/{matchId}/messages/{messageId}', announceMessage),
+    announceBatch: onWrite('matchBatches/{batchId}', announceBatch),
+  },
+  jobs: [retryEmails],
+} satisfies Feature;

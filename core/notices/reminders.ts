@@ -1,0 +1,29 @@
+import { compact } from 'es-toolkit';
+
+import type { Match } from '@/core/model/match';
+import { describeMeal, describeWhen, type Reader } from '@/core/plans/wording';
+import { MINUTE } from '@/core/time/durations';
+
+import type { Reminder } from './banner';
+
+const AHEAD = 15 * MINUTE;
+
+function reminderOf(match: Match, reader: Reader): Reminder {
+  const showsAt = match.meetsAt - AHEAD;
+  const plan = compact([describeWhen(match, { ...reader, now: showsAt }), match.venueName]);
+  return {
+    id: `reminder/${match.id}`,
+    title: describeMeal(match, reader.userId),
+    // A closed app hears of no cancellation, so the reminder can't vouch for the plan.
+    body: `${plan.join(' · ')}. Check that the plan still stands before you go.`,
+    destination: { screen: 'Chat', matchId: match.id },
+    showsAt,
+  };
+}
+
+export function remindersFor(matches: Match[], reader: Reader): Reminder[] {
+  return matches
+    .filter(({ state }) => state === 'confirmed')
+    .map((match) => reminderOf(match, reader))
+    .filter(({ showsAt }) => showsAt > reader.now);
+}

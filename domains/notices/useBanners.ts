@@ -1,0 +1,64 @@
+import { compact, debounce } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import type { PushPayload } from '@/core/model/push';
+import { bannerFor, newestOfEach, type News } from '@/core/notices/summary';
+import { useServices } from '@/domains/app/services';
+import type { Firebase } from '@/services/firebase/connection';
+import { loadMatch, loadMessage } from '@/services/repositories/notices';
+
+import { reportUnlessDenied } from './reportUnlessDenied';
+import { useDestinations } from './useDestinations';
+import { useReader } from './useReader';
+
+/** Notices that follow each other this closely make one banner. */
+const GATHERING_MS = 800;
+
+async function loadNews(firebase: Firebase, payload: PushPayload): Promise<News | undefined> {
+  if (payload.type === 'repeatPaused') return payload;
+  const match = await loadMatch(firebase, payload.matchId);
+  if (payload.type !== 'message') return match && { type: payload.type, match };
+  const message = await loadMessage(firebase, payload.matchId, payload.messageId);
+  return match && message && { type: 'message', match, message };
+}
+
+/** Shows what the server pushes, unless it is about the chat that is on screen. */
+export function useBanners(isAllowed: boolean): void {
+  const { firebase, notifier, push } = useServices();
+  const { isOpen } = useDestinations();
+  const readerNow = useReader();
+
+  const isInSight = useEffectEvent(
+    (payload: PushPayload) =>
+      AppState.currentState !== 'background' &&
+      'matchId' in payload &&
+      isOpen('Chat', payload.matchId),
+  );
+
+  useEffect(() => {
+    if (!isAllowed) return;
+    const gathered: PushPayload[] = [];
+    let isListening = true;
+
+    async function showGathered() {
+      const payloads = newestOfEach(gathered.splice(0)).filter((payload) => !isInSight(payload));
+      const news = await Promise.all(payloads.map((payload) => loadNews(firebase, payload)));
+      const banner = bannerFor(compact(news), readerNow());
+      if (banner && isListening) await notifier.show(banner);
+    }
+
+    const showSoon = debounce(() => void showGathered().catch(reportUnlessDenied), GATHERING_MS);
+    const stop = push.onMessage((payload) => {
+      if (isInSight(payload)) return;
+      gathered.push(payload);
+      showSoon();
+    }, reportUnlessDenied);
+
+    return () => {
+      isListening = false;
+      showSoon.cancel();
+      stop();
+    };
+  }, [firebase, isAllowed, notifier, push, readerNow]);
+}
