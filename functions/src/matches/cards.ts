@@ -28,13 +28,13 @@ function rewriteCards(db: Firestore, userId: string, refs: DocumentReference<Mat
 }
 
 /** Brings a member's card up to date in all their matches. */
-export async function refreshCards({ db }: Backend, userId: string): Promise<void> {
+export async function refreshCards(db: Firestore, userId: string): Promise<void> {
   const { docs } = await matchesIn(db).where('memberIds', 'array-contains', userId).select().get();
   const refs = docs.map(({ id }) => matchesIn(db).doc(id));
   await attemptEach(chunk(refs, MATCHES_A_TRANSACTION), (part) => rewriteCards(db, userId, part));
 }
 
-export async function followProfile(backend: Backend, { before, after }: Change<User>) {
+export async function followProfile({ db }: Backend, { before, after }: Change<User>) {
   if (!before || !after || isEqual(pick(before, ON_A_CARD), pick(after, ON_A_CARD))) return;
-  await refreshCards(backend, after.id);
+  await refreshCards(db, after.id);
 }

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { PlaceMap } from '@/components/map/place-map';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { agreedPlace } from '@/core/matches/plan';
+import type { Match } from '@/core/model/match';
+import { useAddToCalendar } from '@/domains/plans/useAddToCalendar';
+import { useDirections } from '@/domains/plans/useDirections';
+
+/** The pin of a confirmed plan, and the ways to take the plan along. */
+export function PlaceCard({ match }: { match: Match }) {
+  const position = agreedPlace(match)?.position;
+  const openDirections = useDirections(match);
+  const addToCalendar = useAddToCalendar(match);
+
+  return (
+    <>
+      <Text variant="title">{match.venueName}</Text>
+      {position && <PlaceMap position={position} height={104} />}
+      <Row wrap>
+        {openDirections && (
+          <Button
+            label="Directions"
+            icon="navigate"
+            compact
+            onPress={openDirections}
+            style={styles.button}
+          />
+        )}
+        <Button
+          label="Add to calendar"
+          icon="calendar"
+          variant="tinted"
+          compact
+          pending={addToCalendar.isPending}
+          onPress={addToCalendar.run}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,98 @@
+import { PlaceMap } from '@/components/map/place-map';
+import { Acceptances } from '@/components/plans/acceptances';
+import { lookOf } from '@/components/plans/standingLook';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useTimeFormat } from '@/components/ui/useTimeFormat';
+import type { Position } from '@/core/geo/position';
+import { personIn, type Match } from '@/core/model/match';
+import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
+import { canAccept, standingOfPlace, standingOfTime, type Standing } from '@/core/plans/standing';
+import { describeStanding } from '@/core/plans/wording';
+import { formatDay } from '@/core/time/format';
+import { useNow } from '@/domains/app/useNow';
+import { useAccept } from '@/domains/plans/useProposals';
+import { useAccount } from '@/domains/session/account';
+
+type Props = { match: Match; message: MessageOf<'time' | 'place'> };
+
+type CardProps = Props & { title: string; standing: Standing; position?: Position | null };
+
+function captionOf({ match, message: { senderId, type } }: Props, userId: string): string {
+  if (senderId === SYSTEM_SENDER) return 'The first time when everyone is free';
+  const sender = senderId === userId ? 'You' : personIn(match, senderId).displayName;
+  return type === 'time' ? `${sender} proposed a time` : `${sender} suggested a place`;
+}
+
+function ProposalCard({ match, message, title, standing, position }: CardProps) {
+  const { userId } = useAccount();
+  const accept = useAccept(match);
+  const look = lookOf(message.type, standing);
+  const stillCounts = standing.status === 'open' || standing.status === 'agreed';
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge {...look} />
+        <Column fill>
+          <Text variant="small" tone="muted">
+            {captionOf({ match, message }, userId)}
+          </Text>
+          <Text variant="heading" tone={stillCounts ? 'text' : 'muted'}>
+            {title}
+          </Text>
+        </Column>
+      </Row>
+      {position && standing.status === 'open' && <PlaceMap position={position} height={112} />}
+      <Row gap="md" wrap>
+        {stillCounts && (
+          <Acceptances
+            people={match.memberIds.map((id) => personIn(match, id))}
+            acceptedBy={standing.status === 'open' ? standing.acceptedBy : match.memberIds}
+          />
+        )}
+        <Text variant="small" tone="muted">
+          {describeStanding(standing, match, userId)}
+        </Text>
+      </Row>
+      {canAccept(standing, userId) && (
+        <Button
+          label="Accept"
+          spokenLabel={`Accept ${title}`}
+          compact
+          pending={accept.isPending}
+          onPress={() => accept.run(message.id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ProposalMessage(props: Props) {
+  const { match, message } = props;
+  const now = useNow();
+  const format = useTimeFormat();
+
+  if (message.type === 'time') {
+    const { time } = message.payload;
+    return (
+      <ProposalCard
+        {...props}
+        title={`${formatDay(match.date, now)} at ${format.time(time)}`}
+        standing={standingOfTime(match, { id: message.id, choice: time }, now)}
+      />
+    );
+  }
+  const { place } = message.payload;
+  return (
+    <ProposalCard
+      {...props}
+      title={place.name}
+      standing={standingOfPlace(match, { id: message.id, choice: place }, now)}
+      position={place.position}
+    />
+  );
+}
