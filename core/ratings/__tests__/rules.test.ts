@@ -1,0 +1,27 @@
+import { matchesToRate } from '@/core/ratings/rules';
+import { DAY, HOUR } from '@/core/time/durations';
+import { aMatch, aUser, MONDAY_MORNING as now } from '@/dev/testing/fixtures';
+
+function metAgo(time, fields = {}) {
+  return { ...aMatch([aUser(), aUser()]).match, meetsAt: now - time, ...fields };
+}
+
+test('Home asks about the latest meal first', () => {
+  const [earlier, later] = [metAgo(DAY), metAgo(HOUR)];
+
+  expect(matchesToRate([earlier, later], [], now)).toEqual([later, earlier]);
+});
+
+test('Home does not ask about a meal that is rated', () => {
+  const match = metAgo(DAY);
+
+  expect(matchesToRate([match], [{ matchId: match.id }], now)).toEqual([]);
+});
+
+test.each([
+  ['began less than an hour ago', metAgo(HOUR - 1)],
+  ['was a week ago', metAgo(7 * DAY)],
+  ['was cancelled', metAgo(DAY, { state: 'cancelled' })],
+])('Home does not ask about a meal that %s', (_, match) => {
+  expect(matchesToRate([match], [], now)).toEqual([]);
+});

@@ -1,0 +1,20 @@
+import { server } from '@/__tests__/support/server';
+import { questionsIn } from '@/functions/src/games/collections';
+import { QUESTIONS } from '@/functions/src/games/questions';
+import { seedQuestions } from '@/functions/src/games/seedQuestions';
+
+test('every question is stored under an id of its own', async () => {
+  await seedQuestions(server.backend.db);
+
+  expect(await server.list('balanceQuestions')).toHaveLength(QUESTIONS.length);
+});
+
+test('seeding again leaves a question that was switched off as it is', async () => {
+  const { db } = server.backend;
+  await seedQuestions(db);
+  await questionsIn(db).doc('window-seat').update({ active: false });
+
+  await seedQuestions(db);
+
+  expect(await server.read('balanceQuestions/window-seat')).toMatchObject({ active: false });
+});

@@ -1,0 +1,81 @@
+import { server } from '@/__tests__/support/server';
+import { forgetRater } from '@/functions/src/ratings/forgetRater';
+
+import { addMeal, rate } from './meals';
+
+let kim, lee, match;
+
+beforeEach(async () => {
+  [kim, lee] = await Promise.all(['kim', 'lee'].map((id) => server.addMember({ id })));
+  match = await addMeal([kim, lee]);
+});
+
+test('a rating is saved an hour after the meet time, without a sweep', async () => {
+  await rate(kim, match, { stars: 5, meetAgain: true });
+
+  expect(await server.list('ratings')).toMatchObject([
+    { matchId: match.id, raterId: 'kim', stars: 5, meetAgain: true },
+  ]);
+});
+
+test('a moment earlier it is refused', async () => {
+  server.clock.now -= 1;
+
+  await expect(rate(kim, match)).rejects.toThrow('Rating opens an hour after you meet.');
+});
+
+test('a cancelled match cannot be rated', async () => {
+  const cancelled = await addMeal([kim, lee], { state: 'cancelled' });
+
+  await expect(rate(kim, cancelled)).rejects.toThrow('This match was cancelled');
+});
+
+test('somebody else’s match cannot be rated', async () => {
+  await expect(rate(await server.addMember(), match)).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('a second rating is refused', async () => {
+  await rate(kim, match);
+
+  await expect(rate(kim, match)).rejects.toThrow('You have already rated this lunch.');
+});
+
+test('a retry succeeds and saves nothing more', async () => {
+  await rate(kim, match, { clientId: 'same' });
+  await rate(kim, match, { clientId: 'same' });
+
+  expect(await server.list('ratings')).toHaveLength(1);
+});
+
+test('each member of a match has a rating of their own', async () => {
+  await rate(kim, match);
+  await rate(lee, match);
+
+  expect(await server.list('ratings')).toHaveLength(2);
+});
+
+test('the note is kept apart from what the rater can read', async () => {
+  await rate(kim, match, { note: 'Great company' });
+
+  expect(await server.list('ratingNotes')).toMatchObject([{ text: 'Great company' }]);
+  expect(JSON.stringify(await server.list('ratings'))).not.toContain('Great company');
+});
+
+describe('when a rater is forgotten', () => {
+  beforeEach(async () => {
+    await rate(kim, match, { stars: 2, note: 'Too loud' });
+    await rate(lee, match, { stars: 5, note: 'Lovely' });
+    await forgetRater(server.backend.db, 'kim');
+  });
+
+  test('only their own notes go', async () => {
+    expect(await server.list('ratingNotes')).toMatchObject([{ text: 'Lovely' }]);
+  });
+
+  test('their stars stay, and no field or id names them', async () => {
+    const kept = [...(await server.list('ratings')), ...(await server.list('heldRatings'))];
+
+    expect(kept).toHaveLength(3);
+    expect(JSON.stringify(kept)).not.toContain('kim');
+  });
+});
