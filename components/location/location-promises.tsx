@@ -7,13 +7,13 @@ export function LocationPromises() {
         icon="eye-off"
         tone="coffee"
         label="Nobody sees your spot"
-        detail="Not your matches, and not your company’s admins."
+        detail="Not your matches, nor your company."
       />
       <InfoRow
         icon="moon"
         tone="lunch"
         label="Never in the background"
-        detail="Your phone is only asked while Noonish is open."
+        detail="Noonish only looks while it’s open."
       />
     </RowGroup>
   );

@@ -1,6 +1,6 @@
-import { minBy } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 
-import { contains } from '@/core/geo/bounds';
+import { boundsAround, contains } from '@/core/geo/bounds';
 import { distanceM, type Position } from '@/core/geo/position';
 import type { Region } from '@/core/map/region';
 import type { Office } from '@/core/model/company';
@@ -19,12 +19,14 @@ export function formatCoordinates({ lat, lng }: Position): string {
 }
 
 function nearest(places: Named[], position: Position, withinM: number): Named | undefined {
-  const place = minBy(places, (other) => distanceM(position, other));
+  const box = boundsAround(position, withinM);
+  const close = places.filter((place) => contains(box, place));
+  const place = minBy(close, (other) => distanceM(position, other));
   return place && distanceM(position, place) <= withinM ? place : undefined;
 }
 
 /** Leaves out places to eat, as nobody says where they work by the café downstairs. */
-function landmarksOf(region: Region): Named[] {
+const landmarksOf = memoize((region: Region): Named[] => {
   const { places, addresses } = region.names();
   return [
     ...places.flatMap(([name, , kind, lat, lng]) => (kind === 'food' ? [] : { name, lat, lng })),
@@ -32,7 +34,7 @@ function landmarksOf(region: Region): Named[] {
       houses.map(([number, lat, lng]) => ({ name: `${street} ${number}`, lat, lng })),
     ),
   ];
-}
+});
 
 export function namePlace(position: Position, offices: Office[], regions: Region[]): PlaceName {
   const region = regions.find(({ bounds }) => contains(bounds, position));

@@ -1,8 +1,11 @@
+import { useRef } from 'react';
+
 import type { Position } from '@/core/geo/position';
-import type { Miss } from '@/core/location/fix';
+import type { LocationProblem, Miss } from '@/core/location/fix';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 
+import { useOnReturn } from './useOnReturn';
 import { useSpotTracker } from './useSpotTracker';
 
 type Outcomes = { onFound: (position: Position) => void; onMiss: (miss: Miss) => void };
@@ -14,6 +17,18 @@ export function useLocate({ onFound, onMiss }: Outcomes) {
   });
 }
 
-export function useLocationSettings() {
-  return useAction(useServices().locator.openSettings);
+/** Sends the member to the phone's settings, and calls `onBack` when they return from there. */
+export function useLocationSettings(onBack?: () => void) {
+  const { locator } = useServices();
+  const isInSettings = useRef(false);
+
+  useOnReturn(() => {
+    if (isInSettings.current) onBack?.();
+    isInSettings.current = false;
+  });
+
+  return useAction((problem: LocationProblem) => {
+    isInSettings.current = true;
+    return locator.openSettings(problem);
+  });
 }

@@ -7,6 +7,7 @@ import { reportError } from '@/domains/diagnostics/reportError';
 import { showFailure } from '@/domains/feedback/toasts';
 import { Unreachable } from '@/services/firebase/requests';
 
+import { useOnReturn } from './useOnReturn';
 import { useSpot } from './useSpot';
 import { useSpotTracker } from './useSpotTracker';
 
@@ -22,13 +23,11 @@ export function useSpotRefresh(): void {
   const tracker = useSpotTracker();
   const spot = useSpot();
   const isOnline = useIsOnline();
-  const refresh = useEffectEvent(() => void tracker.refresh(spot, { isOnline }).catch(onFailure));
-
-  useEffect(() => {
+  const refresh = () => void tracker.refresh(spot, { isOnline }).catch(onFailure);
+  const refreshIfOpen = useEffectEvent(() => {
     if (AppState.currentState !== 'background') refresh();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refresh();
-    });
-    return () => subscription.remove();
-  }, [isOnline]);
+  });
+
+  useEffect(() => refreshIfOpen(), [isOnline]);
+  useOnReturn(refresh);
 }

@@ -40,7 +40,7 @@ export function FirstFix({ position }: { position: Position }) {
         <LinkRow
           icon="navigate"
           label="Follow my phone"
-          detail="Your spot moves to wherever you open Noonish."
+          detail="Match wherever you open Noonish."
           onPress={() => save.run({ position, source: 'gps' })}
         />
       </RowGroup>

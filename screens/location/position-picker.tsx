@@ -47,7 +47,15 @@ export function PositionPicker({
   const { title, area } = usePlaceName(position);
   useAnnouncement(title);
 
-  const footer = (
+  const footer = found ? (
+    <Button
+      label="Back to the map"
+      icon="map"
+      variant="tinted"
+      compact
+      onPress={() => picker.jumpTo(position)}
+    />
+  ) : (
     <Column gap="md">
       <PlaceSummary title={title} detail={area} />
       {children}
@@ -56,10 +64,11 @@ export function PositionPicker({
   );
 
   return (
-    <Screen footer={!found && footer}>
+    <Screen footer={footer}>
       <Field
         label="Search or paste"
         placeholder="Address, place or coordinates"
+        hint="Not on this map? Paste from any maps app."
         value={picker.query}
         onChangeText={picker.setQuery}
         onSubmitEditing={() => found?.places[0] && picker.jumpTo(found.places[0].position)}
@@ -70,7 +79,11 @@ export function PositionPicker({
       />
       {found && !found.error && <PlaceResults places={found.places} onChoose={picker.jumpTo} />}
       {!found && picker.problem && (
-        <ProblemBanner problem={picker.problem} advice="Search or move the map instead." />
+        <ProblemBanner
+          problem={picker.problem}
+          advice="Search or move the map instead."
+          onBackFromSettings={locate.run}
+        />
       )}
       {!found && (
         <View style={styles.map}>

@@ -4,11 +4,16 @@ import { needsSettings, type LocationProblem } from '@/core/location/fix';
 import { PROBLEM_MESSAGES } from '@/core/location/wording';
 import { useLocationSettings } from '@/domains/location/useLocate';
 
-type Props = { problem: LocationProblem; advice: string; actions?: Action[] };
+type Props = {
+  problem: LocationProblem;
+  advice: string;
+  actions?: Action[];
+  onBackFromSettings?: () => void;
+};
 
 /** Says why the phone wasn't found, with a way to its settings where the cure lies there. */
-export function ProblemBanner({ problem, advice, actions }: Props) {
-  const settings = useLocationSettings();
+export function ProblemBanner({ problem, advice, actions, onBackFromSettings }: Props) {
+  const settings = useLocationSettings(onBackFromSettings);
   const openSettings = { label: 'Open settings', onPress: () => settings.run(problem) };
 
   return (

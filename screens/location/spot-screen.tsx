@@ -62,7 +62,11 @@ export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
           onChange={switchTo}
         />
         {problem ? (
-          <ProblemBanner problem={problem} advice="Your spot stays where it is." />
+          <ProblemBanner
+            problem={problem}
+            advice="Your spot stays where it is."
+            onBackFromSettings={() => switchTo('gps')}
+          />
         ) : (
           <FieldNote hint={HINTS[spot.source]} />
         )}

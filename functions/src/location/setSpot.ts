@@ -32,7 +32,9 @@ function timeZoneAt({ lat, lng }: Position): string {
 export const setSpot = memberCall('setSpot', async (backend, member, input) => {
   const { source, isRefresh, ...position } = input;
   const request = { position, isRefresh };
-  if (effectOf(request, spotOf(member)) === 'move') {
+  const intended = effectOf(request, spotOf(member));
+  if (intended === 'none') return;
+  if (intended === 'move') {
     await spendUse(backend, member.id, isRefresh ? FOLLOWED_MOVES : CHOSEN_MOVES);
   }
 
