@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { simpleParser } from 'mailparser';
@@ -8,8 +8,9 @@ import { LOOPBACK, ports } from '@/dev/ports';
 import type { Mail } from '@/functions/src/platform/mailer';
 
 /** An SMTP server that keeps what it gets, and lists it at `/messages`, oldest first. */
-export async function startMailbox(onMail?: (mail: Mail) => void) {
+export async function startMailbox() {
   const mails: Mail[] = [];
+  const arrivals = new EventEmitter<{ mail: [Mail] }>();
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -19,7 +20,7 @@ export async function startMailbox(onMail?: (mail: Mail) => void) {
         for (const { address } of envelope.rcptTo) {
           const mail = { to: address, subject, text };
           mails.push(mail);
-          onMail?.(mail);
+          arrivals.emit('mail', mail);
         }
         done();
       }, done);
@@ -34,4 +35,5 @@ export async function startMailbox(onMail?: (mail: Mail) => void) {
   smtp.on('error', (error) => console.error(`Mailbox: ${error.message}`));
   await once(smtp.listen(ports.smtp, LOOPBACK).unref(), 'listening');
   await once(http.listen(ports.mailbox, LOOPBACK).unref(), 'listening');
+  return arrivals;
 }
