@@ -67,6 +67,13 @@ export async function restartApp() {
   return openApp(undefined, standIns);
 }
 
+/** Puts this phone down and opens the app on another member's. */
+export async function switchPhone(member: User) {
+  await closeApp();
+  await AsyncStorage.clear();
+  return openApp(member);
+}
+
 /** Calls and sign-in go through `fetch`. The app itself takes Firestore offline. */
 export const setAirplaneMode = (isOn: boolean) => act(() => isOnline.setState(!isOn));
 
