@@ -7,7 +7,7 @@ import { calendarDateSchema, type CalendarDate } from '@/core/time/types';
 
 import { takes } from './contract';
 
-export const weekdaysSchema = z
+const weekdaysSchema = z
   .array(z.literal(WEEKDAYS))
   .min(1, 'Choose at least one day.')
   .max(WEEKDAYS.length);
@@ -15,7 +15,7 @@ export const weekdaysSchema = z
 const skippedDatesSchema = z.array(calendarDateSchema).max(15).default([]);
 
 /** A change applies to one date, or to all the open dates of its series and their repeat. */
-export const scopeSchema = z.enum(['date', 'series']);
+const scopeSchema = z.enum(['date', 'series']);
 export type Scope = z.infer<typeof scopeSchema>;
 
 /** The dates that were saved, or else those that clash, in which case nothing was saved. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Position } from '@/core/geo/position';
+import { DAY } from '@/core/time/durations';
 import { clockTimeSchema, type CalendarDate, type Instant } from '@/core/time/types';
 import { minutesOfDay } from '@/core/time/wallClock';
 
@@ -77,6 +78,5 @@ export type Repeat = {
 /** A deleted slot stays on record, so that neither a retry nor a repeat brings its date back. */
 export const DELETED = { state: 'cancelled', matchId: null, dueAt: null } satisfies Partial<Slot>;
 
-export function isDeleted({ state, matchId }: Slot): boolean {
-  return state === DELETED.state && matchId === DELETED.matchId;
-}
+/** For how long its owner still sees a slot that is over. */
+export const LISTED_AFTER_END = DAY;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/core/time/types';
 
-export const MAX_AWAY_DAYS = 365;
+const MAX_AWAY_DAYS = 365;
 
 export const awaySchema = z
   .object({ from: calendarDateSchema, to: calendarDateSchema })
@@ -18,4 +18,10 @@ export type Away = z.infer<typeof awaySchema>;
 
 export function isAwayOn(date: CalendarDate, away: Away | null): boolean {
   return away !== null && away.from <= date && date <= away.to;
+}
+
+/** After a tap on a calendar: a later day closes a range of one, and any other starts a new one. */
+export function withDayPicked(away: Away | null, date: CalendarDate): Away {
+  const closesRange = away !== null && away.from === away.to && away.from < date;
+  return { from: closesRange ? away.from : date, to: date };
 }

@@ -1,13 +1,28 @@
-import { getISODay, parseISO } from 'date-fns';
+import {
+  eachWeekOfInterval,
+  endOfMonth,
+  formatISO,
+  getISODay,
+  isSameMonth,
+  parseISO,
+  startOfMonth,
+} from 'date-fns';
 import { range } from 'es-toolkit';
 
-import type { CalendarDate, ClockTime } from '@/core/time/types';
+import { WEEKDAYS } from '@/core/model/slot';
+import { MINUTE } from '@/core/time/durations';
+import type { CalendarDate, ClockTime, Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
 
 const DAYS_AHEAD = 14;
 
 /** What the calendar and the clock on the wall say at a member's spot. */
 export type SpotClock = { date: CalendarDate; time: ClockTime };
+
+export function clockAtOffset(instant: Instant, utcOffsetMinutes: number): SpotClock {
+  const shifted = new Date(instant + utcOffsetMinutes * MINUTE).toISOString();
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
 
 export function weekdayOf(date: CalendarDate): number {
   return getISODay(parseISO(date));
@@ -26,4 +41,13 @@ export function datesAhead(
   return range(firstDay, firstDay + DAYS_AHEAD)
     .map((days) => daysAfter(clock.date, days))
     .filter((date) => weekdays.includes(weekdayOf(date)));
+}
+
+/** Monday to Friday of each week that has one of those days in the month. */
+export function workWeeksOf(month: Date): CalendarDate[][] {
+  const sundays = eachWeekOfInterval({ start: startOfMonth(month), end: endOfMonth(month) });
+  return sundays
+    .map((sunday) => formatISO(sunday, { representation: 'date' }))
+    .map((sunday) => WEEKDAYS.map((weekday) => daysAfter(sunday, weekday)))
+    .filter((week) => week.some((date) => isSameMonth(parseISO(date), month)));
 }

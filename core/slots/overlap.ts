@@ -1,19 +1,17 @@
 import type { Slot } from '@/core/model/slot';
 import type { CalendarDate } from '@/core/time/types';
 
-function takesUpTime({ state }: Slot): boolean {
-  return state === 'open' || state === 'matched';
+type Window = Pick<Slot, 'date' | 'startTime' | 'endTime'>;
+
+/** Whether a slot, of either kind, takes up some of a window. Windows that only touch leave room. */
+export function occupies(slot: Slot, { date, startTime, endTime }: Window): boolean {
+  const isLive = slot.state === 'open' || slot.state === 'matched';
+  return isLive && slot.date === date && slot.startTime < endTime && startTime < slot.endTime;
 }
 
-/** Windows that only touch don't overlap. */
-function overlap(a: Slot, b: Slot): boolean {
-  return a.date === b.date && a.startTime < b.endTime && b.startTime < a.endTime;
-}
-
-/** The dates on which a new or changed slot would overlap another of its owner's, of either kind. */
+/** The dates on which a new or changed slot would overlap another of its owner's. */
 export function clashingDates(wanted: Slot[], stored: Slot[]): CalendarDate[] {
-  const taken = stored.filter(takesUpTime);
   return wanted
-    .filter((slot) => taken.some((other) => other.id !== slot.id && overlap(slot, other)))
+    .filter((slot) => stored.some((other) => other.id !== slot.id && occupies(other, slot)))
     .map(({ date }) => date);
 }

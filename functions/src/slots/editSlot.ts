@@ -1,31 +1,29 @@
+import { isEqual, union } from 'es-toolkit';
+
 import type { Scope } from '@/core/calls/slots';
 import { DELETED, type Slot } from '@/core/model/slot';
 import { Refusal } from '@/core/refusal';
+import { settingsOf } from '@/core/slots/draft';
+import { openInSeries } from '@/core/slots/listing';
 import { clashingDates } from '@/core/slots/overlap';
 import { placement } from '@/core/slots/placement';
 import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 
-import { readCurrentSlots, readOwner, repeatsIn } from './ownSlots';
+import { readCurrentSlots, readOwnerAndSlots, repeatsIn } from './ownSlots';
 import { saveAndMatch } from './saveSlots';
 
+const JUST_MATCHED = 'This slot has just been matched, so it stays as it was.';
+
 /** Somebody else's slot gets the same answer as one that doesn't exist. */
-function findUnmatched(ownSlots: Slot[], slotId: string): Slot {
+function findSlot(ownSlots: Slot[], slotId: string): Slot {
   const slot = ownSlots.find(({ id }) => id === slotId);
   if (!slot) throw new Refusal('not-found', 'This slot is no longer available.');
-  if (slot.state === 'matched') {
-    throw new Refusal(
-      'failed-precondition',
-      'This slot has just been matched, so it stays as it was.',
-    );
-  }
   return slot;
 }
 
 function slotsInScope(ownSlots: Slot[], chosen: Slot, scope: Scope): Slot[] {
-  const isOpenSibling = ({ seriesId, state }: Slot) =>
-    seriesId === chosen.seriesId && state === 'open';
-  return ownSlots.filter((slot) => slot === chosen || (scope === 'series' && isOpenSibling(slot)));
+  return scope === 'series' ? union([chosen], openInSeries(ownSlots, chosen)) : [chosen];
 }
 
 export const editSlot = memberCall('editSlot', (backend, member, input) => {
@@ -33,11 +31,13 @@ export const editSlot = memberCall('editSlot', (backend, member, input) => {
   const { slotId, settings, scope, skippedDates } = input;
 
   return saveAndMatch(backend, async (tx) => {
-    const [owner, stored] = await Promise.all([
-      readOwner(tx, db, member.id),
-      readCurrentSlots(tx, backend, member.id),
-    ]);
-    const chosen = findUnmatched(stored, slotId);
+    const { owner, stored } = await readOwnerAndSlots(tx, backend, member.id);
+    const chosen = findSlot(stored, slotId);
+    if (chosen.state === 'matched') {
+      // A retry finds the match that its own first try brought about.
+      if (isEqual(settingsOf(chosen), settings)) return { saved: [chosen] };
+      throw new Refusal('failed-precondition', JUST_MATCHED);
+    }
     if (chosen.state !== 'open') {
       throw new Refusal('failed-precondition', 'This slot is no longer open.');
     }
@@ -67,7 +67,8 @@ export const deleteSlot = memberCall('deleteSlot', (backend, member, { slotId, s
 
   return db.runTransaction(async (tx) => {
     const stored = await readCurrentSlots(tx, backend, member.id);
-    const chosen = findUnmatched(stored, slotId);
+    const chosen = findSlot(stored, slotId);
+    if (chosen.state === 'matched') throw new Refusal('failed-precondition', JUST_MATCHED);
 
     for (const { id } of slotsInScope(stored, chosen, scope)) {
       tx.update(slotsIn(db).doc(id), DELETED);

@@ -1,9 +1,8 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import type { Repeat, Slot } from '@/core/model/slot';
+import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
 import { hasSpot, type Spot, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
-import { DAY } from '@/core/time/durations';
 import type { Backend } from '@/functions/src/platform/backend';
 import { requireActive } from '@/functions/src/platform/calls';
 import { collection, slotsIn, usersIn } from '@/functions/src/platform/collections';
@@ -16,19 +15,23 @@ export function requireSpot(member: User): User & Spot {
   return member;
 }
 
-/** Reads the caller again, as a ban, a move or a removal may have come since the call began. */
-export async function readOwner(tx: Transaction, db: Firestore, userId: string) {
-  return requireSpot(requireActive((await tx.get(usersIn(db).doc(userId))).data()));
-}
-
-/** A member's slots in any state, from those that ended in the last day on. */
+/** The slots that a member can see, and those that they have deleted. */
 export async function readCurrentSlots(
   tx: Transaction,
   { db, now }: Backend,
   userId: string,
 ): Promise<Slot[]> {
   const own = slotsIn(db).where('userId', '==', userId);
-  return dataOf(await tx.get(own.where('endsAt', '>', now() - DAY)));
+  return dataOf(await tx.get(own.where('endsAt', '>', now() - LISTED_AFTER_END)));
+}
+
+/** Reads the caller again, as a ban, a move or a removal may have come since the call began. */
+export async function readOwnerAndSlots(tx: Transaction, backend: Backend, userId: string) {
+  const [user, stored] = await Promise.all([
+    tx.get(usersIn(backend.db).doc(userId)),
+    readCurrentSlots(tx, backend, userId),
+  ]);
+  return { owner: requireSpot(requireActive(user.data())), stored };
 }
 
 export async function readOpenSlots(tx: Transaction, db: Firestore, userId: string) {

@@ -5,19 +5,18 @@ import { banEndsAt } from '@/core/slots/ban';
 import { clashingDates } from '@/core/slots/overlap';
 import { nextRenewalAt, slotsAhead } from '@/core/slots/placement';
 import { describeBan } from '@/core/slots/wording';
-import { formatDate } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 import { dateAt } from '@/core/time/zones';
 import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 
-import { readCurrentSlots, readOwner, repeatsIn } from './ownSlots';
+import { readOwnerAndSlots, repeatsIn } from './ownSlots';
 import { saveAndMatch } from './saveSlots';
 
 function refuseIfBanned(owner: User & Spot, now: Instant): void {
   const endsAt = banEndsAt(owner, now);
   if (endsAt === null) return;
-  throw new Refusal('failed-precondition', describeBan(formatDate(dateAt(endsAt, owner.timeZone))));
+  throw new Refusal('failed-precondition', describeBan(dateAt(endsAt, owner.timeZone)));
 }
 
 export const postSlots = memberCall('postSlots', (backend, { id: userId }, input) => {
@@ -27,10 +26,7 @@ export const postSlots = memberCall('postSlots', (backend, { id: userId }, input
   const series = { id: `${userId}_${input.seriesId}`, userId, settings, weekdays, skippedDates };
 
   return saveAndMatch(backend, async (tx) => {
-    const [owner, stored] = await Promise.all([
-      readOwner(tx, db, userId),
-      readCurrentSlots(tx, backend, userId),
-    ]);
+    const { owner, stored } = await readOwnerAndSlots(tx, backend, userId);
     const postedBefore = stored.filter(({ seriesId }) => seriesId === series.id);
     if (postedBefore.length > 0) return { saved: postedBefore };
 

@@ -9,7 +9,7 @@ import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 
 import { leaveMatches, readUpcomingMatches } from './leaveMatches';
-import { readOpenSlots, readOwner, readRepeats } from './ownSlots';
+import { readOwnerAndSlots, readRepeats } from './ownSlots';
 import { renewRepeat } from './renewRepeat';
 import { matchSaved } from './saveSlots';
 
@@ -18,20 +18,21 @@ export const setAway = memberCall('setAway', async (backend, { id: userId }, { a
   const isCleared = ({ date }: { date: CalendarDate }) => isAwayOn(date, away);
 
   const repeats = await db.runTransaction(async (tx) => {
-    const [owner, upcoming, slots, repeats] = await Promise.all([
-      readOwner(tx, db, userId),
-      readUpcomingMatches(tx, backend, userId),
-      readOpenSlots(tx, db, userId),
-      readRepeats(tx, db, userId),
-    ]);
+    const { owner, stored } = await readOwnerAndSlots(tx, backend, userId);
     if (away && away.to < dateAt(now(), owner.timeZone)) {
       throw new Refusal('failed-precondition', 'Those days have passed.');
     }
 
+    const [upcoming, repeats] = await Promise.all([
+      readUpcomingMatches(tx, backend, userId),
+      readRepeats(tx, db, userId),
+    ]);
     const matches = upcoming.filter(isCleared);
+    const slots = stored.filter((slot) => slot.state === 'open' && isCleared(slot));
+
     await leaveMatches(tx, backend, { matches, leaverId: userId });
     // These leave no record, so a repeat fills their dates again if the member is back early.
-    for (const { id } of slots.filter(isCleared)) tx.delete(slotsIn(db).doc(id));
+    for (const { id } of slots) tx.delete(slotsIn(db).doc(id));
     const standing = matches.length > 0 ? afterCancellation(owner, now()) : {};
     tx.update(usersIn(db).doc(userId), { away, ...standing });
     return repeats;

@@ -1,0 +1,129 @@
+import { server } from '@/__tests__/support/server';
+import { DAY } from '@/core/time/durations';
+import { metresNorth } from '@/dev/testing/fixtures';
+import { SEOUL } from '@/dev/testing/slots';
+import { withdrawMember } from '@/functions/src/slots/cancelMatch';
+
+import { kim, lee, post, slotsOf, statesOf } from './support';
+
+let match;
+
+const cancel = (member, { id } = match) => server.call(member, 'cancelMatch', { matchId: id });
+const updateLee = (fields) => server.backend.db.doc('users/lee').update(fields);
+
+beforeEach(async () => {
+  match = await server.addMatch([kim, lee]);
+});
+
+test('the match and its chat say who left', async () => {
+  await cancel(kim);
+
+  expect(await server.list('matches')).toMatchObject([{ state: 'cancelled', cancelledBy: 'kim' }]);
+  expect(await server.list(`matches/${match.id}/messages`)).toContainEqual(
+    expect.objectContaining({ senderId: 'kim', payload: { event: 'cancelled' } }),
+  );
+});
+
+test('the sweep does not seat the same two again', async () => {
+  await cancel(kim);
+
+  await server.sweep();
+
+  expect([await statesOf(kim), await statesOf(lee)]).toEqual([['cancelled'], ['open']]);
+});
+
+test('the sweep seats the other member with somebody who was waiting', async () => {
+  await server.addSlot(await server.addMember(), { dueAt: null });
+  await cancel(kim);
+
+  await server.sweep();
+
+  expect(await statesOf(lee)).toEqual(['matched']);
+});
+
+test('a slot reopens where its owner is by now', async () => {
+  await updateLee(metresNorth(2000));
+
+  await cancel(kim);
+
+  expect(await slotsOf(lee)).toMatchObject([{ state: 'open', ...metresNorth(2000) }]);
+});
+
+test('a slot whose window is over at its new spot expires instead', async () => {
+  await updateLee(SEOUL);
+
+  await cancel(kim);
+
+  expect(await statesOf(lee)).toEqual(['expired']);
+});
+
+test('the slot of a removed member stays shut', async () => {
+  await updateLee({ status: 'removed' });
+
+  await cancel(kim);
+
+  expect(await statesOf(lee)).toEqual(['cancelled']);
+});
+
+test('slots that wait for someone new get another look', async () => {
+  const { id } = await server.addSlot(lee, { date: '2027-01-18', waitsForNew: true, dueAt: null });
+
+  await cancel(kim);
+
+  expect((await server.read(`slots/${id}`)).dueAt).toBe(server.clock.now);
+});
+
+test('a retry counts once', async () => {
+  await cancel(kim);
+  await cancel(kim);
+
+  expect((await server.read('users/kim')).cancellations).toHaveLength(1);
+});
+
+test('when both cancel at once, it counts against one', async () => {
+  await Promise.all([cancel(kim), cancel(lee)]);
+
+  expect((await server.list('users')).flatMap((user) => user.cancellations)).toHaveLength(1);
+});
+
+test('the third cancellation stops new slots for 7 days', async () => {
+  await cancel(kim);
+  await cancel(kim, await server.addMatch([kim, lee]));
+  await cancel(kim, await server.addMatch([kim, lee]));
+
+  server.clock.now += 7 * DAY - 1;
+  await expect(post(kim)).rejects.toThrow('You can post again on Mon 18 Jan.');
+
+  server.clock.now += 1;
+  await expect(post(kim)).resolves.toMatchObject({ outcome: 'saved' });
+});
+
+test('from the meet time on it is too late', async () => {
+  server.clock.now = match.meetsAt;
+
+  await expect(cancel(kim)).rejects.toThrow('The time of this match has passed.');
+});
+
+test('only its members can cancel a match', async () => {
+  await expect(cancel(await server.addMember())).rejects.toMatchObject({ code: 'not-found' });
+});
+
+describe('withdrawing a member', () => {
+  beforeEach(async () => {
+    await post(kim, { weekdays: [2], repeats: true });
+    await withdrawMember(server.backend, kim.id);
+  });
+
+  test('ends their slots and repeats', async () => {
+    expect(await statesOf(kim)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+    expect(await server.list('repeats')).toEqual([]);
+  });
+
+  test('gives their partners their slots back', async () => {
+    expect(await statesOf(lee)).toEqual(['open']);
+  });
+
+  test('counts against nobody', async () => {
+    expect((await server.list('users')).flatMap((user) => user.cancellations)).toEqual([]);
+  });
+});
