@@ -1,3 +1,22 @@
-export function SlotEditorScreen() {
-  return null;
+import { useLayoutEffect } from 'react';
+
+import { MissingSlot } from '@/components/slots/missing-slot';
+import { useSlot } from '@/domains/slots/useSlots';
+import { LEAVE_SAVED } from '@/navigation/leave-guard';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { EditForm } from './edit-form';
+import { PostForm } from './post-form';
+
+export function SlotEditorScreen({ navigation, route }: ScreenProps<'SlotEditor'>) {
+  const { editId, copyId } = route.params ?? {};
+  const slot = useSlot(editId ?? copyId);
+  const leave = () => navigation.dispatch(LEAVE_SAVED);
+
+  useLayoutEffect(() => {
+    if (editId) navigation.setOptions({ title: 'Edit slot' });
+  }, [editId, navigation]);
+
+  if (!editId) return <PostForm original={slot.data ?? null} onSaved={leave} />;
+  return slot.data ? <EditForm slot={slot.data} onSaved={leave} /> : <MissingSlot from={slot} />;
 }

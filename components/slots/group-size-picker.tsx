@@ -1,0 +1,35 @@
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useColors } from '@/constants/theme';
+import { GROUP_SIZES, type SlotSettings } from '@/core/model/slot';
+
+import { TableDrawing } from './table-drawing';
+import { Tile } from './tile';
+
+type Props = { settings: SlotSettings; onChange: (change: Partial<SlotSettings>) => void };
+
+export function GroupSizePicker({ settings, onChange }: Props) {
+  const colors = useColors();
+
+  return (
+    <Row wrap gap="xs" role="radiogroup" aria-label="Group size">
+      {GROUP_SIZES.map((groupSize) => {
+        const isChosen = groupSize === settings.groupSize;
+        return (
+          <Tile
+            key={groupSize}
+            role="radio"
+            kind={settings.kind}
+            isChosen={isChosen}
+            onPress={() => onChange({ groupSize })}
+          >
+            <TableDrawing seats={groupSize} color={isChosen ? colors.onFill : colors.muted} />
+            <Text variant="calloutStrong" tone={isChosen ? 'onFill' : 'text'}>
+              {`${groupSize} people`}
+            </Text>
+          </Tile>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import { activeMatches, agendaOf } from '@/core/home/agenda';
+import { describeSlot } from '@/core/home/wording';
+import { DELETED } from '@/core/model/slot';
+import { listedSlots } from '@/core/slots/listing';
+import { DAY, HOUR } from '@/core/time/durations';
+import { aMatch, aSlot, aUser, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
+
+const kim = aUser();
+const lee = aUser({ displayName: 'Lee' });
+const lunch = aSlot(kim);
+const {
+  match,
+  slots: [matched],
+} = aMatch([kim, lee]);
+
+const NOTHING = { upcoming: [], ended: [] };
+
+const agendaAt = (now, slots) => agendaOf(listedSlots(slots, now), now);
+
+test('slots are grouped by day, in the order of the clock', () => {
+  const coffee = aSlot(kim, { startTime: '10:00', endTime: '10:30' });
+  const tuesday = aSlot(kim, { date: '2027-01-12' });
+
+  expect(agendaAt(MONDAY_MORNING, [tuesday, lunch, coffee]).upcoming).toEqual([
+    { date: MONDAY, slots: [coffee, lunch] },
+    { date: '2027-01-12', slots: [tuesday] },
+  ]);
+});
+
+test('an open slot shows as expired before the sweep has come by', () => {
+  expect(agendaAt(lunch.endsAt, [lunch]).ended).toMatchObject([{ slots: [{ state: 'expired' }] }]);
+});
+
+test('an ended slot goes after a day', () => {
+  expect(agendaAt(lunch.endsAt + DAY, [lunch])).toEqual(NOTHING);
+});
+
+test('a deleted slot is not shown', () => {
+  expect(agendaAt(MONDAY_MORNING, [{ ...lunch, ...DELETED }])).toEqual(NOTHING);
+});
+
+test('the slot of a meal that is over is not shown', () => {
+  expect(agendaAt(matched.endsAt, [matched])).toEqual(NOTHING);
+});
+
+test('the soonest match comes first', () => {
+  const later = aMatch([kim, lee], { date: '2027-01-12' }).match;
+
+  expect(activeMatches([later, match], MONDAY_MORNING)).toEqual([match, later]);
+});
+
+test('a match is no longer active an hour after its time', () => {
+  expect(activeMatches([match], match.meetsAt + HOUR)).toEqual([]);
+});
+
+test('a matched slot says whom it is with', () => {
+  expect(describeSlot(matched, [match])).toBe('Lunch with Lee');
+});
+
+test('a reopened slot says who cancelled', () => {
+  const reopened = { ...matched, state: 'open', matchId: null };
+  const cancelled = { ...match, state: 'cancelled', cancelledBy: lee.id };
+
+  expect(describeSlot(reopened, [cancelled])).toBe('Lee cancelled · looking again');
+});

@@ -1,0 +1,71 @@
+import { DAY } from '@/core/time/durations';
+import type { Scene } from '@/dev/screenshots/scene';
+import { aPost } from '@/dev/testing/slots';
+import { inDays } from '@/dev/testing/stage';
+import { repeatsIn } from '@/functions/src/slots/ownSlots';
+
+const MAYA = { displayName: 'Maya Lindqvist', team: 'Design', tags: ['Climbing'] };
+const LEO = { displayName: 'Leo Virtanen', team: 'Platform', tags: ['Climbing'] };
+const PRIYA = { displayName: 'Priya Nair', team: 'Finance' };
+const LONG_NAME = { displayName: 'Maximiliane von Hohenzollern-Sigmaringen', team: 'Legal' };
+const COFFEE = { kind: 'coffee', startTime: '15:00', endTime: '15:30' } as const;
+
+export const emptyHome: Scene = async ({ stage, signIn, see, snap }) => {
+  await signIn(await stage.addMember(MAYA));
+  await see(/No slots yet/);
+  await snap('home-empty');
+};
+
+export const busyWeek: Scene = async ({ stage, signIn, see, scrollTo, snap }) => {
+  const maya = await stage.addMember(MAYA);
+  const [leo, priya] = [await stage.addMember(LEO), await stage.addMember(PRIYA)];
+  await stage.addMatch([maya, leo]);
+  await stage.addMatch([maya, priya, leo], { date: inDays(5) });
+  await stage.call(maya, 'postSlots', aPost({ weekdays: [2, 4], repeats: true }, COFFEE));
+  await signIn(maya);
+  await see('Accept 12:00');
+  await snap('home');
+  await scrollTo('I’m away');
+  await snap('home-slots');
+};
+
+export const confirmedPlan: Scene = async ({ stage, signIn, see, snap }) => {
+  const maya = await stage.addMember(MAYA);
+  const members = [maya, await stage.addMember(LONG_NAME), await stage.addMember(PRIYA)];
+  const acceptedBy = members.map(({ id }) => id);
+  const place = { venueId: 'engel', name: 'Café Engel', position: { lat: 60.1688, lng: 24.9517 } };
+  await stage.addMatch(members, COFFEE, {
+    state: 'confirmed',
+    timeProposal: { id: 'time', choice: '15:00', acceptedBy },
+    placeProposal: { id: 'place', choice: place, acceptedBy },
+    meetTime: '15:00',
+    venueName: place.name,
+    venueLat: place.position.lat,
+    venueLng: place.position.lng,
+  });
+  await signIn(maya);
+  await see('Get directions');
+  await snap('home-confirmed');
+};
+
+export const onHold: Scene = async ({ stage, signIn, see, tap, snap }) => {
+  const away = { from: inDays(4), to: inDays(6) };
+  const maya = await stage.addMember({ ...MAYA, away, bannedUntil: Date.now() + 5 * DAY });
+  const { seriesId: id, settings, weekdays } = aPost();
+  await repeatsIn(stage.backend.db)
+    .doc(id)
+    .set({
+      id,
+      userId: maya.id,
+      settings,
+      weekdays,
+      skippedDates: [],
+      renewsAt: null,
+      startedAt: 0,
+    });
+  await signIn(maya);
+  await see('Resume');
+  await snap('home-on-hold');
+  await tap('New slot');
+  await snap('slot-editor-on-hold');
+};

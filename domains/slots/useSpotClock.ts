@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { clockAtOffset, type SpotClock } from '@/core/slots/dates';
+import { MINUTE } from '@/core/time/durations';
+import type { Instant } from '@/core/time/types';
+import { useServices } from '@/domains/app/services';
+import { useMember } from '@/domains/session/member';
+import { call } from '@/services/firebase/requests';
+
+/** Reads an instant on the wall clock at the spot: the phone's own, until the server has said. */
+export function useSpotClock(instant: Instant): SpotClock {
+  const { firebase } = useServices();
+  const { data } = useQuery({
+    queryKey: ['readSpotClock', useMember().timeZone],
+    queryFn: () => call(firebase, 'readSpotClock', {}),
+    staleTime: 10 * MINUTE,
+  });
+  return clockAtOffset(instant, data?.utcOffsetMinutes ?? -new Date(instant).getTimezoneOffset());
+}

@@ -1,0 +1,17 @@
+import { collection, query, where } from 'firebase/firestore';
+
+import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
+import type { Instant } from '@/core/time/types';
+import type { Firebase } from '@/services/firebase/connection';
+import { queryFeed } from '@/services/firebase/feeds';
+
+export function slotsFeed({ db }: Firebase, userId: string, now: Instant) {
+  const own = where('userId', '==', userId);
+  const current = where('endsAt', '>', now - LISTED_AFTER_END);
+  return queryFeed<Slot>('slots', query(collection(db, 'slots'), own, current));
+}
+
+export function repeatsFeed({ db }: Firebase, userId: string) {
+  const own = where('userId', '==', userId);
+  return queryFeed<Repeat>('repeats', query(collection(db, 'repeats'), own));
+}
