@@ -1,0 +1,133 @@
+import { range } from 'es-toolkit';
+
+import { server } from '@/__tests__/support/server';
+import { HOUR, MINUTE } from '@/core/time/durations';
+import { mailTo } from '@/dev/mailbox/client';
+import { LOOPBACK, ports } from '@/dev/ports';
+import { MONDAY_MORNING } from '@/dev/testing/fixtures';
+import { announceBatch, announceMatch, announceMessage } from '@/functions/src/notices/announce';
+import { createSmtpMailer } from '@/functions/src/platform/mailer';
+
+const FRIDAY = { date: '2027-01-15' };
+
+let kim, lee, match;
+
+beforeEach(async () => {
+  [kim, lee] = [await server.addMember(), await server.addMember({ displayName: 'Lee' })];
+  match = await server.addMatch([kim, lee], FRIDAY, { batchId: 'batch' });
+});
+
+const endBatch = (backend = server.backend) => announceBatch(backend, { after: { id: 'batch' } });
+const update = (path, fields) => server.backend.db.doc(path).update(fields);
+const kimsMail = () => server.mailer.sent.filter(({ to }) => to === kim.email);
+
+async function failFirstTry() {
+  server.mailer.isDown = true;
+  await expect(endBatch()).rejects.toThrow('failed');
+  server.mailer.isDown = false;
+  server.clock.now += 5 * MINUTE;
+}
+
+test('a new match says with whom and when', async () => {
+  await endBatch();
+
+  expect(kimsMail()).toMatchObject([
+    {
+      subject: 'New match: Lunch with Lee · Fri 15 Jan',
+      text: expect.stringContaining('Fri 15 Jan, 12:00–13:00'),
+    },
+  ]);
+});
+
+test('the matches of one batch make one email, in the order of their dates', async () => {
+  await server.addMatch([kim, lee], {}, { batchId: 'batch' });
+
+  await endBatch();
+
+  expect(kimsMail()).toMatchObject([
+    { subject: '2 new matches on Noonish', text: expect.stringMatching(/Mon 11 Jan.*Fri 15 Jan/s) },
+  ]);
+});
+
+test('a confirmed plan gives its time and place', async () => {
+  await update(`matches/${match.id}`, {
+    state: 'confirmed',
+    meetTime: '12:15',
+    venueName: 'Nokka',
+  });
+  const line = { id: 'line', matchId: match.id, type: 'system', payload: { event: 'confirmed' } };
+
+  await announceMessage(server.backend, { after: line });
+
+  expect(kimsMail()[0].text).toContain('Lunch with Lee\nFri 15 Jan, 12:15\nNokka');
+});
+
+test('a cancellation goes to everybody but the canceller', async () => {
+  const after = { ...match, state: 'cancelled', cancelledBy: lee.id };
+
+  await announceMatch(server.backend, { before: match, after });
+
+  expect(server.mailer.sent).toMatchObject([
+    { to: kim.email, subject: 'Cancelled: Lunch with Lee · Fri 15 Jan' },
+  ]);
+});
+
+test('an event that runs twice at once sends one email', async () => {
+  await Promise.all([endBatch(), endBatch()]);
+
+  expect(kimsMail()).toHaveLength(1);
+});
+
+test.each(['email', 'matches'])('none is sent with the %s toggle off', async (toggle) => {
+  await update(`users/${kim.id}`, { [`notifications.${toggle}`]: false });
+
+  await endBatch();
+
+  expect(server.mailer.sent).toMatchObject([{ to: lee.email }]);
+});
+
+test('the sweep sends a failed email, once', async () => {
+  await failFirstTry();
+
+  await server.sweep();
+  server.clock.now += HOUR;
+  await server.sweep();
+
+  expect(kimsMail()).toHaveLength(1);
+});
+
+test('a failed email is dropped when its match has been cancelled meanwhile', async () => {
+  await failFirstTry();
+  await update(`matches/${match.id}`, { state: 'cancelled' });
+
+  await server.sweep();
+
+  expect(server.mailer.sent).toEqual([]);
+});
+
+test('an email is given up after five tries', async () => {
+  const send = jest.spyOn(server.mailer, 'send');
+  await failFirstTry();
+  server.mailer.isDown = true;
+
+  for (const hours of range(5, 40, 5)) {
+    server.clock.now = MONDAY_MORNING + hours * HOUR;
+    await Promise.allSettled([server.sweep()]);
+  }
+
+  expect(send.mock.calls.filter(([{ to }]) => to === kim.email)).toHaveLength(5);
+});
+
+test.each([
+  ['Lee\r\nBcc: oli@acme.test', 'Lee Bcc: oli@acme.test'],
+  ['=?utf-8?Q?The_CEO?=', '=?utf-8?Q?The_CEO?='],
+])('the name %j stays text in a subject', async (displayName, shown) => {
+  await update(`matches/${match.id}`, { [`cards.${lee.id}.displayName`]: displayName });
+  const mailer = createSmtpMailer(`smtp://${LOOPBACK}:${ports.smtp}`, 'hello@noonish.test');
+
+  await endBatch({ ...server.backend, mailer });
+
+  expect(await mailTo(kim.email)).toMatchObject([
+    { subject: `New match: Lunch with ${shown} · Fri 15 Jan` },
+  ]);
+});

@@ -1,0 +1,133 @@
+import { server } from '@/__tests__/support/server';
+import { announceMatch, announceMessage } from '@/functions/src/notices/announce';
+import { createInboxPush } from '@/functions/src/notices/inboxPush';
+
+let backend, match;
+
+beforeEach(async () => {
+  const { db, now } = server.backend;
+  backend = { ...server.backend, push: createInboxPush(db, now) };
+  const members = [await server.addMember({ id: 'kim' }), await server.addMember({ id: 'lee' })];
+  match = await server.addMatch(members);
+});
+
+const update = (path, fields) => backend.db.doc(path).update(fields);
+
+async function change(fields) {
+  await update(`matches/${match.id}`, fields);
+  await announceMatch(backend, { before: match, after: { ...match, ...fields } });
+}
+
+function post(fields = {}) {
+  const message = { id: 'message', matchId: match.id, senderId: 'kim', type: 'text', ...fields };
+  return announceMessage(backend, { after: message });
+}
+
+const systemLine = (event) => ({ type: 'system', payload: { event } });
+
+const EVENTS = {
+  matched: () => announceMatch(backend, { after: match }),
+  message: () => post(),
+  confirmed: () => post(systemLine('confirmed')),
+  cancelled: () => change({ state: 'cancelled', cancelledBy: 'kim' }),
+  rate: () => change({ state: 'done' }),
+};
+
+const whoHeard = async () => (await server.list('notices')).map(({ userId }) => userId);
+
+describe.each([
+  ['matched', 'matches', ['kim', 'lee']],
+  ['message', 'messages', ['lee']],
+  ['confirmed', 'plans', ['kim', 'lee']],
+  ['cancelled', 'plans', ['lee']],
+  ['rate', 'ratings', ['kim', 'lee']],
+])('the %s notice', (type, toggle, audience) => {
+  test(`reaches ${audience.join(' and ')} once, though its event runs twice`, async () => {
+    await EVENTS[type]();
+    await EVENTS[type]();
+
+    expect(await server.list('notices')).toMatchObject(
+      audience.map((userId) => ({ userId, payload: { type, matchId: match.id } })),
+    );
+  });
+
+  test(`obeys the ${toggle} toggle`, async () => {
+    await update('users/lee', { [`notifications.${toggle}`]: false });
+
+    await EVENTS[type]();
+
+    expect(await whoHeard()).not.toContain('lee');
+  });
+});
+
+test('a retry does not make a read notice unread', async () => {
+  await EVENTS.cancelled();
+  await update(`notices/lee_${match.id}_cancelled`, { read: true });
+
+  await EVENTS.cancelled();
+
+  expect(await server.list('notices')).toMatchObject([{ read: true }]);
+});
+
+test('a replaced plan is announced anew', async () => {
+  await post({ id: 'first', ...systemLine('confirmed') });
+  await post({ id: 'second', ...systemLine('confirmed') });
+
+  expect(await whoHeard()).toEqual(['kim', 'kim', 'lee', 'lee']);
+});
+
+test.each([
+  ['the opening proposal', { type: 'time', senderId: 'system' }],
+  ['the line about a cancellation', systemLine('cancelled')],
+])('%s is no new message', async (_, message) => {
+  await post(message);
+
+  expect(await whoHeard()).toEqual([]);
+});
+
+test('a blocked sender’s message is not announced', async () => {
+  await backend.db.doc('blocks/lee_kim').set({ blockerId: 'lee', blockedId: 'kim' });
+
+  await post();
+
+  expect(await whoHeard()).toEqual([]);
+});
+
+test('a removed member hears nothing', async () => {
+  await update('users/lee', { status: 'removed' });
+
+  await EVENTS.matched();
+
+  expect(await whoHeard()).toEqual(['kim']);
+});
+
+test('a match that is cancelled before its event runs is not announced as new', async () => {
+  await update(`matches/${match.id}`, { state: 'cancelled' });
+
+  await EVENTS.matched();
+
+  expect(await whoHeard()).toEqual([]);
+});
+
+test('one failed push stops no other push and no email', async () => {
+  jest.spyOn(backend.push, 'send').mockRejectedValueOnce(new Error('Unavailable'));
+
+  await expect(EVENTS.confirmed()).rejects.toThrow('failed');
+
+  expect(await whoHeard()).toHaveLength(1);
+  expect(server.mailer.sent).toHaveLength(2);
+});
+
+test('a mail server that is down stops no push', async () => {
+  server.mailer.isDown = true;
+
+  await expect(EVENTS.confirmed()).rejects.toThrow('failed');
+
+  expect(await whoHeard()).toEqual(['kim', 'lee']);
+});
+
+test.each(['message', 'rate'])('the %s notice makes no email', async (type) => {
+  await EVENTS[type]();
+
+  expect(server.mailer.sent).toEqual([]);
+});
