@@ -1,3 +1,5 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const diagnostics = { calls: {} } satisfies Feature;
+import { sendDiagnostics } from './sendDiagnostics';
+
+export const diagnostics = { calls: { sendDiagnostics } } satisfies Feature;
