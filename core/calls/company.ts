@@ -1,1 +1,25 @@
-export const companyCalls = {};
+import { z } from 'zod';
+
+import { MAX_QUERY_LENGTH, type ListedMember } from '@/core/company/directory';
+import { officeNameSchema } from '@/core/company/offices';
+import { positionSchema } from '@/core/geo/position';
+import { idSchema } from '@/core/model/id';
+
+import { takes } from './contract';
+
+const memberListSchema = z.object({
+  status: z.enum(['active', 'removed']),
+  query: z.string().max(MAX_QUERY_LENGTH, `Search with at most ${MAX_QUERY_LENGTH} characters.`),
+  /** The `next` of the page before, or empty for the first. */
+  after: z.string().max(1000),
+});
+
+/** Only for an admin of a verified company, and always about their own. */
+export const companyCalls = {
+  listMembers: takes(memberListSchema).returns<{ members: ListedMember[]; next: string | null }>(),
+  countMembers: takes(z.object({})).returns<{ count: number }>(),
+  removeMember: takes(z.object({ userId: idSchema })).returns(),
+  restoreMember: takes(z.object({ userId: idSchema })).returns(),
+  saveOffice: takes(positionSchema.extend({ id: idSchema, name: officeNameSchema })).returns(),
+  deleteOffice: takes(z.object({ officeId: idSchema })).returns(),
+};

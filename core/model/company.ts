@@ -1,5 +1,7 @@
 import type { Position } from '@/core/geo/position';
 
+import type { User } from './user';
+
 export type Office = Position & { id: string; name: string };
 
 export type Company = {
@@ -9,3 +11,7 @@ export type Company = {
   verified: boolean;
   offices: Office[];
 };
+
+export function hasAdminRights(user: User, company: Company): boolean {
+  return user.isAdmin && user.companyId === company.id && company.verified;
+}

@@ -1,3 +1,9 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const account = { calls: {} } satisfies Feature;
+import { deleteAccount, finishDeletions } from './deleteAccount';
+import { forgetFormerMembers } from './formerMembers';
+
+export const account = {
+  calls: { deleteAccount },
+  jobs: [finishDeletions, forgetFormerMembers],
+} satisfies Feature;

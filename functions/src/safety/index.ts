@@ -1,3 +1,6 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-export const safety = { calls: {} } satisfies Feature;
+import { followBlocks } from './followBlocks';
+import { reportMember } from './reportMember';
+
+export const safety = { calls: { reportMember }, triggers: { followBlocks } } satisfies Feature;

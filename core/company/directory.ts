@@ -1,0 +1,29 @@
+import type { User } from '@/core/model/user';
+import { wordsOf } from '@/core/text/wordSearch';
+
+export const MAX_QUERY_LENGTH = 100;
+
+/** All that an admin sees of a member. */
+export type ListedMember = Pick<
+  User,
+  'id' | 'displayName' | 'team' | 'email' | 'photoUrl' | 'isAdmin'
+>;
+
+export function listedMember(user: User): ListedMember {
+  const { id, displayName, team, email, photoUrl, isAdmin } = user;
+  return { id, displayName, team, email, photoUrl, isAdmin };
+}
+
+/** Somebody who has signed in and stopped before their profile has only an address. */
+export function nameOf({ displayName, email }: ListedMember): string {
+  return displayName || email;
+}
+
+/** An address counts up to its `+` or `@`, as the domain would find everybody. */
+export function searchWords(text: string): string[] {
+  return wordsOf(text.replace(/(\+[^@\s]*)?@\S*/g, ''));
+}
+
+export function wordsOfMember({ displayName, team, email }: ListedMember): string[] {
+  return searchWords(`${displayName} ${team} ${email}`);
+}

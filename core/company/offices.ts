@@ -1,0 +1,23 @@
+import type { Office } from '@/core/model/company';
+import { Refusal } from '@/core/refusal';
+import { lineSchema } from '@/core/text/characters';
+import { nameKey } from '@/core/text/tidy';
+
+const MAX_OFFICES = 50;
+
+export const officeNameSchema = lineSchema(40).refine(
+  (name) => nameKey(name) !== '',
+  'Give the office a name.',
+);
+
+/** Adds the office, or replaces the one with its id. */
+export function withOffice(offices: Office[], office: Office): Office[] {
+  const others = offices.filter(({ id }) => id !== office.id);
+  if (others.some(({ name }) => nameKey(name) === nameKey(office.name))) {
+    throw new Refusal('already-exists', 'Another office has that name.');
+  }
+  if (others.length >= MAX_OFFICES) {
+    throw new Refusal('resource-exhausted', `A company can have up to ${MAX_OFFICES} offices.`);
+  }
+  return [...others, office].sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+}

@@ -1,0 +1,72 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import type { User } from '@/core/model/user';
+import { BAN } from '@/core/slots/ban';
+import { DAY } from '@/core/time/durations';
+import type { Instant } from '@/core/time/types';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Backend } from '@/functions/src/platform/backend';
+import { collection } from '@/functions/src/platform/collections';
+import { dataOf } from '@/functions/src/platform/documents';
+import { keyedHash } from '@/functions/src/platform/keyedHash';
+import { readQueries } from '@/functions/src/matching/queries';
+import { flagsIn } from '@/functions/src/ratings/collections';
+import { blocksOn, moveBlock } from '@/functions/src/safety/blocks';
+import { reportsIn } from '@/functions/src/safety/reports';
+
+/** What outlasts a deleted account, so that deleting it and signing in again escapes nothing. */
+type FormerMember = {
+  id: string;
+  /** The keyed hash of the address. */
+  addressKey: string;
+  standing: Pick<User, 'status' | 'removedAt' | 'cancellations' | 'bannedUntil'>;
+  /** The account that the same address has opened since. */
+  successorId: string | null;
+  reviewAt: Instant;
+};
+
+export const formerMembersIn = collection<FormerMember>('formerMembers');
+
+/** As long as a cancellation counts, which is also time enough for a late block or report. */
+export const REMEMBERED_FOR = BAN.withinDays * DAY;
+
+const REVIEWS_A_SWEEP = 100;
+
+/** What an address's deleted accounts leave to its next one. `passTo` only writes. */
+export async function readLegacy(tx: Transaction, backend: Backend, email: string) {
+  const { db } = backend;
+  const ofAddress = formerMembersIn(db).where('addressKey', '==', keyedHash(backend, email));
+  const formers = dataOf(await tx.get(ofAddress));
+  const blocks = await readQueries(
+    formers.map(({ id }) => blocksOn(db, id)),
+    tx,
+  );
+
+  return {
+    standing: formers.find(({ successorId }) => successorId === null)?.standing,
+    passTo(successorId: string) {
+      for (const { id } of formers) tx.update(formerMembersIn(db).doc(id), { successorId });
+      for (const block of blocks) moveBlock(tx, db, block, successorId);
+    },
+  };
+}
+
+async function isStillNeeded(db: Firestore, { id, standing, successorId }: FormerMember) {
+  if (successorId === null && standing.status !== 'active') return true;
+  const reasons = await Promise.all([
+    blocksOn(db, id).limit(1).get(),
+    flagsIn(db).where('userId', '==', id).limit(1).get(),
+    reportsIn(db).where('aboutId', '==', id).where('resolvedAt', '==', null).limit(1).get(),
+  ]);
+  return reasons.some(({ empty }) => !empty);
+}
+
+/** Forgets each former member against whom nothing stands any more. */
+export async function forgetFormerMembers({ db, now }: Backend): Promise<void> {
+  const due = await formerMembersIn(db).where('reviewAt', '<=', now()).limit(REVIEWS_A_SWEEP).get();
+  await attemptEach(due.docs, async (doc) => {
+    if (await isStillNeeded(db, doc.data()))
+      await doc.ref.update({ reviewAt: now() + REMEMBERED_FOR });
+    else await doc.ref.delete();
+  });
+}

@@ -1,0 +1,74 @@
+import { server } from '@/__tests__/support/server';
+import { companyCalls } from '@/core/calls/company';
+import { addListed } from '@/dev/testing/directory';
+
+const HQ = { id: 'hq', name: 'HQ', lat: 60.17, lng: 24.94 };
+
+const INPUTS = {
+  listMembers: { status: 'active', query: '', after: '' },
+  countMembers: {},
+  removeMember: { userId: 'lee' },
+  restoreMember: { userId: 'lee' },
+  saveOffice: { ...HQ, name: 'Renamed' },
+  deleteOffice: { officeId: 'hq' },
+};
+
+const callAs = (member, name) => server.call(member, name, INPUTS[name]);
+const officesOfAcme = async () => (await server.read('companies/acme')).offices;
+
+beforeEach(async () => {
+  await server.addCompany({ verified: true, offices: [HQ] });
+  await addListed(server.backend.db, [{ id: 'lee' }]);
+});
+
+describe.each(Object.keys(companyCalls))('%s', (name) => {
+  test.each([
+    ['a plain member', {}],
+    ['an admin of an unverified company', { isAdmin: true, companyId: 'other' }],
+  ])('refuses %s', async (_, fields) => {
+    const caller = await server.addMember(fields);
+
+    await expect(callAs(caller, name)).rejects.toThrow('Only your company’s admin can do that.');
+  });
+});
+
+describe('the admin of another company', () => {
+  let outsider;
+
+  beforeEach(async () => {
+    await server.addCompany({ id: 'other', verified: true });
+    outsider = await server.addMember({ isAdmin: true, companyId: 'other' });
+  });
+
+  test('lists none of its members', async () => {
+    expect((await callAs(outsider, 'listMembers')).members).toEqual([]);
+  });
+
+  test('counts none of its members', async () => {
+    expect(await callAs(outsider, 'countMembers')).toEqual({ count: 0 });
+  });
+
+  test.each(['removeMember', 'restoreMember'])('finds nobody for %s', (name) =>
+    expect(callAs(outsider, name)).rejects.toMatchObject({ code: 'not-found' }),
+  );
+
+  test.each(['saveOffice', 'deleteOffice'])('changes none of its offices with %s', async (name) => {
+    await callAs(outsider, name);
+
+    expect(await officesOfAcme()).toEqual([HQ]);
+  });
+});
+
+describe('its own admin', () => {
+  test('saves an office', async () => {
+    await callAs(await server.addMember({ isAdmin: true }), 'saveOffice');
+
+    expect(await officesOfAcme()).toEqual([INPUTS.saveOffice]);
+  });
+
+  test('deletes an office', async () => {
+    await callAs(await server.addMember({ isAdmin: true }), 'deleteOffice');
+
+    expect(await officesOfAcme()).toEqual([]);
+  });
+});
