@@ -1,0 +1,33 @@
+import type { Instant } from '@/core/time/types';
+
+// Escape sequences, line breaks and marks that reorder text. Joiners stay, for emoji and Persian.
+const ACTIVE = /(?![\u200c\u200d])[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]/gu;
+
+/** Spells out whatever a terminal would act on, as members write much of what is printed. */
+export function printable(text: string): string {
+  return text.replace(
+    ACTIVE,
+    (character) => `\\u{${(character.codePointAt(0) ?? 0).toString(16)}}`,
+  );
+}
+
+export function say(line: string): void {
+  console.log(printable(line));
+}
+
+type Fields = Record<string, string | number | null>;
+
+/** Prints each record as a block of labelled lines, without the fields that are empty. */
+export function sayRecords(records: Fields[]): void {
+  if (records.length === 0) say('There are none.');
+  for (const record of records) {
+    say('');
+    for (const [label, value] of Object.entries(record)) {
+      if (value !== null && value !== '') say(`${label.padEnd(14)}${value}`);
+    }
+  }
+}
+
+export function inUtc(instant: Instant): string {
+  return `${new Date(instant).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+}
