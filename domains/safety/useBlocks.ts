@@ -22,14 +22,11 @@ export function useBlock(person: Person, matchId: string, onBlocked: () => void)
   });
 }
 
-export function useUnblock(person: Person, onUnblocked: () => void) {
+export function useUnblock(person: Person) {
   const { firebase } = useServices();
   const { userId } = useAccount();
 
   return useAction(() => liftBlock(firebase, { blockerId: userId, blockedId: person.id }), {
-    onDone() {
-      onUnblocked();
-      showSuccess(`${person.displayName} is unblocked.`);
-    },
+    onDone: () => showSuccess(`${person.displayName} is unblocked.`),
   });
 }

@@ -1,3 +1,29 @@
-export function OfficeEditorScreen() {
-  return null;
+import { Field } from '@/components/ui/field';
+import { useCompany } from '@/domains/company/useCompany';
+import { useOfficeForm } from '@/domains/company/useOfficeForm';
+import { LEAVE_SAVED, LeaveGuard } from '@/navigation/leave-guard';
+import type { ScreenProps } from '@/navigation/routes';
+import { PositionPicker } from '@/screens/location/position-picker';
+
+export function OfficeEditorScreen({ navigation, route }: ScreenProps<'OfficeEditor'>) {
+  const office = useCompany().data?.offices.find(({ id }) => id === route.params?.officeId);
+  const form = useOfficeForm(office, () => navigation.dispatch(LEAVE_SAVED));
+
+  return (
+    <PositionPicker
+      start={office}
+      confirmLabel="Save office"
+      pending={form.isSaving}
+      onPick={form.saveAt}
+    >
+      <Field
+        label="Office name"
+        placeholder="Head office"
+        value={form.name}
+        onChangeText={form.changeName}
+        error={form.error}
+      />
+      <LeaveGuard hasChanges={form.hasChanges} />
+    </PositionPicker>
+  );
 }

@@ -1,20 +1,65 @@
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
-import { useServices } from '@/domains/app/services';
-import { useSignOut } from '@/domains/session/useSignOut';
+import { useEffect } from 'react';
 
-export function LockedOutScreen() {
-  const { supportEmail } = useServices();
-  const signOut = useSignOut();
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Column } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { useStoredUser } from '@/domains/session/member';
+import { useSignOut } from '@/domains/session/useSignOut';
+import { useSupport } from '@/domains/settings/useSupport';
+import type { ScreenProps } from '@/navigation/routes';
+
+const SUSPENDED = {
+  title: 'Your account is suspended',
+  message: 'Noonish has paused your access. If this is a mistake, write to us.',
+};
+
+const REMOVED = {
+  title: 'Your access has ended',
+  message: 'Your company’s admin has removed you from Noonish, and can also restore you.',
+};
+
+export function LockedOutScreen({ navigation }: ScreenProps<'LockedOut'>) {
+  const { data: user } = useStoredUser();
+  const support = useSupport();
+  const { run: signOut, isPending } = useSignOut();
+
+  useEffect(() => {
+    if (user === null) signOut();
+  }, [signOut, user]);
+
+  const signOutButton = (
+    <Button label="Sign out" variant="outline" pending={isPending} onPress={signOut} />
+  );
+
+  if (!user || user.status === 'deleting') {
+    return (
+      <Screen edges={['top', 'bottom']}>
+        <EmptyState
+          icon="hourglass"
+          title="Deleting your account"
+          message="This takes a moment, and finishes even if you close the app."
+        />
+        {signOutButton}
+      </Screen>
+    );
+  }
 
   return (
     <Screen edges={['top', 'bottom']}>
       <EmptyState
         icon="lock-closed"
-        title="Your access has ended"
-        message={`If this is a mistake, ask your company’s admin or write to ${supportEmail}.`}
-        action={{ label: 'Sign out', onPress: signOut.run, pending: signOut.isPending }}
+        {...(user.status === 'suspended' ? SUSPENDED : REMOVED)}
+        action={{ label: 'Contact support', onPress: support.write }}
       />
+      <Column gap="md">
+        {signOutButton}
+        <Button
+          label="Delete account"
+          variant="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -1,0 +1,70 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/palette';
+
+type Topic = { icon: IconName; tone: Tone; title: string; paragraphs: string[] };
+
+/** The members' version of docs/privacy.md. A change to what is stored changes both. */
+export const PRIVACY_TOPICS: Topic[] = [
+  {
+    icon: 'mail',
+    tone: 'primary',
+    title: 'Your work email',
+    paragraphs: [
+      'It signs you in, tells us your company, and brings news of your matches. Your matches never see it. Noonish never reads your contacts.',
+    ],
+  },
+  {
+    icon: 'person',
+    tone: 'sky',
+    title: 'Your profile and slots',
+    paragraphs: [
+      'People you are matched with see your name, team, company, job title, photo and interests. Your team’s name is also suggested to colleagues who join.',
+      'Only you see your slots. Others get just a rough idea of how many people fit theirs.',
+    ],
+  },
+  {
+    icon: 'location',
+    tone: 'coffee',
+    title: 'Your spot',
+    paragraphs: [
+      'Noonish keeps your spot, and with each slot the spot that it was for, to find people within your radius. It never locates you in the background.',
+      'No member is given your position. Meeting points, counts and hints are worked out from positions rounded to about 250 m. A match does show that you are within each other’s radius.',
+    ],
+  },
+  {
+    icon: 'chatbubbles',
+    tone: 'lunch',
+    title: 'Chats, ratings and reports',
+    paragraphs: [
+      'Only the people in a match can open its chat. Chats are stored on our server, and are not end-to-end encrypted.',
+      'No member sees your ratings, notes, reports or blocks. Our moderators read reports, a reported message, and ratings of two stars or fewer with their notes.',
+    ],
+  },
+  {
+    icon: 'business',
+    tone: 'sky',
+    title: 'What your company sees',
+    paragraphs: [
+      'Its admin sees your name, team, photo and email, and can remove you. They never see your slots, matches, chats, spot or ratings.',
+      'Emails about your matches go to your work inbox. You can switch them off.',
+    ],
+  },
+  {
+    icon: 'pulse',
+    tone: 'rose',
+    title: 'Diagnostics',
+    paragraphs: [
+      'The app counts how often its screens are opened, and reports where in its code an error happened. Neither is stored with your name, words or position. Both go after 90 days, and a switch in Settings stops them.',
+      'There are no ads or trackers. Noonish runs on Google’s Firebase, and sends email through a mail server.',
+    ],
+  },
+  {
+    icon: 'trash',
+    tone: 'danger',
+    title: 'When you delete your account',
+    paragraphs: [
+      'Your email, profile, photo, spot, slots, blocks and rating notes are erased. Your messages stay under “Former member”, unless you erase them too. Stars and reports stay without your name.',
+      'A scrambled form of your address stays for 30 days, so that leaving and coming back escapes no ban. It stays longer if you were removed, suspended, blocked, reported or rated low.',
+    ],
+  },
+];

@@ -1,0 +1,30 @@
+import { compact } from 'es-toolkit';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { User } from '@/core/model/user';
+
+type Props = { member: User; companyName: string | undefined; onEdit: () => void };
+
+export function ProfileCard({ member, companyName, onEdit }: Props) {
+  return (
+    <Card hero>
+      <Row gap="lg">
+        <Avatar person={member} size={64} />
+        <Column fill>
+          <Text variant="title">{member.displayName}</Text>
+          <Text variant="callout" tone="muted">
+            {compact([member.team, companyName]).join(' · ')}
+          </Text>
+          <Text variant="small" tone="muted">
+            {member.email}
+          </Text>
+        </Column>
+      </Row>
+      <Button label="Edit profile" variant="tinted" compact onPress={onEdit} />
+    </Card>
+  );
+}

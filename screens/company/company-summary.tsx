@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Heading } from '@/components/ui/heading';
+import { LinkRow, RowGroup } from '@/components/ui/rows';
+import { useCompany } from '@/domains/company/useCompany';
+
+function counted(count: number, noun: string): string {
+  return count === 1 ? `1 ${noun}` : `${count.toLocaleString('en')} ${noun}s`;
+}
+
+export function CompanySummary({ memberCount }: { memberCount: number | undefined }) {
+  const navigation = useNavigation();
+  const { data: company } = useCompany();
+  const officeCount = company?.offices.length ?? 0;
+
+  return (
+    <>
+      <Heading
+        eyebrow={company?.name ?? 'Your company'}
+        title={memberCount === undefined ? 'Members' : counted(memberCount, 'member')}
+        message="You see who has joined, never whom they meet, what they say or where they are."
+      />
+      <RowGroup>
+        <LinkRow
+          icon="business"
+          tone="sky"
+          label="Offices"
+          detail={officeCount > 0 ? counted(officeCount, 'office') : 'Add them for members to pick'}
+          onPress={() => navigation.navigate('Offices')}
+        />
+      </RowGroup>
+    </>
+  );
+}

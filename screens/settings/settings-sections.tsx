@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { TARGETS } from '@/components/slots/choices';
+import { LinkRow, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { describeDistance } from '@/core/geo/wording';
+import { useMember } from '@/domains/session/member';
+import { chooseAppearance, useAppearance } from '@/domains/settings/appearance';
+import { useSavePreferences } from '@/domains/settings/useSavePreferences';
+import { useSupport } from '@/domains/settings/useSupport';
+import { SpotRow } from '@/screens/location/spot-row';
+
+const APPEARANCES = [
+  { value: 'auto', label: 'System', icon: 'phone-portrait-outline' },
+  { value: 'light', label: 'Light', icon: 'sunny' },
+  { value: 'dark', label: 'Dark', icon: 'moon' },
+] as const;
+
+export function PreferencesSection() {
+  const navigation = useNavigation();
+  const { defaultRadiusM, defaultTarget } = useMember();
+
+  return (
+    <Section title="Preferences">
+      <RowGroup>
+        <SpotRow />
+        <LinkRow
+          icon="options"
+          tone="coffee"
+          label="Slot defaults"
+          detail={`${describeDistance(defaultRadiusM)} · ${TARGETS[defaultTarget].label}`}
+          onPress={() => navigation.navigate('SlotDefaults')}
+        />
+        <LinkRow
+          icon="notifications"
+          tone="lunch"
+          label="Notifications"
+          detail="Matches, messages and reminders"
+          onPress={() => navigation.navigate('Notifications')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function AppearanceSection() {
+  return (
+    <Section title="Appearance">
+      <SegmentedControl
+        label="Appearance"
+        options={APPEARANCES}
+        value={useAppearance()}
+        onChange={chooseAppearance}
+      />
+    </Section>
+  );
+}
+
+export function SafetySection() {
+  const navigation = useNavigation();
+  const member = useMember();
+  const save = useSavePreferences();
+  const support = useSupport();
+
+  return (
+    <Section title="Privacy and help">
+      <RowGroup>
+        <LinkRow
+          icon="ban"
+          tone="rose"
+          label="Blocked users"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <SwitchRow
+          icon="pulse"
+          tone="sky"
+          label="Share diagnostics"
+          detail="Usage counts and error reports, stored without your name."
+          value={member.sharesDiagnostics}
+          onChange={(sharesDiagnostics) => save.run({ sharesDiagnostics })}
+        />
+        <LinkRow
+          icon="shield-checkmark"
+          tone="success"
+          label="What Noonish collects"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <LinkRow
+          icon="help-buoy"
+          label="Contact support"
+          detail={support.email}
+          onPress={support.write}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
