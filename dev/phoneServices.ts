@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createNotifier } from '@/services/notifier';
+import { createPushReceiver } from '@/services/pushReceiver';
 import { createPhoneServices, type Services } from '@/services/services';
 
 import { connectToEmulators, SUPPORT_EMAIL } from './emulatorConnection';
@@ -12,5 +14,10 @@ export function createDevPhoneServices(): Services {
     persistence: getReactNativePersistence(AsyncStorage),
     host: Constants.expoConfig?.hostUri?.split(':')[0],
   });
-  return createPhoneServices(firebase, SUPPORT_EMAIL);
+  return createPhoneServices({
+    firebase,
+    supportEmail: SUPPORT_EMAIL,
+    push: createPushReceiver(firebase),
+    notifier: createNotifier(),
+  });
 }

@@ -5,6 +5,8 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { requireSettings } from '@/core/settings';
 
 import { connectFirebase } from './firebase/connection';
+import { createNotifier } from './notifier';
+import { createPushReceiver } from './pushReceiver';
 import { createPhoneServices, type Services } from './services';
 
 export function createProductionServices(): Services {
@@ -19,5 +21,10 @@ export function createProductionServices(): Services {
     projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   });
   const firebase = connectFirebase(app, getReactNativePersistence(AsyncStorage));
-  return createPhoneServices(firebase, settings.EXPO_PUBLIC_SUPPORT_EMAIL);
+  return createPhoneServices({
+    firebase,
+    supportEmail: settings.EXPO_PUBLIC_SUPPORT_EMAIL,
+    push: createPushReceiver(firebase),
+    notifier: createNotifier(),
+  });
 }

@@ -9,9 +9,8 @@ import { createConnectivity, type Connectivity } from './connectivity';
 import type { Firebase } from './firebase/connection';
 import { locator, type Locator } from './locator';
 import { openDirections } from './mapsApp';
-import { createNotifier, type Notifier } from './notifier';
+import type { Notifier } from './notifier';
 import { pickPhoto } from './photoPicker';
-import { createPushReceiver } from './pushReceiver';
 import { shareText } from './shareText';
 
 /** All that the app touches outside itself. The entry point builds it and hands it in. */
@@ -33,16 +32,15 @@ export type Services = {
   setSystemScheme: typeof Appearance.setColorScheme;
 };
 
-export function createPhoneServices(firebase: Firebase, supportEmail: string): Services {
+type Chosen = Pick<Services, 'firebase' | 'supportEmail' | 'push' | 'notifier'>;
+
+export function createPhoneServices(chosen: Chosen): Services {
   return {
-    firebase,
-    supportEmail,
+    ...chosen,
     now: Date.now,
     newId: randomUUID,
     connectivity: createConnectivity(),
     locator,
-    push: createPushReceiver(firebase),
-    notifier: createNotifier(),
     pickPhoto,
     shareText,
     openDirections,

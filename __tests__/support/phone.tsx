@@ -41,11 +41,14 @@ export async function openApp(member?: User, standIns: Partial<Services> = {}) {
   if (!isOnline.getState()) await disableNetwork(firebase.db);
 
   const services = {
-    ...createPhoneServices(firebase, SUPPORT_EMAIL),
+    ...createPhoneServices({
+      firebase,
+      supportEmail: SUPPORT_EMAIL,
+      push: new FakePush(),
+      notifier: new FakeNotifier(),
+    }),
     connectivity,
     newId: randomUUID,
-    push: new FakePush(),
-    notifier: new FakeNotifier(),
     ...standIns,
   };
   running = { services, standIns };

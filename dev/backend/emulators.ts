@@ -52,7 +52,7 @@ export async function startEmulators({ host = LOOPBACK, watch = false } = {}) {
     logLevel: 'error',
   });
   await build.rebuild();
-  if (watch) await build.watch();
+  await (watch ? build.watch() : build.dispose());
 
   await startServer({
     command: [

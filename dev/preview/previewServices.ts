@@ -14,10 +14,13 @@ import { shareText } from './shareText';
 export function createPreviewServices(): Services {
   const firebase = connectToEmulators({ persistence: browserLocalPersistence });
   return {
-    ...createPhoneServices(firebase, SUPPORT_EMAIL),
+    ...createPhoneServices({
+      firebase,
+      supportEmail: SUPPORT_EMAIL,
+      push: new FakePush(),
+      notifier: new FakeNotifier(),
+    }),
     locator: createPreviewLocator(),
-    push: new FakePush(),
-    notifier: new FakeNotifier(),
     ...otherApps,
     shareText,
     isScreenReaderOn: () => Promise.resolve(false),
