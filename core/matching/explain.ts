@@ -1,29 +1,31 @@
 import type { Slot } from '@/core/model/slot';
+import { clashingDates } from '@/core/slots/overlap';
 import type { Instant } from '@/core/time/types';
 
-import { findFitting } from './findFitting';
+import { guestsFrom } from './guests';
 import type { OpenReason, SlotExplanation } from './hints';
 import type { Candidate, Pool } from './pool';
 import { overlapEnough, pairFits } from './rules';
 import { snapped, snappedView } from './snappedView';
+import { tablesAmong } from './tablesAmong';
 import { variantsOf } from './variants';
 
 type Question = {
   slot: Slot;
-  /** The owner's other open and matched slots of that date, which a longer window must not reach. */
-  busy: Pick<Slot, 'startsAt' | 'endsAt'>[];
+  /** The owner's slots of that date, which a longer window must not overlap. */
+  ownSlots: Slot[];
   pool: Pool;
   now: Instant;
 };
 
 const because = (reason: OpenReason): SlotExplanation => ({ reason, change: null });
 
-export function explain({ slot, busy, pool, now }: Question): SlotExplanation {
+export function explain({ slot, ownSlots, pool, now }: Question): SlotExplanation {
   const { own, others } = snappedView(slot, pool);
   const partnersOf = (tried: Slot) =>
     others.filter((other) => pairFits({ ...own, slot: snapped(tried) }, other, now));
   const canFill = (tried: Slot, partners: Candidate[]) =>
-    findFitting(partners, tried.groupSize - 1, now) !== undefined;
+    !tablesAmong(guestsFrom(partners, now), tried.groupSize - 1).next().done;
 
   const present = partnersOf(slot);
   const seemsToFit = canFill(slot, present);
@@ -36,9 +38,7 @@ export function explain({ slot, busy, pool, now }: Question): SlotExplanation {
       !outOfReach.has(other) || Math.min(tried.radiusM, other.slot.radiusM) > slot.radiusM;
     return canFill(tried, partnersOf(tried).filter(isReached));
   }
-  const canBeSaved = ({ startsAt, endsAt }: Slot) =>
-    (startsAt === slot.startsAt || startsAt > now) &&
-    !busy.some((other) => other.startsAt < endsAt && startsAt < other.endsAt);
+  const canBeSaved = (tried: Slot) => clashingDates([tried], ownSlots).length === 0;
 
   const variants = variantsOf(slot);
   const smallest = variants.find((variant) => canBeSaved(variant.slot) && wouldMatch(variant.slot));

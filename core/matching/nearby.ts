@@ -24,10 +24,13 @@ export function nearbyFinder<Item extends { slot: PoolSlot }>(items: Item[]) {
   for (const { slot } of items) index.add(slot.lng, slot.lat);
   index.finish();
 
-  return (slot: PoolSlot): Item[] =>
-    boxesAround(slot)
-      .flatMap((box) => index.range(...box))
-      .flatMap((position) => items[position] ?? []);
+  return (slot: PoolSlot): Item[] => {
+    const found: Item[] = [];
+    for (const box of boxesAround(slot)) {
+      for (const position of index.range(...box)) found.push(items[position] as Item);
+    }
+    return found;
+  };
 }
 
 /** A test for slots that fit at least one of these, as far as slots alone can tell. */

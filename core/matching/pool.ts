@@ -64,3 +64,12 @@ export function recordMeeting(members: Member[]): void {
     for (const other of members) member.metIds.add(other.id);
   }
 }
+
+/** Equal for slots of one date, kind and size, which alone can share a table. It sorts by date. */
+export function mealOf({
+  date,
+  kind,
+  groupSize,
+}: Pick<Slot, 'date' | 'kind' | 'groupSize'>): string {
+  return `${date} ${kind} ${groupSize}`;
+}

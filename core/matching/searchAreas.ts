@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'es-toolkit';
-import { geohashQueryBounds } from 'geofire-common';
+import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
 
 import type { Position } from '@/core/geo/position';
 import type { CalendarDate } from '@/core/time/types';
 
-import type { PoolSlot } from './pool';
+import { mealOf, type PoolSlot } from './pool';
 
 /** Where to look for slots of one date, kind and size. */
 export type Search = Position & Pick<PoolSlot, 'date' | 'kind' | 'groupSize' | 'radiusM'>;
@@ -18,12 +18,21 @@ export type Area = Pick<Search, 'kind' | 'groupSize'> & {
 
 type Cell = Omit<Area, 'dates'> & { date: CalendarDate };
 
-// The library's bounds can miss a point right at the radius.
-const RADIUS_MARGIN = 1.01;
+// The library can miss a point right at the radius, and at a few radii it skips a row of cells.
+// No two of those are 1% apart, so one of these margins always covers the circle.
+const RADIUS_MARGINS = [1.01, 1.02];
 
-function cellsOf({ date, kind, groupSize, lat, lng, radiusM }: Search): Cell[] {
-  const bounds = geohashQueryBounds([lat, lng], radiusM * RADIUS_MARGIN);
-  return bounds.map(([from, to]) => ({ date, kind, groupSize, from, to }));
+// Around a pole it misses whole meridians, so a search there reads every cell.
+const POLAR_LATITUDE = 89.9;
+
+function rangesAround({ lat, lng, radiusM }: Search): GeohashRange[] {
+  if (Math.abs(lat) > POLAR_LATITUDE) return [['0', '~']];
+  return RADIUS_MARGINS.flatMap((margin) => geohashQueryBounds([lat, lng], radiusM * margin));
+}
+
+function cellsOf(search: Search): Cell[] {
+  const { date, kind, groupSize } = search;
+  return rangesAround(search).map(([from, to]) => ({ date, kind, groupSize, from, to }));
 }
 
 function joinOverlapping(cells: Cell[]): Cell[] {
@@ -38,7 +47,7 @@ function joinOverlapping(cells: Cell[]): Cell[] {
 
 /** The areas that cover the searches. None overlaps another, so no slot is read twice. */
 export function searchAreas(searches: Search[]): Area[] {
-  const byMeal = groupBy(searches, ({ date, kind, groupSize }) => `${date} ${kind} ${groupSize}`);
+  const byMeal = groupBy(searches, mealOf);
   const cells = Object.values(byMeal).flatMap((same) => joinOverlapping(same.flatMap(cellsOf)));
 
   const areas = new Map<string, Area>();

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
-import type { Slot, SlotSettings } from '@/core/model/slot';
+import { walkingMinutes } from '@/core/geo/wording';
+import { GROUP_SIZES, type Slot, type SlotSettings } from '@/core/model/slot';
 import { clockTimeOf, minutesOfDay } from '@/core/time/wallClock';
 import { instantAt } from '@/core/time/zones';
 
@@ -13,14 +14,13 @@ type Suggestion = { reason: OpenReason; change: Partial<SlotSettings>; effort: n
 const RADIUS_STEPS_M = [500, 800, 1200, 2000, 3000];
 const TIME_STEPS_MINUTES = [15, 30, 60];
 
-const METRES_A_MINUTE = 80;
 const MINUTES_A_DAY = 24 * 60;
 
 function widerRadii({ radiusM }: Slot): Suggestion[] {
   return RADIUS_STEPS_M.filter((step) => step > radiusM).map((step) => ({
     reason: 'distance',
     change: { radiusM: step },
-    effort: (step - radiusM) / METRES_A_MINUTE,
+    effort: walkingMinutes(step - radiusM),
   }));
 }
 
@@ -43,13 +43,11 @@ function laterEnds({ endTime }: Slot): Suggestion[] {
 }
 
 function otherSizes({ groupSize }: Slot): Suggestion[] {
-  return [2, 3, 4]
-    .filter((size) => size !== groupSize)
-    .map((size) => ({
-      reason: 'groupSize',
-      change: { groupSize: size },
-      effort: 20 + Math.abs(size - groupSize),
-    }));
+  return GROUP_SIZES.filter((size) => size !== groupSize).map((size) => ({
+    reason: 'groupSize',
+    change: { groupSize: size },
+    effort: 20 + Math.abs(size - groupSize),
+  }));
 }
 
 const OPEN_UP: Suggestion = { reason: 'target', change: { target: 'open' }, effort: 40 };

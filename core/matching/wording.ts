@@ -1,3 +1,4 @@
+import { describeDistance } from '@/core/geo/wording';
 import type { Match } from '@/core/model/match';
 import type { SlotSettings } from '@/core/model/slot';
 import { minutesOfDay } from '@/core/time/wallClock';
@@ -41,7 +42,7 @@ export function describeOpenReason(reason: OpenReason): string {
 /** The label of the button that applies a suggested change to a slot. */
 export function describeChange(slot: SlotSettings, change: Partial<SlotSettings>): string {
   const { radiusM, startTime, endTime, groupSize, target } = change;
-  if (radiusM) return `Widen to ${radiusM < 1000 ? `${radiusM} m` : `${radiusM / 1000} km`}`;
+  if (radiusM) return `Widen to ${describeDistance(radiusM)}`;
   if (startTime) {
     return `Start ${minutesOfDay(slot.startTime) - minutesOfDay(startTime)} minutes earlier`;
   }

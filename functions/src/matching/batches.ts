@@ -10,7 +10,7 @@ export type MatchBatch = Expiring & { id: string; createdAt: Instant };
 export const matchBatchesIn = collection<MatchBatch>('matchBatches');
 
 /** One run of the matcher. After its deadline it books no more, and leaves the rest due. */
-export type Run = { batchId: string; deadline: Instant; booked: number };
+export type Run = { batchId: string; deadline: Instant; booked: number; failures: unknown[] };
 
 /** Does the work as one run, and announces what it booked even if it then failed. */
 export async function inOneRun(
@@ -19,7 +19,7 @@ export async function inOneRun(
   work: (run: Run) => Promise<void>,
 ): Promise<void> {
   const batch = matchBatchesIn(db).doc();
-  const run: Run = { batchId: batch.id, deadline: now() + timeBudget, booked: 0 };
+  const run: Run = { batchId: batch.id, deadline: now() + timeBudget, booked: 0, failures: [] };
   try {
     await work(run);
   } finally {
@@ -27,4 +27,5 @@ export async function inOneRun(
       await batch.set({ id: batch.id, createdAt: now(), ...expiringAt(now() + 7 * DAY) });
     }
   }
+  if (run.failures.length > 0) throw new AggregateError(run.failures, 'Some bookings failed.');
 }

@@ -4,7 +4,9 @@ import { newMatch } from '@/core/matches/newMatch';
 import { candidatesIn, type Candidate } from '@/core/matching/pool';
 import { groupFits, isWaitingForNew, pairsIn, sharedWindow } from '@/core/matching/rules';
 import { blockId } from '@/core/model/block';
+import type { Slot } from '@/core/model/slot';
 import { hasSpot } from '@/core/model/user';
+import type { Instant } from '@/core/time/types';
 import { createMatch } from '@/functions/src/matches/createMatch';
 import type { Backend } from '@/functions/src/platform/backend';
 import {
@@ -17,60 +19,70 @@ import {
 import { readAll } from '@/functions/src/platform/documents';
 
 import { areStrangers, readMeetings } from './meetings';
+import { unlessChanged } from './unlessChanged';
 
-/** The slots that are still open, with owners who are still members, at their present spots. */
-async function readSeats(tx: Transaction, db: Firestore, group: Candidate[]) {
-  const userRefs = group.map(({ member }) => usersIn(db).doc(member.id));
-  const slotRefs = group.map(({ slot }) => slotsIn(db).doc(slot.id));
-  const companyRefs = group.map(({ member }) => companiesIn(db).doc(member.companyId));
-  const [users, slots, companies] = await Promise.all([
-    readAll(tx, userRefs),
-    readAll(tx, slotRefs),
-    // A company only lends its name to the cards, which is not worth a lock.
-    readAll(db, companyRefs),
-  ]);
-
-  return slots.flatMap((slot) => {
-    const user = users.find(({ id }) => id === slot.userId);
-    const company = companies.find(({ id }) => id === user?.companyId);
-    if (slot.state !== 'open' || user?.status !== 'active' || !hasSpot(user) || !company) return [];
-    return { slot: { ...slot, lat: user.lat, lng: user.lng }, user, company };
+/** The group's slots that are still open, each with the condition that it stays as it was read. */
+async function readStillOpen(db: Firestore, group: Candidate[]) {
+  const snapshots = await db.getAll(...group.map(({ slot }) => slotsIn(db).doc(slot.id)));
+  return snapshots.flatMap((snapshot) => {
+    const slot = snapshot.data() as Slot | undefined;
+    return slot?.state === 'open' ? { slot, asRead: { lastUpdateTime: snapshot.updateTime } } : [];
   });
 }
 
-function readBlocksAmong(tx: Transaction, db: Firestore, group: Candidate[]) {
-  const refs = pairsIn(group.map(({ member }) => member.id))
+/** The owners who are still members, and all that could keep them apart. */
+async function readPeople(tx: Transaction, db: Firestore, slots: Slot[], now: Instant) {
+  const userIds = slots.map(({ userId }) => userId);
+  const userRefs = userIds.map((id) => usersIn(db).doc(id));
+  const blockRefs = pairsIn(userIds)
     .flatMap(([a, b]) => [blockId(a, b), blockId(b, a)])
     .map((id) => blocksIn(db).doc(id));
-  return readAll(tx, refs);
+  const waitingIds = slots.filter((slot) => isWaitingForNew(slot, now)).map(({ userId }) => userId);
+
+  const [users, blocks, meetings] = await Promise.all([
+    readAll(tx, userRefs),
+    readAll(tx, blockRefs),
+    readMeetings(db, waitingIds, now, tx),
+  ]);
+  const members = users.filter(hasSpot).filter(({ status }) => status === 'active');
+  return { users: members, blocks, meetings };
 }
 
 /** Books a planned group if every rule still holds on live data, and says whether it did. */
-export function bookGroup(backend: Backend, group: Candidate[], batchId: string): Promise<boolean> {
+export async function bookGroup(backend: Backend, group: Candidate[], batchId: string) {
   const { db } = backend;
+  const companyRefs = group.map(({ member }) => companiesIn(db).doc(member.companyId));
+  const [open, companies, firstMeeting] = await Promise.all([
+    readStillOpen(db, group),
+    readAll(db, companyRefs),
+    areStrangers(db, group),
+  ]);
+  if (open.length < group.length) return false;
+  const openSlots = open.map(({ slot }) => slot);
 
-  return db.runTransaction(async (tx) => {
-    const [seats, blocks, firstMeeting] = await Promise.all([
-      readSeats(tx, db, group),
-      readBlocksAmong(tx, db, group),
-      areStrangers(db, group),
-    ]);
+  const booking = db.runTransaction(async (tx) => {
     const now = backend.now();
+    const people = await readPeople(tx, db, openSlots, now);
+    const seats = open.flatMap(({ slot }) => {
+      const user = people.users.find(({ id }) => id === slot.userId);
+      const company = companies.find(({ id }) => id === user?.companyId);
+      if (!user || !company) return [];
+      // Just after a move, the slot still has its owner's earlier spot.
+      return { slot: { ...slot, lat: user.lat, lng: user.lng }, user, company };
+    });
     const slots = seats.map(({ slot }) => slot);
-    const users = seats.map(({ user }) => user);
-    const waitingIds = slots
-      .filter((slot) => isWaitingForNew(slot, now))
-      .map((slot) => slot.userId);
-    const meetings = await readMeetings(db, waitingIds, now, tx);
-    if (!groupFits(candidatesIn({ slots, users, blocks, meetings }), now)) return false;
+    if (!groupFits(candidatesIn({ slots, ...people }), now)) return false;
 
     const { id } = matchesIn(db).doc();
     const window = sharedWindow(slots, now);
     createMatch(tx, db, newMatch({ id, batchId, seats, window, firstMeeting, now }));
-    for (const { slot, user } of seats) {
-      tx.update(slotsIn(db).doc(slot.id), { state: 'matched', matchId: id, dueAt: null });
+    for (const { slot, asRead } of open) {
+      tx.update(slotsIn(db).doc(slot.id), { state: 'matched', matchId: id, dueAt: null }, asRead);
+    }
+    for (const user of people.users) {
       if (user.leftOutAt !== null) tx.update(usersIn(db).doc(user.id), { leftOutAt: null });
     }
     return true;
   });
+  return unlessChanged(booking);
 }

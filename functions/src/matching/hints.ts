@@ -6,17 +6,17 @@ import type { PoolSlot } from '@/core/matching/pool';
 import { slotsFit } from '@/core/matching/rules';
 import { snapped } from '@/core/matching/snappedView';
 import { variantsOf } from '@/core/matching/variants';
-import { hasSpot } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
+import { placement } from '@/core/slots/placement';
 import { MINUTE } from '@/core/time/durations';
-import { instantAt } from '@/core/time/zones';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
+import { requireSpot } from '@/functions/src/slots/ownSlots';
 
-import { readOpenSlots, readOwners } from './readPool';
+import { readSlotsNear, readOwners } from './readPool';
 
 const message = 'You’ve checked a lot just now. Try again in a few minutes.';
 const COUNT_LIMIT: RateLimit = { name: 'countFits', uses: 40, per: 10 * MINUTE, message };
@@ -29,26 +29,22 @@ const SNAP_MARGIN_M = 200;
 async function readHintPool(backend: Backend, ownSlots: PoolSlot[]) {
   const asked = ownSlots.map(snapped);
   const searches = asked.map((slot) => ({ ...slot, radiusM: slot.radiusM + SNAP_MARGIN_M }));
-  const slots = (await readOpenSlots(backend.db, searches)).filter((slot) =>
+  const slots = (await readSlotsNear(backend.db, searches)).filter((slot) =>
     asked.some((own) => slotsFit(own, snapped(slot), backend.now())),
   );
   return { slots, ...(await readOwners(backend, [...asked, ...slots])) };
 }
 
 export const countFits = memberCall('countFits', async (backend, member, { settings, dates }) => {
-  if (!hasSpot(member)) throw new Refusal('failed-precondition', 'Set your spot first.');
+  const spot = requireSpot(member);
   await spendUse(backend, member.id, COUNT_LIMIT);
 
-  const { id: userId, lat, lng, timeZone } = member;
   const drafts = uniq(dates).map((date) => ({
     ...settings,
+    ...placement({ ...settings, date }, spot),
     id: 'draft',
-    userId,
-    lat,
-    lng,
+    userId: member.id,
     date,
-    startsAt: instantAt(date, settings.startTime, timeZone),
-    endsAt: instantAt(date, settings.endTime, timeZone),
     createdAt: backend.now(),
   }));
   return { band: fitBand(drafts, await readHintPool(backend, drafts), backend.now()) };
@@ -66,8 +62,5 @@ export const explainSlot = memberCall('explainSlot', async (backend, member, { s
     readHintPool(backend, [slot, ...variantsOf(slot).map((variant) => variant.slot)]),
     slots.where('userId', '==', member.id).where('date', '==', slot.date).get(),
   ]);
-  const busy = dataOf(sameDate).filter(
-    ({ id, state }) => id !== slot.id && (state === 'open' || state === 'matched'),
-  );
-  return explain({ slot, busy, pool, now: backend.now() });
+  return explain({ slot, ownSlots: dataOf(sameDate), pool, now: backend.now() });
 });

@@ -1,4 +1,4 @@
-import { chunk, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { nextLookAt, type Meeting } from '@/core/matching/nextLook';
 import type { Slot } from '@/core/model/slot';
@@ -6,9 +6,8 @@ import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
-import { readAll } from '@/functions/src/platform/documents';
 
-const SLOTS_A_TRANSACTION = 50;
+import { unlessChanged } from './unlessChanged';
 
 /**
  * Takes slots that found no group off the sweep's list. One that has changed since it was read
@@ -19,14 +18,11 @@ export function markLookedAt(
   slots: Slot[],
   { meetings, lookedAt }: { meetings: Meeting[]; lookedAt: Instant },
 ): Promise<void> {
-  const refOf = ({ id }: Slot) => slotsIn(db).doc(id);
+  return attemptEach(slots, async (seen) => {
+    const live = await slotsIn(db).doc(seen.id).get();
+    if (!isEqual(live.data(), seen)) return;
 
-  return attemptEach(chunk(slots, SLOTS_A_TRANSACTION), (seen) =>
-    db.runTransaction(async (tx) => {
-      for (const live of await readAll(tx, seen.map(refOf))) {
-        if (!seen.some((slot) => isEqual(slot, live))) continue;
-        tx.update(refOf(live), { dueAt: nextLookAt(live, meetings, lookedAt) });
-      }
-    }),
-  );
+    const dueAt = nextLookAt(seen, meetings, lookedAt);
+    await unlessChanged(live.ref.update({ dueAt }, { lastUpdateTime: live.updateTime }));
+  });
 }

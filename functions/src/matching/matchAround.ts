@@ -1,10 +1,9 @@
-import { groupBy, partition, uniqBy } from 'es-toolkit';
+import { chunkBy, filterAsync, flatMapAsync, partition } from 'es-toolkit';
 
 import { fittingAny } from '@/core/matching/nearby';
 import { planGroups } from '@/core/matching/planGroups';
-import type { Candidate } from '@/core/matching/pool';
+import type { Candidate, PoolSlot } from '@/core/matching/pool';
 import type { Slot } from '@/core/model/slot';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
@@ -12,35 +11,43 @@ import { readAll } from '@/functions/src/platform/documents';
 import type { Run } from './batches';
 import { bookGroup } from './bookGroup';
 import { markLookedAt } from './markLookedAt';
-import { readOpenSlots, readOwners } from './readPool';
+import { readSlotsNear, readOwners } from './readPool';
 
 /** How often a run plans again after losing a race. What is still unsettled is left to the sweep. */
-const MAX_ROUNDS = 3;
+const MAX_ROUNDS = 5;
 
-/** Books date by date, so that only a pair's earliest meal is their first meeting. */
-async function bookGroups(backend: Backend, groups: Candidate[][], run: Run) {
-  const missed = new Set(groups);
-  async function book(group: Candidate[]) {
-    if (backend.now() < run.deadline && (await bookGroup(backend, group, run.batchId))) {
-      missed.delete(group);
-      run.booked++;
-    }
+/** A failure is kept for the end of the run, so that one bad group holds up no other. */
+async function tryToBook(backend: Backend, group: Candidate[], run: Run): Promise<boolean> {
+  if (backend.now() >= run.deadline) return false;
+  try {
+    return await bookGroup(backend, group, run.batchId);
+  } catch (error) {
+    run.failures.push(error);
+    return false;
   }
-  const byDate = Object.values(groupBy(groups, ([first]) => first?.slot.date ?? ''));
-  await attemptEach(byDate, (sameDate) => attemptEach(sameDate, book), { atOnce: 1 });
-  return { missed: [...missed].flat().map(({ slot }) => slot) };
+}
+
+/** Books date by date, so that a pair's earliest meal is their first meeting. Returns the misses. */
+async function bookGroups(backend: Backend, groups: Candidate[][], run: Run): Promise<PoolSlot[]> {
+  const isMissed = async (group: Candidate[]) => !(await tryToBook(backend, group, run));
+  const missed = await flatMapAsync(
+    chunkBy(groups, ([first]) => first?.slot.date),
+    (sameDate) => filterAsync(sameDate, isMissed, { concurrency: 10 }),
+    { concurrency: 1 },
+  );
+  run.booked += groups.length - missed.length;
+  return missed.flat().map(({ slot }) => slot);
 }
 
 /** Returns the due slots that are unsettled, as a group that was planned near them fell through. */
 async function matchOnce(backend: Backend, due: Slot[], run: Run): Promise<Slot[]> {
   const lookedAt = backend.now();
   // Every new group holds a due slot, so the owners of slots that fit none need not be read.
-  const nearby = (await readOpenSlots(backend.db, due)).filter(fittingAny(due, lookedAt));
-  const slots = uniqBy([...nearby, ...due], ({ id }) => id);
-  const owners = await readOwners(backend, slots);
+  const nearby = (await readSlotsNear(backend.db, due)).filter(fittingAny(due, lookedAt));
+  const owners = await readOwners(backend, nearby);
 
   const groups = planGroups({ slots: nearby, ...owners }, lookedAt);
-  const { missed } = await bookGroups(backend, groups, run);
+  const missed = await bookGroups(backend, groups, run);
 
   const plannedIds = new Set(groups.flat().map(({ slot }) => slot.id));
   const [unsettled, settled] = partition(due, fittingAny(missed, lookedAt));

@@ -1,9 +1,10 @@
 import { uniqBy } from 'es-toolkit';
-import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import type { Meeting } from '@/core/matching/nextLook';
 import type { Candidate } from '@/core/matching/pool';
 import { MET_LASTS, pairsIn } from '@/core/matching/rules';
+import type { Match } from '@/core/model/match';
 import type { Instant } from '@/core/time/types';
 import { matchesIn } from '@/functions/src/platform/collections';
 
@@ -16,11 +17,12 @@ export async function readMeetings(
   now: Instant,
   tx?: Transaction,
 ): Promise<Meeting[]> {
+  const recent = matchesIn(db)
+    .where('meetsAt', '>', now - MET_LASTS)
+    .orderBy('meetsAt', 'desc')
+    .select('id', 'state', 'memberIds', 'meetsAt') as Query<Meeting & Pick<Match, 'id' | 'state'>>;
   const queries = filterLists(userIds).map((ids) =>
-    matchesIn(db)
-      .where('memberIds', 'array-contains-any', ids)
-      .where('meetsAt', '>', now - MET_LASTS)
-      .orderBy('meetsAt', 'desc'),
+    recent.where('memberIds', 'array-contains-any', ids),
   );
   const matches = uniqBy(await readQueries(queries, tx), ({ id }) => id);
   return matches.filter(({ state }) => state !== 'cancelled');

@@ -11,7 +11,7 @@ import { readMeetings } from './meetings';
 import { filterLists, readQueries } from './queries';
 
 /** The open slots in the cells that the searches touch, which reach somewhat past their radii. */
-export function readOpenSlots(db: Firestore, searches: Search[]): Promise<Slot[]> {
+export function readSlotsNear(db: Firestore, searches: Search[]): Promise<Slot[]> {
   const queries = searchAreas(searches).flatMap(({ kind, groupSize, dates, from, to }) =>
     filterLists(dates).map((someDates) =>
       slotsIn(db)

@@ -1,0 +1,107 @@
+import { combinations, difference, intersection, orderBy, sumBy } from 'es-toolkit';
+import * as fc from 'fast-check';
+
+import { metresNorth, MONDAY_MORNING } from '@/dev/testing/fixtures';
+
+import { guestsFrom } from '../guests';
+import { planGroups } from '../planGroups';
+import { candidatesIn } from '../pool';
+import { groupFits, haveMet, pairsIn } from '../rules';
+import { tablesAmong } from '../tablesAmong';
+import { person, poolOf, seat } from './people';
+
+const NAMES = [...'abcdefghij'];
+
+const aPerson = fc.record({
+  metres: fc.constantFrom(0, 100, 300, 600),
+  companyId: fc.constantFrom('acme', 'acme', 'acme', 'globex'),
+  team: fc.constantFrom(...'ABCDEFG'),
+  tags: fc.subarray(['chess', 'jazz', 'tea']),
+  slot: fc.record({
+    startTime: fc.constantFrom('11:30', '12:00', '12:15'),
+    endTime: fc.constantFrom('12:30', '13:00', '13:30'),
+    radiusM: fc.constantFrom(300, 500, 1200, 3000),
+    target: fc.constantFrom('company', 'open', 'open'),
+  }),
+});
+const twoNames = fc.shuffledSubarray(NAMES, { minLength: 2, maxLength: 2 });
+
+function smallPools(groupSize) {
+  const named = ({ metres, slot, ...user }, i) =>
+    person(NAMES[i], { ...user, ...metresNorth(metres) }, { ...slot, groupSize, createdAt: i });
+  return fc
+    .record({
+      people: fc.array(aPerson, { minLength: 5, maxLength: NAMES.length }),
+      met: fc.array(twoNames, { maxLength: 25, size: 'max' }),
+      blocks: fc.array(twoNames, { maxLength: 3 }),
+    })
+    .map(({ people, ...history }) => poolOf(people.map(named), history));
+}
+
+const fits = (group) => groupFits(group, MONDAY_MORNING);
+
+function everySeating([first, ...rest]) {
+  if (!first) return [[]];
+  const withFirst = combinations(rest, first.slot.groupSize - 1)
+    .map((others) => [first, ...others])
+    .filter(fits)
+    .flatMap((group) => everySeating(difference(rest, group)).map((more) => [group, ...more]));
+  return [...withFirst, ...everySeating(rest)];
+}
+
+function scoreOf(groups, pool) {
+  const before = new Map(candidatesIn(pool).map(({ member }) => [member.id, member]));
+  const pairs = groups.flatMap((group) =>
+    pairsIn(group.map(({ member }) => before.get(member.id))),
+  );
+  return {
+    standing: pool.slots.length - groups.flat().length,
+    repeats: pairs.filter(([a, b]) => haveMet(a, b)).length,
+    lateness: sumBy(groups.flat(), ({ slot }) => slot.createdAt),
+    sharedTags: sumBy(pairs, ([a, b]) => intersection(a.tagKeys, b.tagKeys).length),
+  };
+}
+
+function bestScoreOf(pool) {
+  const scores = everySeating(candidatesIn(pool)).map((groups) => scoreOf(groups, pool));
+  const criteria = ['standing', 'repeats', 'lateness', 'sharedTags'];
+  return orderBy(scores, criteria, ['asc', 'asc', 'asc', 'desc'])[0];
+}
+
+describe.each([2, 3, 4])('in small pools for %i', (size) => {
+  const assertOfPools = (check) =>
+    fc.assert(fc.property(smallPools(size), check), { seed: 7, numRuns: 50 });
+
+  test('every group fits', async () => {
+    await assertOfPools((pool) => {
+      expect(planGroups(pool, MONDAY_MORNING).every(fits)).toBe(true);
+    });
+  });
+
+  test('nobody sits at two tables', async () => {
+    await assertOfPools((pool) => {
+      const seated = planGroups(pool, MONDAY_MORNING).flat();
+      expect(new Set(seated).size).toBe(seated.length);
+    });
+  });
+
+  test('no other seating is better by the order of preference', async () => {
+    await assertOfPools((pool) => {
+      expect(scoreOf(planGroups(pool, MONDAY_MORNING), pool)).toEqual(bestScoreOf(pool));
+    });
+  });
+
+  test('the order in which slots were read changes nothing', async () => {
+    await assertOfPools((pool) => {
+      expect(seat({ ...pool, slots: pool.slots.toReversed() })).toEqual(seat(pool));
+    });
+  });
+
+  test('the closing search leaves no fitting group standing', async () => {
+    await assertOfPools((pool) => {
+      const guests = guestsFrom(candidatesIn(pool), MONDAY_MORNING);
+      const standing = difference(guests, [...tablesAmong(guests, size)].flat());
+      expect(combinations(standing, size).filter(fits)).toHaveLength(0);
+    });
+  });
+});
