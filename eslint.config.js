@@ -86,6 +86,8 @@ module.exports = defineConfig([
   {
     files: TESTS,
     extends: [jest.configs['flat/recommended']],
-    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*'] }] },
+    rules: {
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*', 'fc.assert'] }],
+    },
   },
 ]);
