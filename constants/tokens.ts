@@ -24,6 +24,7 @@ export const typography = {
   calloutStrong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  tab: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
   eyebrow: {
     fontSize: 11,
     lineHeight: 16,

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandHeader } from '@/components/ui/header';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useColors } from '@/constants/theme';
+import { typography } from '@/constants/tokens';
 import { useUnreadCount } from '@/domains/chat/useUnreadCount';
 import { MatchesScreen } from '@/screens/chat/matches-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
@@ -12,6 +14,8 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const BAR_HEIGHT = 58;
+
 const ICONS: Record<keyof TabRoutes, { active: IconName; idle: IconName }> = {
   Home: { active: 'sunny', idle: 'sunny-outline' },
   Matches: { active: 'chatbubbles', idle: 'chatbubbles-outline' },
@@ -20,6 +24,7 @@ const ICONS: Record<keyof TabRoutes, { active: IconName; idle: IconName }> = {
 
 export function Tabs() {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
   const badge = { tabBarBadge: unread, tabBarAccessibilityLabel: `Matches, ${unread} unread` };
 
@@ -29,6 +34,8 @@ export function Tabs() {
         header: () => <BrandHeader />,
         tabBarAccessibilityLabel: name,
         tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: typography.tab,
         tabBarBadgeStyle: { color: colors.onFill },
         tabBarIcon: ({ focused }) => (
           <Icon

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { tint, type Tone } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
@@ -26,7 +26,7 @@ export function Banner({ message, tone = 'primary', icon = 'information-circle',
       <Column fill>
         <Text variant="callout">{message}</Text>
         {actions && (
-          <Row wrap style={styles.actions}>
+          <View style={styles.actions}>
             {actions.map(({ label, onPress, pending }) => (
               <Touchable
                 key={label}
@@ -40,7 +40,7 @@ export function Banner({ message, tone = 'primary', icon = 'information-circle',
                 </Text>
               </Touchable>
             ))}
-          </Row>
+          </View>
         )}
       </Column>
     </Row>
@@ -54,7 +54,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1,
   },
-  actions: { columnGap: space.gutter, rowGap: 0, marginBottom: -space.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.gutter,
+    marginBottom: -space.md,
+  },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
