@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/domains/app/services';
 import { useMatches } from '@/domains/matches/useMatches';
 import { useMember } from '@/domains/session/member';
+import { useSlots } from '@/domains/slots/useSlots';
 import { savePushToken } from '@/services/repositories/notices';
 
 import { reportUnlessDenied } from './reportUnlessDenied';
@@ -33,8 +34,9 @@ function useTaps() {
 
 export function useNotices(): void {
   const { data: matches } = useMatches();
+  const { data: slots } = useSlots();
   // The phone asks once there is something to hear about, when the reason is plain.
-  const token = usePushToken(Boolean(matches?.length));
+  const token = usePushToken(Boolean(slots?.length || matches?.length));
 
   useSavedToken(token);
   useBanners(Boolean(token));

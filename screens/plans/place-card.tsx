@@ -17,7 +17,9 @@ export function PlaceCard({ match }: { match: Match }) {
 
   return (
     <>
-      <Text variant="title">{match.venueName}</Text>
+      <Text variant="title" role="heading">
+        {match.venueName}
+      </Text>
       {position && <PlaceMap position={position} height={104} />}
       <Row wrap>
         {openDirections && (

@@ -11,7 +11,6 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 import type { Change } from '@/functions/src/platform/feature';
-import { keyedHash } from '@/functions/src/platform/keyedHash';
 
 import { shouldHear } from './audience';
 import { emailOnce } from './emails';
@@ -58,8 +57,7 @@ export async function announceMatch(backend: Backend, { before, after }: Change<
 export async function announceMessage(backend: Backend, { before, after }: Change<StoredMessage>) {
   if (before || !after) return;
   const { id: messageId, matchId, senderId } = after;
-  // The sender picks a message's id, which can be too long to become part of another.
-  const id = keyedHash(backend, `${matchId}/${messageId}`);
+  const id = `${matchId}_message_${messageId}`;
 
   if (after.type === 'system') {
     // Each confirmation posts a line of its own, so a replaced plan is announced anew.
