@@ -1,24 +1,38 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { openCache } from './cache';
 import { FORMAT, storedValue, type StoredValue } from './storedValue';
+
+async function removeKeys(isToGo: (key: string) => boolean): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(isToGo);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
 
 /** What the phone keeps for one account, apart from what it keeps for any other. */
 export function openAccountStorage(userId: string) {
   const folder = `accounts/${userId}/`;
+  const prefix = `${FORMAT}/${folder}`;
   let isErased = false;
 
+  function value<Value>(name: string): StoredValue<Value> {
+    const { read, write } = storedValue<Value>(folder + name);
+    // A reply that is still on its way must not put data back after signing out.
+    return { read, write: (next) => (isErased ? Promise.resolve() : write(next)) };
+  }
+
+  const remove = (names: string[]) => AsyncStorage.multiRemove(names.map((name) => prefix + name));
+
   return {
-    value<Value>(name: string): StoredValue<Value> {
-      const { read, write } = storedValue<Value>(folder + name);
-      // A reply that is still on its way must not put data back after signing out.
-      return { read, write: (value) => (isErased ? Promise.resolve() : write(value)) };
+    value,
+    cached: openCache({ value, remove }),
+
+    erase(): Promise<void> {
+      isErased = true;
+      return removeKeys((key) => key.startsWith(prefix));
     },
 
-    async erase(): Promise<void> {
-      isErased = true;
-      const keys = await AsyncStorage.getAllKeys();
-      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${FORMAT}/${folder}`)));
-    },
+    /** A session that the server ended leaves its cache behind. Its outbox waits for its return. */
+    eraseOtherCaches: () => removeKeys((key) => key.includes('/cache/') && !key.startsWith(prefix)),
   };
 }
 

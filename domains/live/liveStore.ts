@@ -6,35 +6,33 @@ import { SECOND } from '@/core/time/durations';
 import { reportError } from '@/domains/diagnostics/reportError';
 import { isDenied } from '@/services/firebase/errors';
 import type { Feed, Reading } from '@/services/firebase/feeds';
-import type { StoredValue } from '@/storage/storedValue';
+import type { CacheEntry } from '@/storage/cache';
 
 const PATIENCE = 15 * SECOND;
 
 /** Holds a feed's data: first from the phone's cache, then from the server while it is in use. */
-export function createLiveStore<Data>(feed: Feed<Data>, cache: StoredValue<Data>) {
+export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>) {
   const store = createStore<Remote<Data>>(() => ({ data: undefined, hasFailed: false, retry }));
   let users = 0;
   let stopWatching: (() => void) | undefined;
 
-  function show(fresh: Data) {
-    const shown = store.getState().data;
-    // What has not changed keeps its identity, so its rows don't render again.
-    const data = replaceEqualDeep(shown, fresh);
-    store.setState({ data, hasFailed: false });
-    if (data !== shown) cache.write(data).catch(reportError);
-  }
-
   function watch() {
     const fail = () => store.setState({ hasFailed: true });
     const timer = setTimeout(fail, PATIENCE);
+    const letGo = cache.hold();
     let hasHeardFromServer = false;
+    let saved: Data | undefined;
 
-    function onReading({ data, isCurrent }: Reading<Data>) {
-      hasHeardFromServer ||= isCurrent;
+    function onReading(reading: Reading<Data>) {
+      hasHeardFromServer ||= reading.isCurrent;
       // Until then an empty reading means "offline", and must not wipe what the phone has saved.
       if (!hasHeardFromServer) return;
       clearTimeout(timer);
-      show(data);
+      // What has not changed keeps its identity, so its rows don't render again.
+      const data = replaceEqualDeep(store.getState().data, reading.data);
+      store.setState({ data, hasFailed: false });
+      if (data !== saved) cache.write(data).catch(reportError);
+      saved = data;
     }
 
     const unsubscribe = feed.watch(onReading, (error) => {
@@ -47,6 +45,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: StoredValue<Data>
     return () => {
       clearTimeout(timer);
       unsubscribe();
+      letGo();
     };
   }
 

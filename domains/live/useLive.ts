@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Remote } from '@/core/remote';
 import { useIsOnline } from '@/domains/app/connection';
+import { reportError } from '@/domains/diagnostics/reportError';
 import { perAccount } from '@/domains/session/account';
 import type { Feed } from '@/services/firebase/feeds';
 
@@ -10,10 +11,11 @@ import { createLiveStore, type LiveStore } from './liveStore';
 
 const useLiveStores = perAccount(({ storage }) => {
   const stores = new Map<string, unknown>();
+  storage.eraseOtherCaches().catch(reportError);
 
   return function storeOf<Data>(feed: Feed<Data>) {
     if (!stores.has(feed.key)) {
-      stores.set(feed.key, createLiveStore(feed, storage.value(`cache/${feed.key}`)));
+      stores.set(feed.key, createLiveStore(feed, storage.cached(feed.key)));
     }
     return stores.get(feed.key) as LiveStore<Data>;
   };
