@@ -5,7 +5,6 @@ import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/constants/theme';
 import { space } from '@/constants/tokens';
-import type { MessageOf } from '@/core/model/message';
 
 const EVENTS = {
   matched: { icon: 'sparkles', tone: 'primary' },
@@ -26,11 +25,11 @@ export function DaySeparator({ day }: { day: string }) {
   );
 }
 
-export function SystemLine({ message }: { message: MessageOf<'system'> }) {
+export function SystemLine({ event, text }: { event: keyof typeof EVENTS; text: string }) {
   const styles = useStyles();
   return (
     <Row style={styles.centered}>
-      <Pill label={message.body} {...EVENTS[message.payload.event]} />
+      <Pill label={text} {...EVENTS[event]} />
     </Row>
   );
 }

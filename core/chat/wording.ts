@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { partnersOf, personIn, stateAt, type Match } from '@/core/model/match';
-import { SYSTEM_SENDER } from '@/core/model/message';
+import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
 import { tidyLine } from '@/core/text/tidy';
 import type { Instant } from '@/core/time/types';
 
@@ -35,6 +35,13 @@ export function partnerTeams(match: Match, userId: string): string {
     ({ id }) => describeTeam(match, id, userId) ?? [],
   );
   return uniq(teams).join(', ');
+}
+
+/** A stored line holds no name, so the canceller's is added here. */
+export function describeEvent(match: Match, line: MessageOf<'system'>, userId: string): string {
+  if (line.payload.event !== 'cancelled') return line.body;
+  const who = line.senderId === userId ? 'You' : personIn(match, line.senderId).displayName;
+  return `${who} cancelled the match`;
 }
 
 /** The chat's last message on one line. */

@@ -10,6 +10,8 @@ import { space } from '@/constants/tokens';
 import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useDraft } from '@/domains/chat/useDraft';
+import { GameActions } from '@/screens/games/game-actions';
+import { PlanActions } from '@/screens/plans/plan-actions';
 
 /** The only part that reads the draft, so typing renders nothing else. */
 function DraftComposer({ matchId }: { matchId: string }) {
@@ -43,7 +45,10 @@ export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolea
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.gutter, styles.actions]}
-        ></ScrollView>
+        >
+          <PlanActions match={match} />
+          <GameActions match={match} />
+        </ScrollView>
       )}
       {isOpen ? (
         <DraftComposer matchId={match.id} />

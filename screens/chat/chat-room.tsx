@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { partnerNames } from '@/core/chat/wording';
 import type { Match } from '@/core/model/match';
 import { useAccount } from '@/domains/session/account';
+import { PlanPanel } from '@/screens/plans/plan-panel';
 
 import { ChatFooter } from './chat-footer';
 import { ChatOverlay, type Overlay } from './chat-overlay';
@@ -39,6 +40,7 @@ export function ChatRoom({ match }: { match: Match }) {
 
   return (
     <Column fill>
+      <PlanPanel match={match} folded={isTyping} />
       <Thread match={match} onOpen={open} />
       <ChatFooter match={match} isTyping={isTyping} />
       {overlay && (

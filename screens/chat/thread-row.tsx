@@ -5,13 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { IncomingMessage } from '@/components/chat/incoming-message';
 import { OutgoingMessage } from '@/components/chat/outgoing-message';
 import { DaySeparator, SystemLine } from '@/components/chat/thread-lines';
-import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import type { ChatRow, RowOf } from '@/core/chat/rows';
+import { describeEvent } from '@/core/chat/wording';
 import { personIn, type Match } from '@/core/model/match';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useFailedMessages } from '@/domains/chat/useFailedMessages';
+import { useAccount } from '@/domains/session/account';
+import { GameMessage } from '@/screens/games/game-message';
+import { ProposalMessage } from '@/screens/plans/proposal-message';
 
 import type { Overlay } from './chat-overlay';
 
@@ -29,6 +32,7 @@ function OwnMessage({ row }: { row: RowOf<'outgoing'> }) {
 }
 
 function RowContent({ row, match, onOpen }: Props) {
+  const { userId } = useAccount();
   switch (row.type) {
     case 'day':
       return <Day row={row} />;
@@ -43,12 +47,18 @@ function RowContent({ row, match, onOpen }: Props) {
       );
     case 'outgoing':
       return <OwnMessage row={row} />;
+    // The list reuses its rows. A key keeps one card's state from passing to the next.
     case 'proposal':
-      return <Text>{row.message.body}</Text>;
+      return <ProposalMessage key={row.id} match={match} message={row.message} />;
     case 'game':
-      return <Text>{row.message.body}</Text>;
+      return <GameMessage key={row.id} match={match} message={row.message} />;
     case 'system':
-      return <SystemLine message={row.message} />;
+      return (
+        <SystemLine
+          event={row.message.payload.event}
+          text={describeEvent(match, row.message, userId)}
+        />
+      );
   }
 }
 

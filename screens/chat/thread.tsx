@@ -9,6 +9,8 @@ import { useMarkAsRead } from '@/domains/chat/useReadMarks';
 import { useThread } from '@/domains/chat/useThread';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useAccount } from '@/domains/session/account';
+import { SuggestedPlaces } from '@/screens/plans/suggested-places';
+import { RatingPrompt } from '@/screens/ratings/rating-prompt';
 
 import type { Overlay } from './chat-overlay';
 import { ThreadRow } from './thread-row';
@@ -41,7 +43,12 @@ export function Thread({ match, onOpen }: Props) {
       rows={rows}
       renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
       header={header}
-      footer={<Column gap="md"></Column>}
+      footer={
+        <Column gap="md">
+          <SuggestedPlaces match={match} />
+          <RatingPrompt match={match} />
+        </Column>
+      }
       onTopReached={history.older?.load}
     />
   );

@@ -52,17 +52,15 @@ export const onHold: Scene = async ({ stage, signIn, see, tap, snap }) => {
   const away = { from: inDays(4), to: inDays(6) };
   const maya = await stage.addMember({ ...MAYA, away, bannedUntil: Date.now() + 5 * DAY });
   const { seriesId: id, settings, weekdays } = aPost();
-  await repeatsIn(stage.backend.db)
-    .doc(id)
-    .set({
-      id,
-      userId: maya.id,
-      settings,
-      weekdays,
-      skippedDates: [],
-      renewsAt: null,
-      startedAt: 0,
-    });
+  await repeatsIn(stage.backend.db).doc(id).set({
+    id,
+    userId: maya.id,
+    settings,
+    weekdays,
+    skippedDates: [],
+    renewsAt: null,
+    startedAt: 0,
+  });
   await signIn(maya);
   await see('Resume');
   await snap('home-on-hold');

@@ -1,0 +1,33 @@
+import { isUnread } from '@/core/chat/unread';
+import { aMatch, aUser, MONDAY_MORNING } from '@/dev/testing/fixtures';
+
+const { match } = aMatch([aUser({ id: 'kim' }), aUser({ id: 'lee' })]);
+const kim = { userId: 'kim', marks: [], blockedIds: [] };
+
+const lastFrom = (senderId) => ({
+  ...match,
+  lastMessage: { id: 'last', senderId, body: 'Hi', sentAt: 100 },
+});
+const havingRead = (readUpTo) => ({ ...kim, marks: [{ matchId: match.id, readUpTo }] });
+
+test('a new match is unread until its chat is opened', () => {
+  expect(isUnread(match, kim, MONDAY_MORNING)).toBe(true);
+  expect(isUnread(match, havingRead(1), MONDAY_MORNING)).toBe(false);
+});
+
+test('a partner’s message is unread until the mark reaches it', () => {
+  expect(isUnread(lastFrom('lee'), havingRead(99), MONDAY_MORNING)).toBe(true);
+  expect(isUnread(lastFrom('lee'), havingRead(100), MONDAY_MORNING)).toBe(false);
+});
+
+test('the member’s own message is not unread', () => {
+  expect(isUnread(lastFrom('kim'), kim, MONDAY_MORNING)).toBe(false);
+});
+
+test('a blocked member’s message is not unread', () => {
+  expect(isUnread(lastFrom('lee'), { ...kim, blockedIds: ['lee'] }, MONDAY_MORNING)).toBe(false);
+});
+
+test('a match that nobody wrote in stops being unread when its time has passed', () => {
+  expect(isUnread(lastFrom('system'), kim, match.meetsAt)).toBe(false);
+});
