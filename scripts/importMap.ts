@@ -15,10 +15,10 @@ import { describeImport } from './map/report';
 async function importMap(file: string, options: { name: string; bbox?: string }) {
   const name = tidyLine(options.name);
   const folder = path.join(MAPS_FOLDER, folderNameOf(name));
-  const chosenBounds = options.bbox === undefined ? undefined : parseBbox(options.bbox);
+  const chosen = options.bbox === undefined ? undefined : parseBbox(options.bbox);
 
-  const { bounds, date } = await inspectExtract(file);
-  const region = await buildRegion(readFeatures(file), chosenBounds ?? bounds);
+  const { bounds: stated, date } = await inspectExtract(file);
+  const region = await buildRegion(readFeatures(file), { chosen, stated });
   writeRegion(region, { name, date });
 
   console.log(describeImport(region, folder));

@@ -5,7 +5,7 @@ import { useColors } from '@/constants/theme';
 import type { Cover } from '@/core/map/labels';
 
 export const isUnderPin: Cover = ({ x, y }, { width, height }) =>
-  Math.abs(x - width / 2) < 22 && y > height / 2 - 48 && y < height / 2 + 12;
+  Math.abs(x - width / 2) < 22 && y > height / 2 - 48 && y < height / 2 + 18;
 
 /** Its tip is the middle of its drawing, so centring the drawing puts the tip on the spot. */
 export function MapPin() {

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { selectionAsync } from 'expo-haptics';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { regions } from '@/assets/maps';
@@ -23,9 +24,13 @@ type Props = { center: Position; radiusM: number; onChange: (radiusM: number) =>
 
 export function RadiusControl({ center, radiusM, onChange }: Props) {
   const colors = useColors();
+  const { lat, lng } = center;
   const step = nearestStep(radiusM);
   const reach = describeRadius(radiusM);
-  const placesToEat = describePlacesToEat(regions, center, radiusM);
+  const placesToEat = useMemo(
+    () => describePlacesToEat(regions, { lat, lng }, radiusM),
+    [lat, lng, radiusM],
+  );
 
   function choose(chosenStep: number) {
     const chosenM = RADIUS_STEPS_M[chosenStep];

@@ -88,7 +88,7 @@ export function placeLabels(candidates: ScreenLabel[], options: Options): Screen
   const isInView = ({ x, y }: Point) => Math.min(x, y, size.width - x, size.height - y) >= fontSize;
   const taken: Point[] = [];
   const isFree = (point: Point) =>
-    !isCovered(point, size) && !taken.some((other) => isWithin(fontSize * 1.6, point, other));
+    !isCovered(point, size) && !taken.some((other) => isWithin(fontSize * 1.4, point, other));
 
   const placed: ScreenLabel[] = [];
   for (const label of candidates.filter(isInView).sort(byImportance)) {

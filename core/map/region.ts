@@ -1,7 +1,7 @@
 import type { Bounds } from '@/core/geo/bounds';
 
 export type AreaLayer = 'sea' | 'island' | 'park' | 'plaza' | 'water' | 'building';
-export type RoadLayer = 'lane' | 'street' | 'avenue' | 'highway';
+type RoadLayer = 'lane' | 'street' | 'avenue' | 'highway';
 export type LineLayer = 'stream' | 'footpath' | 'rail' | RoadLayer;
 export type Layer = AreaLayer | LineLayer;
 

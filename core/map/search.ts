@@ -1,4 +1,4 @@
-import { memoize, orderBy, uniqBy } from 'es-toolkit';
+import { compact, memoize, orderBy, uniqBy } from 'es-toolkit';
 
 import { distanceM, type Position } from '@/core/geo/position';
 import { relevance, wordsOf } from '@/core/text/wordSearch';
@@ -31,11 +31,17 @@ const KINDS: Record<NameKind | 'address', [MapResult['kind'], string]> = {
   address: ['address', 'Address'],
 };
 
+/** Members look for their office, and eateries are often named after its street or station. */
+const BONUS: Partial<Record<MapResult['kind'], number>> = { address: 1, food: -0.5 };
+
 /** Folding every name takes far longer than a search, so it happens once, on the first one. */
 const indexOf = memoize((region: Region) => {
   const { places, addresses } = region.names();
   return {
-    places: places.map((place) => ({ place, words: wordsOf(`${place[0]} ${place[1]}`) })),
+    places: places.flatMap((place) => {
+      const [name, english] = place;
+      return compact([name, english]).map((text) => ({ place, words: wordsOf(text) }));
+    }),
     streets: addresses.map(([street, houses]) => ({ street, houses, words: wordsOf(street) })),
   };
 });
@@ -44,32 +50,34 @@ type Entry = [name: string, english: string, kind: keyof typeof KINDS, lat: numb
 
 function resultOf([name, english, entryKind, lat, lng]: Entry, region: Region): MapResult {
   const [kind, kindName] = KINDS[entryKind];
-  const detail = [english, kindName, region.name].filter(Boolean).join(' · ');
+  const detail = compact([english, kindName, region.name]).join(' · ');
   return { id: `${name} ${lat} ${lng}`, name, detail, kind, position: { lat, lng } };
+}
+
+/** Words that weren't asked for count against a name, so "Broadway" comes before "West Broadway". */
+function scoreOf(typed: string[], words: string[]): number {
+  const score = relevance(typed, words);
+  return score === 0 ? 0 : score + typed.length / words.length;
 }
 
 function findPlaces(region: Region, typed: string[]): Found[] {
   return indexOf(region).places.flatMap(({ place, words }) => {
-    const score = relevance(typed, words);
-    if (score === 0) return [];
-    const isTypedInFull = typed.every((word) => words.includes(word));
-    // Eateries are often named after the street or station that somebody is looking for.
-    const bonus = (isTypedInFull ? 1 : 0) + (place[2] === 'food' ? 0 : 0.5);
-    return [{ result: resultOf(place, region), score: score + bonus }];
+    const score = scoreOf(typed, words);
+    return score === 0 ? [] : [{ result: resultOf(place, region), score }];
   });
 }
 
 function findHouses(region: Region, number: string, streetWords: string[]): Found[] {
   if (streetWords.length === 0) return [];
   return indexOf(region).streets.flatMap(({ street, houses, words }) => {
-    const score = relevance(streetWords, words);
+    const score = scoreOf(streetWords, words);
     if (score === 0) return [];
     return houses
       .filter(([written]) => parseInt(written, 10) === parseInt(number, 10))
       .map(([written, lat, lng]) =>
         resultOf([`${street} ${written}`, '', 'address', lat, lng], region),
       )
-      .map((result) => ({ result, score: score + 2 }));
+      .map((result) => ({ result, score }));
   });
 }
 
@@ -93,7 +101,11 @@ export function searchRegions(regions: Region[], query: string, near: Position):
 
   const found = regions
     .flatMap((region) => findIn(region, typed))
-    .map(({ result, score }) => ({ result, score, metres: distanceM(near, result.position) }));
+    .map(({ result, score }) => ({
+      result,
+      score: score + (BONUS[result.kind] ?? 0),
+      metres: distanceM(near, result.position),
+    }));
   const results = orderBy(found, ['score', 'metres'], ['desc', 'asc']).map(({ result }) => result);
   return uniqBy(results, ({ id }) => id).slice(0, MAX_RESULTS);
 }

@@ -42,3 +42,8 @@ export function termsOfWords(words: string[]): string[] {
 export function termOfWord(typed: string): string {
   return Array.from(typed).slice(0, LONG_WORD).join('');
 }
+
+/** Like `termOfWord`, but from the end of the word. */
+export function lastTermOfWord(typed: string): string {
+  return Array.from(typed).slice(-LONG_WORD).join('');
+}

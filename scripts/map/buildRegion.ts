@@ -3,10 +3,11 @@ import type { Detail, Names, Tiles } from '@/core/map/region';
 import { VENUE_CATEGORIES, type Venue } from '@/core/model/venue';
 import { Refusal } from '@/core/refusal';
 
+import { layerOf } from './classify';
 import { mergeDuplicates } from './duplicates';
 import { boundsOf, namesOf, type OsmFeature } from './feature';
 import { listNames, listVenues } from './listings';
-import { builtUpBounds, requireDistrictSize } from './regionBounds';
+import { regionBounds, requireDistrictSize, type GivenBounds } from './regionBounds';
 import { seaShapes } from './sea';
 import { isOfUse, surveyOf } from './survey';
 import { cutTiles } from './tiles';
@@ -29,9 +30,12 @@ function isNamelessVenue({ geometry, properties: tags }: OsmFeature): boolean {
 /** Lets go of each needless feature as it comes, so that memory follows the region, not the file. */
 async function sift(features: Features, bounds: Bounds | undefined) {
   const kept: OsmFeature[] = [];
+  const buildings: Bounds[] = [];
   const skipped = { outside: 0, unused: 0, namelessVenues: 0 };
   for await (const feature of features) {
-    if (bounds && !intersects(bounds, boundsOf([feature.geometry]))) {
+    const extent = boundsOf([feature.geometry]);
+    if (layerOf(feature) === 'building') buildings.push(extent);
+    if (bounds && !intersects(bounds, extent)) {
       skipped.outside++;
       continue;
     }
@@ -39,18 +43,18 @@ async function sift(features: Features, bounds: Bounds | undefined) {
     if (isOfUse(feature)) kept.push(feature);
     else skipped.unused++;
   }
-  return { kept, skipped };
+  return { kept, buildings, skipped };
 }
 
-export async function buildRegion(features: Features, stated?: Bounds): Promise<BuiltRegion> {
-  if (stated) requireDistrictSize(stated);
-  const { kept, skipped } = await sift(features, stated);
-  const bounds = stated ?? builtUpBounds(kept);
-  requireDistrictSize(bounds);
+export async function buildRegion(features: Features, given: GivenBounds): Promise<BuiltRegion> {
+  const wanted = given.chosen ?? given.stated;
+  if (wanted) requireDistrictSize(wanted);
+  const { kept, buildings, skipped } = await sift(features, wanted);
+  const bounds = regionBounds(given, buildings);
 
   const found = surveyOf(kept, bounds);
   if (found.shapes.length === 0) {
-    throw new Refusal('not-found', 'There is nothing to draw there. --bbox takes longitude first.');
+    throw new Refusal('not-found', 'The file has no streets or buildings there.');
   }
   const survey = {
     ...found,

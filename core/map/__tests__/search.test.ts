@@ -9,6 +9,7 @@ const town = aRegion({
     aPlace('Lönnrotinkatu', 'street'),
     aPlace('세종대로', 'street', { english: 'Sejong-daero' }),
     aPlace('Bulevardi Bistro', 'food'),
+    aPlace('Bulevardi Gallery', 'landmark', { north: 100 }),
     aPlace('Bulevardi', 'street', { north: 800 }),
     aPlace('Pier 17', 'landmark'),
     aPlace('Subway North', 'food', { north: 500 }),
@@ -44,8 +45,8 @@ test('a house that is not mapped finds its street', () => {
   expect(namesFor('Lönnrotinkatu 99')).toEqual(['Lönnrotinkatu']);
 });
 
-test('a street comes before an eatery that is named after it', () => {
-  expect(namesFor('bulevardi')).toEqual(['Bulevardi', 'Bulevardi Bistro']);
+test('a street comes before what is named after it, and eateries come last', () => {
+  expect(namesFor('bulevardi')).toEqual(['Bulevardi', 'Bulevardi Gallery', 'Bulevardi Bistro']);
 });
 
 test('of equally good results the nearest comes first', () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { relevance, termOfWord, wordsOf } from '@/core/text/wordSearch';
+import { lastTermOfWord, relevance, termOfWord, wordsOf } from '@/core/text/wordSearch';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 import { aVenue } from '@/dev/testing/venues';
 
@@ -48,7 +48,7 @@ test('suggestions hold only the nearest branch of a chain', () => {
   expect(rankSuggestions(branches, HELSINKI)).toMatchObject([{ distanceM: 100 }]);
 });
 
-test('a venue is stored with the term of every word that finds it', () => {
+test('a venue is stored with the terms of every word that finds it', () => {
   const text = (maxLength) => fc.string({ unit: fc.constantFrom(...'aaÄb 교𠮷'), maxLength });
 
   fc.assert(
@@ -57,7 +57,9 @@ test('a venue is stored with the term of every word that finds it', () => {
       const typed = wordsOf([...name].slice(start, start + length).join(''));
       const finders = typed.filter((word) => relevance([word], wordsOfVenue(venue)) > 0);
 
-      expect(termsOfVenue(venue)).toEqual(expect.arrayContaining(finders.map(termOfWord)));
+      expect(termsOfVenue(venue)).toEqual(
+        expect.arrayContaining([...finders.map(termOfWord), ...finders.map(lastTermOfWord)]),
+      );
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -1,4 +1,6 @@
-import { termOfWord, wordsOf } from '@/core/text/wordSearch';
+import { uniq } from 'es-toolkit';
+
+import { lastTermOfWord, termOfWord, wordsOf } from '@/core/text/wordSearch';
 import { MINUTE } from '@/core/time/durations';
 import { rankResults, rankSuggestions } from '@/core/venues/rank';
 import { termOfKind } from '@/core/venues/terms';
@@ -15,8 +17,14 @@ const SEARCHES: RateLimit = {
   message: 'That is a lot of searches. Try again in a minute.',
 };
 
-/** Each costs a count. Words after these still narrow the results. */
-const WORDS_LOOKED_UP = 4;
+/** Each term costs a count. The other words still narrow the results. */
+const WORDS_LOOKED_UP = 3;
+
+/** Both ends of the longest words, as "Cafetoria" starts like every café and ends like none. */
+function termsToTry(words: string[]): string[] {
+  const longest = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_LOOKED_UP);
+  return uniq([...longest.map(termOfWord), ...longest.map(lastTermOfWord)]);
+}
 
 export const searchVenues = memberCall('searchVenues', async (backend, member, input) => {
   const { db } = backend;
@@ -30,6 +38,5 @@ export const searchVenues = memberCall('searchVenues', async (backend, member, i
     return rankSuggestions(await readNearest(db, midpoint, [termOfKind(kind)]), midpoint);
   }
   const words = wordsOf(input.query);
-  const terms = words.slice(0, WORDS_LOOKED_UP).map(termOfWord);
-  return rankResults(await readNearest(db, midpoint, terms), midpoint, words);
+  return rankResults(await readNearest(db, midpoint, termsToTry(words)), midpoint, words);
 });

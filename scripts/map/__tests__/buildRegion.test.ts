@@ -3,7 +3,7 @@ import { parseBbox } from '../regionBounds';
 import { describeImport } from '../report';
 import { aLine, aPoint, aSquare, aStreet, TOWN } from './town';
 
-const build = (...features) => buildRegion([aStreet(), ...features], TOWN);
+const build = (...features) => buildRegion([aStreet(), ...features], { stated: TOWN });
 
 const layersOf = (tiles) =>
   new Set(Object.values(tiles).flatMap(({ shapes }) => Object.keys(shapes)));
@@ -53,7 +53,7 @@ describe('tiles', () => {
     ];
     const { tiles } = await buildRegion(
       ways.map((ends) => aStreet({}, ends)),
-      TOWN,
+      { stated: TOWN },
     );
 
     expect(labelsOf(tiles.near).map(([text]) => text)).toContain('High Street');
@@ -127,7 +127,7 @@ test('reports what it wrote and what it skipped', async () => {
 describe('bounds', () => {
   test('follow the buildings where none are stated, not a road that runs on', async () => {
     const houses = [0.001, 0.009].map((at) => aSquare(at, at, { building: 'yes' }, 0.001));
-    const { bounds } = await buildRegion([...houses, aStreet({}, [-2, 2])]);
+    const { bounds } = await buildRegion([...houses, aStreet({}, [-2, 2])], {});
 
     expect(bounds).toEqual({
       west: 0,
@@ -137,14 +137,28 @@ describe('bounds', () => {
     });
   });
 
+  test('that reach past the file are cut back to it', async () => {
+    const chosen = parseBbox('0.005,-0.01,0.02,0.02');
+
+    const { bounds } = await buildRegion([aStreet()], { chosen, stated: TOWN });
+
+    expect(bounds).toEqual({ ...TOWN, west: 0.005 });
+  });
+
+  test('with nothing in them are refused', async () => {
+    await expect(buildRegion([], { stated: TOWN })).rejects.toThrow('no streets or buildings');
+  });
+
   test('larger than a district are refused', async () => {
-    await expect(buildRegion([aStreet()], parseBbox('0,0,1,1'))).rejects.toThrow('smaller part');
+    await expect(buildRegion([aStreet()], { chosen: parseBbox('0,0,1,1') })).rejects.toThrow(
+      'smaller part',
+    );
   });
 
   test('that miss the data are refused', async () => {
-    await expect(buildRegion([aStreet()], parseBbox('5, 5, 5.01, 5.01'))).rejects.toThrow(
-      'nothing to draw',
-    );
+    await expect(
+      buildRegion([aStreet()], { chosen: parseBbox('5, 5, 5.01, 5.01'), stated: TOWN }),
+    ).rejects.toThrow('outside the file');
   });
 
   test.each(['', '1,2,3', 'a,b,c,d', '3,2,1,4', '1,2,3,95'])(

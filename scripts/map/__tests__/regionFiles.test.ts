@@ -14,7 +14,7 @@ afterEach(() => rmSync(maps, { recursive: true }));
 
 async function importTown(name, cafeName = 'Regatta') {
   const cafe = aPoint(0.002, 0.002, { amenity: 'cafe', name: cafeName });
-  const region = await buildRegion([aStreet(), cafe], TOWN);
+  const region = await buildRegion([aStreet(), cafe], { stated: TOWN });
   writeRegion(region, { name, date: '2026-05-01' }, maps);
   return region;
 }

@@ -57,11 +57,10 @@ test.each([0, 1600])('lists the nearest of a crowd that begins %i m away', async
   expect(await namesFor('diner')).toEqual(range(20).map((index) => `Diner ${index}`));
 });
 
-test('finds a far venue by its rare word, past a crowd that shares its common one', async () => {
-  const far = { name: 'Diner Zeta', ...metresNorth(2500) };
-  const { namesFor } = await aSearchAmong([...aRowOfDiners(0), far]);
+test.each(['Diner Zeta', 'Dinerama'])('finds a far "%s" past a crowd of diners', async (name) => {
+  const { namesFor } = await aSearchAmong([...aRowOfDiners(0), { name, ...metresNorth(2500) }]);
 
-  expect(await namesFor('diner zeta')).toEqual(['Diner Zeta']);
+  expect(await namesFor(name)).toEqual([name]);
 });
 
 test('refuses somebody who is not in the match', async () => {
