@@ -13,7 +13,7 @@ export function wordsOf(text: string): string[] {
 }
 
 /** A short word counts only at the start of another, so that "tea" finds no steak. */
-export function findsWord(typed: string, word: string): boolean {
+function findsWord(typed: string, word: string): boolean {
   const looksInside = typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
   return looksInside ? word.includes(typed) : word.startsWith(typed);
 }
