@@ -6,7 +6,7 @@ import { inOneRun } from './batches';
 import { matchAround } from './matchAround';
 
 // A member is waiting for the call to return.
-const TIME_BUDGET = 5 * SECOND;
+const TIME_BUDGET = 8 * SECOND;
 
 /** Books what groups it can around open slots, which are given exactly as they were just stored. */
 export function matchSlots(backend: Backend, slots: Slot[]): Promise<void> {
