@@ -27,7 +27,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     tone: 'coffee',
     title: 'Your spot',
     paragraphs: [
-      'Noonish keeps your spot, and with each slot the spot that it was for, to find people within your radius. It never locates you in the background.',
+      'Noonish uses your spot to find people within your radius, and never locates you in the background. A slot holds the spot that it was for, and is erased 30 days after its date.',
       'No member is given your position. Meeting points, counts and hints are worked out from positions rounded to about 250 m. A match does show that you are within each other’s radius.',
     ],
   },
@@ -46,7 +46,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'What your company sees',
     paragraphs: [
       'Its admin sees your name, team, photo and email, and can remove you. They never see your slots, matches, chats, spot or ratings.',
-      'Emails about your matches go to your work inbox. You can switch them off.',
+      'Emails about a match name who is in it, and go to your work inbox. You can switch them off.',
     ],
   },
   {

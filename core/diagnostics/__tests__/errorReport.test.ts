@@ -30,8 +30,10 @@ test('keeps the code of a Firebase error', () => {
   expect(toErrorReport(error).code).toBe('auth/network-request-failed');
 });
 
-test('makes a report that the server takes of anything that is thrown', () => {
-  const isTaken = (thrown) => errorReportSchema.safeParse(toErrorReport(thrown)).success;
-
-  expect(fc.check(fc.property(fc.anything(), isTaken), { seed: 7 }).counterexample).toBeNull();
-});
+test('makes a report that the server takes of anything that is thrown', () =>
+  fc.assert(
+    fc.property(fc.anything(), (thrown) => {
+      expect(errorReportSchema.safeParse(toErrorReport(thrown)).error).toBeUndefined();
+    }),
+    { seed: 7 },
+  ));
