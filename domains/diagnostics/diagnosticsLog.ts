@@ -32,10 +32,10 @@ export function createDiagnosticsLog(savedErrors: StoredValue<ErrorReport[]>) {
 
     /** Empties the log, and returns what it held, if anything. */
     async take() {
-      const errors = await swapErrors(() => []);
-      const batch = { counts, errors };
+      const taken = counts;
       counts = {};
-      return errors.length > 0 || Object.keys(batch.counts).length > 0 ? batch : null;
+      const errors = await swapErrors(() => []);
+      return errors.length > 0 || Object.keys(taken).length > 0 ? { counts: taken, errors } : null;
     },
   };
 }

@@ -9,7 +9,7 @@ import { APP_VERSION } from '@/domains/app/version';
 import { perAccount } from '@/domains/session/account';
 import { useMember } from '@/domains/session/member';
 import type { Firebase } from '@/services/firebase/connection';
-import { call } from '@/services/firebase/requests';
+import { call, Unreachable } from '@/services/firebase/requests';
 
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnosticsLog';
 import { keepErrorsWith, reportError } from './reportError';
@@ -22,8 +22,8 @@ async function send(firebase: Firebase, log: DiagnosticsLog) {
   try {
     await call(firebase, 'sendDiagnostics', { ...batch, build: `${Platform.OS} ${APP_VERSION}` });
   } catch (error) {
-    // Past the server's limit, dropping the batch is the point.
-    if (!(error instanceof Refusal)) throw error;
+    // A batch that is over the limit or doesn't arrive is dropped: a retry could count it twice.
+    if (!(error instanceof Refusal || error instanceof Unreachable)) throw error;
   }
 }
 
@@ -55,17 +55,18 @@ export function useDiagnostics(): void {
   }, [log, sharesDiagnostics]);
 
   useEffect(() => {
-    if (!sharesDiagnostics) return;
-    const count = () => log.countVisit(navigation?.getCurrentRoute()?.name);
-    count();
-    return navigation?.addListener('state', count);
-  }, [log, navigation, sharesDiagnostics]);
-
-  useEffect(() => {
     if (!sharesDiagnostics || !isOnline) return;
     const flush = () => void send(firebase, log).catch(reportError);
     flush();
     const subscription = AppState.addEventListener('change', flush);
     return () => subscription.remove();
   }, [firebase, isOnline, log, sharesDiagnostics]);
+
+  // After the first flush, so that opening the app makes no call unless an error is waiting.
+  useEffect(() => {
+    if (!sharesDiagnostics) return;
+    const count = () => log.countVisit(navigation?.getCurrentRoute()?.name);
+    count();
+    return navigation?.addListener('state', count);
+  }, [log, navigation, sharesDiagnostics]);
 }

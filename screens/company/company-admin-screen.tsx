@@ -30,7 +30,7 @@ export function CompanyAdminScreen() {
   const header = (
     <Column gap="lg" style={styles.header}>
       {/* It makes room for the results above the keyboard. */}
-      {!isTyping && <CompanySummary memberCount={members.count} />}
+      {!isTyping && typed === '' && <CompanySummary memberCount={members.count} />}
       <Field
         label="Search members"
         placeholder="Name, team or email"

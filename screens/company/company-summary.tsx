@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Heading } from '@/components/ui/heading';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
+import { countOf } from '@/core/slots/wording';
 import { useCompany } from '@/domains/company/useCompany';
-
-function counted(count: number, noun: string): string {
-  return count === 1 ? `1 ${noun}` : `${count.toLocaleString('en')} ${noun}s`;
-}
 
 export function CompanySummary({ memberCount }: { memberCount: number | undefined }) {
   const navigation = useNavigation();
@@ -17,7 +14,7 @@ export function CompanySummary({ memberCount }: { memberCount: number | undefine
     <>
       <Heading
         eyebrow={company?.name ?? 'Your company'}
-        title={memberCount === undefined ? 'Members' : counted(memberCount, 'member')}
+        title={memberCount === undefined ? 'Members' : countOf(memberCount, 'member')}
         message="You see who has joined, never whom they meet, what they say or where they are."
       />
       <RowGroup>
@@ -25,7 +22,7 @@ export function CompanySummary({ memberCount }: { memberCount: number | undefine
           icon="business"
           tone="sky"
           label="Offices"
-          detail={officeCount > 0 ? counted(officeCount, 'office') : 'Add them for members to pick'}
+          detail={officeCount > 0 ? countOf(officeCount, 'office') : 'Add them for members to pick'}
           onPress={() => navigation.navigate('Offices')}
         />
       </RowGroup>

@@ -21,7 +21,7 @@ export function OfficesScreen({ navigation }: ScreenProps<'Offices'>) {
               <Heading
                 eyebrow={company.name}
                 title="Where you work"
-                message="Members pick an office as their spot in one tap."
+                message="One tap makes an office a member’s spot."
               />
               <Column gap="md">
                 {company.offices.map((office) => (

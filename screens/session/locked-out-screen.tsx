@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { showSuccess } from '@/domains/feedback/toasts';
 import { useStoredUser } from '@/domains/session/member';
 import { useSignOut } from '@/domains/session/useSignOut';
 import { useSupport } from '@/domains/settings/useSupport';
@@ -25,7 +26,10 @@ export function LockedOutScreen({ navigation }: ScreenProps<'LockedOut'>) {
   const { run: signOut, isPending } = useSignOut();
 
   useEffect(() => {
-    if (user === null) signOut();
+    if (user !== null) return;
+    signOut();
+    // Shown once this screen has gone, or it would go with the session.
+    return () => showSuccess('Your account is deleted.');
   }, [signOut, user]);
 
   const signOutButton = (
