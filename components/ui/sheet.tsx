@@ -59,6 +59,11 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  header: { justifyContent: 'space-between', paddingLeft: space.gutter, paddingRight: space.sm },
+  header: {
+    justifyContent: 'space-between',
+    paddingVertical: space.xs,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
   content: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.sm },
 }));

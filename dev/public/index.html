@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web turns the thumb of a switch teal when it is on. A phone does not. */
+      [style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>
