@@ -43,15 +43,22 @@ describe('a rating', () => {
     assertFails(setDoc(doc(dbOf(kim), 'ratings/mine'), { raterId: 'kim', stars: 1 })));
 });
 
-describe.each(['ratingNotes', 'heldRatings', 'lowRatingTallies', 'flags'])('%s', (path) => {
+describe('notes, held ratings, tallies and flags', () => {
+  const PATHS = ['ratingNotes', 'heldRatings', 'lowRatingTallies', 'flags'];
+
   beforeEach(() => rateLow(kim, lee, 3));
 
-  test('are read by neither the rater, the subject nor an admin', async () => {
-    const admin = await server.addMember({ isAdmin: true });
+  test.each([
+    ['the rater', () => kim],
+    ['their subject', () => lee],
+    ['a company admin', () => server.addMember({ isAdmin: true })],
+  ])('are not read by %s', async (_, reader) => {
+    const member = await reader();
 
-    for (const member of [kim, lee, admin]) await assertFails(getDoc(await firstIn(path, member)));
+    for (const path of PATHS) await assertFails(getDoc(await firstIn(path, member)));
   });
 
-  test('cannot be deleted by their subject', async () =>
-    assertFails(deleteDoc(await firstIn(path, lee))));
+  test('cannot be deleted by their subject', async () => {
+    for (const path of PATHS) await assertFails(deleteDoc(await firstIn(path, lee)));
+  });
 });

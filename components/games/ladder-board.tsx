@@ -39,7 +39,7 @@ export function LadderBoard({ ladder, players, runningLane, onArrive }: Props) {
   }
 
   return (
-    <View aria-hidden style={styles.board}>
+    <View aria-hidden>
       <LaneHeads players={players} laneCount={rails.length} />
       <View style={styles.lanes}>
         <Svg {...size}>
@@ -74,8 +74,6 @@ export function LadderBoard({ ladder, players, runningLane, onArrive }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // The drawing is never mirrored, so nor are the rows above and below it.
-  board: { direction: 'ltr' },
   lanes: { marginTop: space.sm, zIndex: 1 },
   feet: { flexDirection: 'row' },
 });

@@ -23,7 +23,7 @@ export function LaneHeads({ players, laneCount }: Props) {
             numberOfLines={1}
             allowFontScaling={false}
           >
-            {players[lane]?.displayName ?? 'Free'}
+            {players[lane]?.displayName.split(' ')[0] ?? 'Free'}
           </Text>
         </Column>
       ))}

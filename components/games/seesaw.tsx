@@ -19,7 +19,7 @@ import { SIDE_TONES } from './gameLook';
 
 const DEGREES_A_PICK = 5;
 const SUSPENSE_MS = 300;
-const SUN = 28;
+const SUN = 36;
 
 /** The members sit on their sides of a plank across the sun, which tips to the heavier one. */
 export function Seesaw({ match, answers }: { match: Match; answers: BalanceAnswer[] }) {
@@ -47,7 +47,7 @@ export function Seesaw({ match, answers }: { match: Match; answers: BalanceAnswe
                     key={id}
                     person={personIn(match, id)}
                     tone={tone}
-                    size={ids.length > 2 ? 32 : 48}
+                    size={ids.length > 2 ? 32 : 56}
                   />
                 ))}
               </View>
@@ -62,7 +62,12 @@ export function Seesaw({ match, answers }: { match: Match; answers: BalanceAnswe
 }
 
 const useStyles = themedStyles((colors) => ({
-  seesaw: { paddingTop: space.lg, paddingHorizontal: space.sm },
+  seesaw: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: space.lg,
+    paddingHorizontal: space.sm,
+  },
   plank: { flexDirection: 'row', alignItems: 'flex-end', transformOrigin: 'bottom' },
   half: { flex: 1 },
   A: { flexDirection: 'row' },

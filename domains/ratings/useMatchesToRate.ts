@@ -3,13 +3,16 @@ import { matchesToRate } from '@/core/ratings/rules';
 import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';
 import { useLive } from '@/domains/live/useLive';
-import { MATCHES_A_PAGE, useMatches } from '@/domains/matches/useMatches';
+import { useMatches } from '@/domains/matches/useMatches';
 import { useAccount } from '@/domains/session/account';
 import { latestRatingsFeed } from '@/services/repositories/ratings';
 
+// More than anybody gives in the week that Home asks about a meal.
+const RATINGS_READ = 30;
+
 /** The recent meals that wait for the member's rating, the latest first. */
 export function useMatchesToRate(): Match[] {
-  const feed = latestRatingsFeed(useServices().firebase, useAccount().userId, MATCHES_A_PAGE);
+  const feed = latestRatingsFeed(useServices().firebase, useAccount().userId, RATINGS_READ);
   const ratings = useLive(feed).data;
   const matches = useMatches().data;
   const now = useNow();

@@ -54,7 +54,7 @@ export function LadderSetup({ match, onStarted }: Props) {
                 control={form.control}
                 name={`rows.${index}.role`}
                 label={`Role ${index + 1}`}
-                placeholder="Takes the photo"
+                placeholder="Name a small job"
                 enterKeyHint="done"
               />
             </Column>

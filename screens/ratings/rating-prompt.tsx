@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, RowGroup } from '@/components/ui/rows';
-import type { Match } from '@/core/model/match';
+import { partnersOf, type Match } from '@/core/model/match';
 import { whyNotRatable } from '@/core/ratings/rules';
+import { listWords } from '@/core/text/listWords';
+import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
+import { useAccount } from '@/domains/session/account';
 
 function PromptUnlessRated({ match }: { match: Match }) {
   const navigation = useNavigation();
+  const now = useNow();
+  const names = partnersOf(match, useAccount().userId).map(({ displayName }) => displayName);
+
   if (useOwnRating(match.id).data !== null) return null;
   return (
     <RowGroup>
@@ -15,7 +21,7 @@ function PromptUnlessRated({ match }: { match: Match }) {
         icon="star"
         tone={match.kind}
         label={`How was ${match.kind}?`}
-        detail="Rate it in a few taps. It’s private."
+        detail={`${formatDay(match.date, now)}, with ${listWords(names)}`}
         onPress={() => navigation.navigate('Rating', { matchId: match.id })}
       />
     </RowGroup>

@@ -1,5 +1,10 @@
+import { kebabCase } from 'es-toolkit';
+
+import type { BalanceQuestion } from '@/core/model/games';
+import { searchKey } from '@/core/text/tidy';
+
 /** For colleagues who have just met: nothing on politics, religion, pay, family or romance. */
-export const QUESTIONS: [optionA: string, optionB: string][] = [
+const CHOICES: [optionA: string, optionB: string][] = [
   // At the table
   ['The same great lunch every day', 'Never the same lunch twice'],
   ['Noodles for life', 'Rice for life'],
@@ -82,3 +87,10 @@ export const QUESTIONS: [optionA: string, optionB: string][] = [
   ['Only ever whisper', 'Only ever sing'],
   ['An extra hour every day', 'An extra day every month'],
 ];
+
+export const QUESTIONS: BalanceQuestion[] = CHOICES.map(([optionA, optionB]) => ({
+  id: kebabCase(searchKey(optionA)),
+  optionA,
+  optionB,
+  active: true,
+}));

@@ -29,7 +29,6 @@ export function announceRound(tx: Transaction, db: Firestore, round: BalanceRoun
   const isOpen = round.state === 'open';
   tx.set(roundsIn(db, matchId).doc(roundId), round);
   postMessage(tx, db, {
-    // Members pick the ids of their own messages, and could take one that they can foresee.
     id: randomUUID(),
     matchId,
     // Also of the split, so that whoever has blocked the starter sees nothing of the round.

@@ -1,7 +1,4 @@
-import { kebabCase } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-
-import { searchKey } from '@/core/text/tidy';
 
 import { questionsIn } from './collections';
 import { QUESTIONS } from './questions';
@@ -10,12 +7,7 @@ import { QUESTIONS } from './questions';
 export async function seedQuestions(db: Firestore): Promise<number> {
   const stored = await questionsIn(db).select().get();
   const storedIds = new Set(stored.docs.map(({ id }) => id));
-  const missing = QUESTIONS.map(([optionA, optionB]) => ({
-    id: kebabCase(searchKey(optionA)),
-    optionA,
-    optionB,
-    active: true,
-  })).filter(({ id }) => !storedIds.has(id));
+  const missing = QUESTIONS.filter(({ id }) => !storedIds.has(id));
 
   const batch = db.batch();
   missing.forEach((question) => batch.set(questionsIn(db).doc(question.id), question));

@@ -2,27 +2,28 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Rating } from '@/core/model/rating';
 import { LOW_RATINGS_TO_FLAG } from '@/core/ratings/rules';
+import { formerMembersIn } from '@/functions/src/account/formerMembers';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
 
 import { flagsIn, heldRatingsIn, talliesIn, type Subject } from './collections';
 
+/** Also finds somebody who has deleted their account since the meal. */
 async function findSubject(backend: Backend, userId: string): Promise<Subject | null> {
   const user = (await usersIn(backend.db).doc(userId).get()).data();
-  return user ? { userId, key: keyedHash(backend, user.email) } : null;
+  if (user) return { userId, key: keyedHash(backend, user.email) };
+  const former = (await formerMembersIn(backend.db).doc(userId).get()).data();
+  return former ? { userId, key: former.addressKey } : null;
 }
 
 async function countAgainst(tx: Transaction, { db }: Backend, subject: Subject, rating: Rating) {
   const { key: id, userId } = subject;
-  const [tally, flag] = await Promise.all([
-    tx.get(talliesIn(db).doc(id)),
-    tx.get(flagsIn(db).doc(id)),
-  ]);
+  const tally = await tx.get(talliesIn(db).doc(id));
   const ratingIds = [...(tally.data()?.ratingIds ?? []), rating.id];
   tx.set(tally.ref, { id, ratingIds });
-  if (ratingIds.length >= LOW_RATINGS_TO_FLAG && !flag.exists) {
-    tx.create(flag.ref, { id, userId, createdAt: rating.createdAt });
+  if (ratingIds.length === LOW_RATINGS_TO_FLAG) {
+    tx.set(flagsIn(db).doc(id), { id, userId, createdAt: rating.createdAt });
   }
 }
 

@@ -1,6 +1,5 @@
 import { server } from '@/__tests__/support/server';
 import { DAY } from '@/core/time/durations';
-import { usersIn } from '@/functions/src/platform/collections';
 import {
   listFlags,
   listHeldRatings,
@@ -114,8 +113,17 @@ describe('after two low ratings', () => {
     expect(await listFlags(db)).toEqual([]);
   });
 
+  test('deleting the account straight after a meal does not escape the third', async () => {
+    const match = await addMeal([kim, lee]);
+    await server.call(lee, 'deleteAccount', { erasesMessages: false });
+
+    await rate(kim, match, { stars: 1 });
+
+    expect(await listFlags(db)).toMatchObject([{ userId: 'lee' }]);
+  });
+
   test('the count follows the address into a new account', async () => {
-    await usersIn(db).doc('lee').delete();
+    await server.call(lee, 'deleteAccount', { erasesMessages: false });
     const returned = await server.addMember({ id: 'lee-again', email: lee.email });
 
     await rateLow(kim, returned, 1);
