@@ -1,7 +1,10 @@
 import { VenueRow } from '@/components/plans/venue-row';
+import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
+import { Skeleton } from '@/components/ui/skeleton';
 import { isUpcoming, type Match } from '@/core/model/match';
+import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
 import { useProposePlace } from '@/domains/plans/useProposals';
 import { useSuggestedVenues } from '@/domains/plans/useVenueSearch';
@@ -9,9 +12,20 @@ import { useSuggestedVenues } from '@/domains/plans/useVenueSearch';
 const SUGGESTIONS = 3;
 
 function Suggestions({ matchId }: { matchId: string }) {
-  const { data: venues = [] } = useSuggestedVenues(matchId);
+  const { data: venues, isAsking, retry } = useSuggestedVenues(matchId);
   const proposing = useProposePlace(matchId);
-  // They are a shortcut. Without them, "Suggest a place" leads to search and free text.
+
+  if (!venues) {
+    return isAsking ? (
+      <Skeleton rows={2} />
+    ) : (
+      <Banner
+        tone="muted"
+        message="Couldn’t look for places nearby."
+        actions={[{ label: 'Look again', onPress: retry }]}
+      />
+    );
+  }
   if (venues.length === 0) return null;
 
   return (
@@ -25,8 +39,10 @@ function Suggestions({ matchId }: { matchId: string }) {
   );
 }
 
+/** A shortcut past the search, for as long as nobody has suggested a place. */
 export function SuggestedPlaces({ match }: { match: Match }) {
   const now = useNow();
-  if (match.placeProposal || !isUpcoming(match, now)) return null;
+  const isOnline = useIsOnline();
+  if (match.placeProposal || !isUpcoming(match, now) || !isOnline) return null;
   return <Suggestions matchId={match.id} />;
 }

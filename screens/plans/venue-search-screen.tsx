@@ -64,10 +64,9 @@ export function VenueSearchScreen({ navigation, route }: ScreenProps<'VenueSearc
   return (
     <Screen
       footer={
-        search.typedName && (
+        search.typedName !== '' && (
           <Button
             label={`Suggest “${search.typedName}” as typed`}
-            icon="create-outline"
             variant="tinted"
             {...proposing({ name: search.typedName })}
           />
