@@ -33,7 +33,7 @@ function isNarrower(a: Guest, b: Guest): boolean {
   return a.slot.radiusM === b.slot.radiusM ? a.place < b.place : a.slot.radiusM < b.slot.radiusM;
 }
 
-/** The candidates as standing guests, in the order of their queue. */
+/** The candidates as standing guests, each linked to their partners. */
 export function guestsFrom(candidates: Candidate[], now: Instant): Guest[] {
   const guests = inQueueOrder(candidates).map(({ slot, member }, place): Guest => ({
     slot,
@@ -42,6 +42,9 @@ export function guestsFrom(candidates: Candidate[], now: Instant): Guest[] {
     partners: [],
     table: null,
   }));
+  // Working from south to north keeps neighbours in the processor's cache.
+  guests.sort((a, b) => a.slot.lat - b.slot.lat);
+
   // A pair is found from the side of its smaller radius, so a wide search skips the many narrow slots.
   const finderFromKm = memoize((km: number) =>
     nearbyFinder(guests.filter(({ slot }) => slot.radiusM >= km * 1000)),

@@ -17,14 +17,16 @@ function triesFor(preference: Preference, guests: Guest[], seekerCount: number):
 /** Reshuffles the seating for one preference, at no cost to the ones before it. */
 export function improve(preference: Preference, guests: Guest[], size: number, dice: Dice): void {
   const atStake = PREFERENCES.slice(0, PREFERENCES.indexOf(preference) + 1);
-  const queue = new Set(guests.filter(preference.couldGain));
-  let triesLeft = (size - 1) * triesFor(preference, guests, queue.size);
+  let seekers = guests.filter(preference.couldGain);
+  let triesLeft = (size - 1) * triesFor(preference, guests, seekers.length);
 
-  for (const guest of queue) {
-    queue.delete(guest);
-    if (!preference.couldGain(guest)) continue;
-    if (triesLeft-- === 0) return;
-    for (const moved of reshuffleAround(guest, atStake, dice)) queue.add(moved);
-    queue.add(guest);
+  while (seekers.length > 0) {
+    const involved = new Set<Guest>();
+    for (const seeker of seekers) {
+      if (triesLeft-- === 0) return;
+      involved.add(seeker);
+      for (const moved of reshuffleAround(seeker, atStake, dice)) involved.add(moved);
+    }
+    seekers = [...involved].filter(preference.couldGain);
   }
 }

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import type { Block } from '@/core/model/block';
 import type { Slot } from '@/core/model/slot';
@@ -24,8 +24,8 @@ export type Pool = {
 export type Member = Pick<User, 'id' | 'companyId' | 'leftOutAt'> & {
   teamKey: string;
   tagKeys: string[];
-  blockedIds: Set<string>;
-  metIds: Set<string>;
+  blocked: Member[];
+  met: Member[];
 };
 
 /** A slot with its owner. All the slots of one owner share one `Member`. */
@@ -42,15 +42,16 @@ export function candidatesIn({ slots, users, blocks, meetings }: Pool): Candidat
       leftOutAt,
       teamKey: keyOf(team),
       tagKeys: tags.map((tag) => keyOf(tag)),
-      blockedIds: new Set(),
-      metIds: new Set(),
+      blocked: [],
+      met: [],
     });
   }
   for (const { blockerId, blockedId } of blocks) {
-    members.get(blockerId)?.blockedIds.add(blockedId);
+    const blocked = members.get(blockedId);
+    if (blocked) members.get(blockerId)?.blocked.push(blocked);
   }
   for (const { memberIds } of meetings) {
-    recordMeeting(memberIds.flatMap((id) => members.get(id) ?? []));
+    recordMeeting(compact(memberIds.map((id) => members.get(id))));
   }
 
   return slots.flatMap((slot) => {
@@ -61,7 +62,7 @@ export function candidatesIn({ slots, users, blocks, meetings }: Pool): Candidat
 
 export function recordMeeting(members: Member[]): void {
   for (const member of members) {
-    for (const other of members) member.metIds.add(other.id);
+    for (const other of members) if (other !== member) member.met.push(other);
   }
 }
 

@@ -49,11 +49,11 @@ function areTeammates(a: Member, b: Member): boolean {
 }
 
 function eitherBlocked(a: Member, b: Member): boolean {
-  return a.blockedIds.has(b.id) || b.blockedIds.has(a.id);
+  return a.blocked.includes(b) || b.blocked.includes(a);
 }
 
 export function haveMet(a: Member, b: Member): boolean {
-  return a.metIds.has(b.id);
+  return a.met.includes(b);
 }
 
 export function waitEndsAt(slot: PoolSlot): Instant {

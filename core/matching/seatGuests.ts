@@ -24,7 +24,7 @@ export function seatGuests(everybody: Guest[]): Table[] {
   const dice = seededDice(SEED);
   const seating = new Trial();
 
-  seatWithStanding(sortBy(guests, [partnerCount]), seating, dice);
+  seatWithStanding(sortBy(guests, [partnerCount, 'place']), seating, dice);
   if (size === 2) seatAlongChains(guests, seating);
   else improve(mostSeated, guests, size, dice);
 
