@@ -60,8 +60,8 @@ export function MealCard({ match, userId, now, children }: Props) {
           </Row>
         ))}
       </Column>
-      {place?.position && <PlaceMap position={place.position} />}
       {children}
+      {place?.position && <PlaceMap position={place.position} />}
     </Card>
   );
 }

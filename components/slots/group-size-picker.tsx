@@ -19,14 +19,17 @@ export function GroupSizePicker({ settings, onChange }: Props) {
           <Tile
             key={groupSize}
             role="radio"
+            aria-label={`${groupSize} people`}
             kind={settings.kind}
             isChosen={isChosen}
             onPress={() => onChange({ groupSize })}
           >
-            <TableDrawing seats={groupSize} color={isChosen ? colors.onFill : colors.muted} />
-            <Text variant="calloutStrong" tone={isChosen ? 'onFill' : 'text'}>
-              {`${groupSize} people`}
-            </Text>
+            <Row>
+              <TableDrawing seats={groupSize} color={isChosen ? colors.onFill : colors.muted} />
+              <Text variant="title" tone={isChosen ? 'onFill' : 'text'}>
+                {groupSize}
+              </Text>
+            </Row>
           </Tile>
         );
       })}

@@ -3,9 +3,9 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { tint } from '@/constants/palette';
 
-const SIZE = 48;
+const SIZE = 36;
 const MIDDLE = SIZE / 2;
-const SEAT_DISTANCE = 19;
+const SEAT_DISTANCE = 14;
 
 /** A round table from above, with its seats. */
 export function TableDrawing({ seats, color }: { seats: number; color: string }) {
@@ -16,17 +16,17 @@ export function TableDrawing({ seats, color }: { seats: number; color: string })
       <Circle
         cx={MIDDLE}
         cy={MIDDLE}
-        r={11}
+        r={8}
         fill={tint(color, 0.2)}
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={1.5}
       />
       {angles.map((angle) => (
         <Circle
           key={angle}
           cx={MIDDLE + SEAT_DISTANCE * Math.sin(angle)}
           cy={MIDDLE + SEAT_DISTANCE * Math.cos(angle)}
-          r={4.5}
+          r={3.5}
           fill={color}
         />
       ))}

@@ -24,7 +24,7 @@ export function WindowField({ settings, onChange }: Props) {
           onChange={(endTime) => onChange({ endTime })}
         />
       </RowGroup>
-      <FieldNote error={problemWith(settings)} hint="A wider window fits more people." />
+      <FieldNote error={problemWith(settings)} />
     </Section>
   );
 }

@@ -45,7 +45,7 @@ export function describeBan(endsOn: CalendarDate): string {
 }
 
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 }
 
 /** As `1 match and 3 open slots`, without what there is none of. */

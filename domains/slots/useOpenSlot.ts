@@ -13,14 +13,15 @@ import { call } from '@/services/firebase/requests';
 /** Why a slot is still open, and what its owner can do about it. */
 export function useOpenSlot(slot: Slot) {
   const { firebase, shareText } = useServices();
+  const edit = useCall('editSlot', {
+    onDone: ({ outcome }) =>
+      outcome === 'clash' ? showFailure(ALREADY_TAKEN) : showSuccess('Slot changed'),
+  });
   const { data, error, refetch } = useQuery({
     // The whole slot is the key, as any change to it makes the last answer stale.
     queryKey: ['explainSlot', slot],
     queryFn: () => call(firebase, 'explainSlot', { slotId: slot.id }),
-  });
-  const edit = useCall('editSlot', {
-    onDone: ({ outcome }) =>
-      outcome === 'clash' ? showFailure(ALREADY_TAKEN) : showSuccess('Slot changed'),
+    enabled: !edit.isPending,
   });
   const invite = useAction(() => shareText(INVITATION));
 

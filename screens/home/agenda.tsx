@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { DayCard } from '@/components/home/day-card';
+import { NoSlots } from '@/components/home/no-slots';
 import { SlotRow } from '@/components/slots/slot-row';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Section } from '@/components/ui/section';
 import { agendaOf, type AgendaDay } from '@/core/home/agenda';
 import { describeSlot } from '@/core/home/wording';
@@ -37,14 +37,7 @@ export function Agenda({ slots, matches, now }: Props) {
     <>
       {upcoming.length > 0 && <Section title="Your slots">{upcoming.map(renderDay)}</Section>}
       {ended.length > 0 && <Section title="Ended">{ended.map(renderDay)}</Section>}
-      {upcoming.length + ended.length === 0 && (
-        <EmptyState
-          icon="restaurant"
-          tone="lunch"
-          title="Your table is waiting"
-          message="No slots yet — add your first lunch or coffee."
-        />
-      )}
+      {upcoming.length + ended.length === 0 && <NoSlots />}
       {upcoming.length + repeats.length > 0 && <Routine repeats={repeats} />}
     </>
   );

@@ -21,7 +21,7 @@ export function CancellationWarning() {
   return (
     <Banner
       tone="muted"
-      message={`This counts as a cancellation. ${BAN.cancellations} in ${BAN.withinDays} days pause your posting for ${BAN.lastsDays} days.`}
+      message={`This counts as a cancellation. After ${BAN.cancellations} in ${BAN.withinDays} days, you can’t post slots for ${BAN.lastsDays} days.`}
     />
   );
 }

@@ -33,7 +33,7 @@ export const confirmedPlan: Scene = async ({ stage, signIn, see, snap }) => {
   const maya = await stage.addMember(MAYA);
   const members = [maya, await stage.addMember(LONG_NAME), await stage.addMember(PRIYA)];
   const acceptedBy = members.map(({ id }) => id);
-  const place = { venueId: 'engel', name: 'Café Engel', position: { lat: 60.1688, lng: 24.9517 } };
+  const place = { venueId: 'aalto', name: 'Café Aalto', position: { lat: 60.168, lng: 24.9436 } };
   await stage.addMatch(members, COFFEE, {
     state: 'confirmed',
     timeProposal: { id: 'time', choice: '15:00', acceptedBy },

@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { isUpcoming, type Match } from '@/core/model/match';
 import { reopened } from '@/core/slots/reopen';
-import { messagesIn, postMessage } from '@/functions/src/chat/messages';
+import { postMessage } from '@/functions/src/chat/messages';
 import { filterLists, readQueries } from '@/functions/src/matching/queries';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
@@ -44,8 +44,7 @@ export async function leaveMatches(
   for (const { id: matchId } of matches) {
     tx.update(matchesIn(db).doc(matchId), { state: 'cancelled', cancelledBy: leaverId });
     postMessage(tx, db, {
-      // A fixed id could be taken by a text message, which would make the match impossible to leave.
-      id: messagesIn(db, matchId).doc().id,
+      id: 'cancelled',
       matchId,
       senderId: leaverId,
       type: 'system',

@@ -1,0 +1,206 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { expectGone, expectToSee, tap } from '@/__tests__/support/gestures';
+import { openApp, restartApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
+import { DAY } from '@/core/time/durations';
+import { formatDate } from '@/core/time/format';
+import { metresNorth } from '@/dev/testing/fixtures';
+import { aPost, SEOUL } from '@/dev/testing/slots';
+
+const post = (member, fields?, settings?) =>
+  stage.call(member, 'postSlots', aPost(fields, settings));
+
+async function tapEach(...names) {
+  for (const name of names) await tap(name);
+}
+
+/** Opens Home for a member who has posted lunch on Mondays. */
+async function openWithMondays({ member = {}, fields = {}, standIns = {} } = {}) {
+  const kim = await stage.addMember(member);
+  const { dates } = await post(kim, fields);
+  await openApp(kim, standIns);
+  return { kim, dates };
+}
+
+describe('the editor', () => {
+  test('says roughly how many people fit', async () => {
+    await post(await stage.addMember());
+    await openApp(await stage.addMember());
+
+    await tapEach('New slot', 'Monday');
+
+    await expectToSee('1 to 4 people fit these settings');
+  });
+
+  test('previews the dates at the spot, whatever zone the phone is in', async () => {
+    const mondayAtOneInSeoul = Date.parse('2027-01-11T04:00Z');
+    await openApp(await stage.addMember(SEOUL), { now: () => mondayAtOneInSeoul });
+
+    await tap('New slot');
+
+    expect(await screen.findByHintText('18 Jan, 25 Jan')).toHaveAccessibleName('Monday');
+  });
+
+  test('refuses a window that is too short, with the reason', async () => {
+    await openApp(await stage.addMember());
+
+    await tapEach('New slot', 'Monday', /^End time/, /^12(\sPM)?$/, ':15', /^Set to/);
+
+    await expectToSee('A lunch needs at least 30 minutes.');
+    expect(screen.getByRole('button', { name: 'Post 2 slots' })).toBeDisabled();
+  });
+
+  test('names clashing dates and offers to skip them', async () => {
+    const { dates } = await openWithMondays();
+
+    await tapEach('New slot', 'Monday', 'Tuesday', 'Post 4 slots');
+    await expectToSee('You already have a slot then.');
+    await expectToSee(formatDate(dates[1]));
+
+    await tap('Skip these dates');
+    await expectToSee('2 slots posted');
+  });
+
+  test('posts through Retry once the phone is back online', async () => {
+    await openApp(await stage.addMember());
+    await tapEach('New slot', 'Monday');
+    await setAirplaneMode(true);
+    await tap('Post 2 slots');
+    await expectToSee('Couldn’t reach Noonish.');
+
+    await setAirplaneMode(false);
+    await tap('Retry');
+
+    await expectToSee('You have 2 open slots.');
+  });
+
+  test('remembers "Wait for someone new"', async () => {
+    await openApp(await stage.addMember());
+    await tapEach('New slot', 'Monday', 'Wait for someone new', 'Post 2 slots');
+    await expectToSee('2 slots posted');
+
+    await restartApp();
+    await tap('New slot');
+
+    expect(await screen.findByRole('switch', { checked: true })).toHaveAccessibleName(
+      'Wait for someone new',
+    );
+  });
+
+  test('shows a banned member the end date, and posts nothing', async () => {
+    await openApp(await stage.addMember({ bannedUntil: Date.now() + DAY }));
+
+    await tapEach('New slot', 'Monday');
+
+    await expectToSee(/You can post again on \w{3} \d+ \w{3}/);
+    expect(screen.getByRole('button', { name: 'Post 2 slots' })).toBeDisabled();
+  });
+
+  test('changes all the open dates of a slot and returns to Home', async () => {
+    await openWithMondays();
+
+    await tapEach(/^Open lunch/, 'Edit slot', 'All open dates', '3 people', 'Save changes');
+
+    expect(await screen.findAllByText('Lunch for 3 · within 500 m')).toHaveLength(2);
+  });
+});
+
+describe('a slot', () => {
+  test('is matched by the one change that it offers', async () => {
+    await post(await stage.addMember(metresNorth(700)), {}, { radiusM: 2000 });
+    await openWithMondays();
+
+    await tapEach(/^Open lunch/, 'Widen to 800 m');
+
+    await expectToSee('Matched slot');
+  });
+
+  test('with nobody around offers to invite colleagues', async () => {
+    const shareText = jest.fn(async () => {});
+    await openWithMondays({ member: metresNorth(50_000), standIns: { shareText } });
+
+    await tapEach(/^Open lunch/, 'Invite colleagues');
+
+    await waitFor(() => expect(shareText).toHaveBeenCalledWith(expect.stringContaining('Noonish')));
+  });
+
+  test('can be deleted', async () => {
+    await openWithMondays();
+
+    await tapEach(/^Open lunch/, 'Delete slot', 'Delete');
+
+    await expectToSee('You have 1 open slot.');
+  });
+
+  test('that is matched warns before the third cancellation', async () => {
+    await post(await stage.addMember());
+    await openWithMondays({ member: { cancellations: [Date.now(), Date.now()] } });
+
+    await tapEach(/^Matched lunch/, 'Delete slot');
+
+    await expectToSee(/you won’t be able to post slots for 7 days/);
+  });
+
+  test('that was cancelled can be posted again', async () => {
+    await post(await stage.addMember());
+    await openWithMondays();
+    await tapEach(/^Matched lunch/, 'Delete slot', 'Cancel the match');
+    await expectToSee('Match cancelled');
+
+    await tapEach('Post again', 'Post 2 slots', 'Skip this date');
+
+    await expectToSee('1 slot posted');
+  });
+});
+
+describe('Home', () => {
+  test('shows a match as it is made, and takes the acceptance of its time', async () => {
+    await openWithMondays();
+    await expectToSee('You have 2 open slots.');
+
+    await post(await stage.addMember());
+    await tap(/^Accept 12:00/);
+
+    await expectToSee('Pick a place');
+  });
+
+  test('opens offline with the slots that it last had', async () => {
+    await openWithMondays();
+    await expectToSee('You have 2 open slots.');
+
+    await setAirplaneMode(true);
+    await restartApp();
+
+    await expectToSee('You have 2 open slots.');
+  });
+
+  test('stops a repeat', async () => {
+    await openWithMondays({ fields: { repeats: true } });
+
+    await tapEach(/^Lunch every Mon/, 'Stop repeating');
+
+    await expectGone('Lunch every Mon');
+  });
+
+  test('resumes a paused repeat', async () => {
+    const { kim } = await openWithMondays({ fields: { seriesId: 'weekly', repeats: true } });
+    await stage.backend.db.doc(`repeats/${kim.id}_weekly`).update({ renewsAt: null });
+
+    await tap('Resume');
+
+    await expectGone(/is paused/);
+  });
+
+  test('loses the slot of a day away', async () => {
+    const { dates } = await openWithMondays();
+    const day = formatDate(dates[1]);
+    await tap(/^I’m away/);
+    await expectToSee('Days away');
+    if (!screen.queryByLabelText(day)) await tap('Next month');
+
+    await tapEach(day, 'Mark as away');
+
+    await expectToSee(`You’re away ${day}.`);
+    await expectToSee('You have 1 open slot.');
+  });
+});

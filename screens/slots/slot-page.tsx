@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SLOT_STATES } from '@/components/slots/choices';
+import { SlotDetails } from '@/components/slots/slot-details';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Heading } from '@/components/ui/heading';
+import { KINDS } from '@/components/ui/kinds';
+import { Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { useTimeFormat } from '@/components/ui/useTimeFormat';
+import { isUpcoming } from '@/core/model/match';
+import type { Slot } from '@/core/model/slot';
+import { formatDay } from '@/core/time/format';
+import { useNow } from '@/domains/app/useNow';
+import { useMatches } from '@/domains/matches/useMatches';
+import { useSeries } from '@/domains/slots/useSlots';
+import type { Routes, ScreenProps } from '@/navigation/routes';
+import { MatchItem } from '@/screens/chat/match-item';
+
+import { CancelMatchDialog } from './cancel-match-dialog';
+import { DeleteSlotDialog } from './delete-slot-dialog';
+import { WhyOpen } from './why-open';
+
+const ENDINGS: Partial<Record<Slot['state'], string>> = {
+  expired: 'Nobody fitted in time. That moves you up the queue for your next slot.',
+  cancelled: 'You cancelled this match, which ended the slot too.',
+};
+
+type Props = { slot: Slot; navigation: ScreenProps<'Slot'>['navigation'] };
+
+export function SlotPage({ slot, navigation }: Props) {
+  const format = useTimeFormat();
+  const now = useNow();
+  const { repeat } = useSeries(slot);
+  const match = useMatches().data?.find(({ id }) => id === slot.matchId);
+  const [dialog, setDialog] = useState<'delete' | 'cancel' | null>(null);
+  const closeDialog = () => setDialog(null);
+  // The editor takes this page's place, so that saving returns to Home.
+  const openEditor = (params: Routes['SlotEditor']) => navigation.replace('SlotEditor', params);
+
+  const isMatched = slot.state === 'matched';
+  const canDelete = !isMatched || (match && isUpcoming(match, now));
+  const ending = ENDINGS[slot.state];
+
+  const actions = canDelete && (
+    <Row wrap>
+      {slot.state === 'open' && (
+        <Button
+          label="Edit slot"
+          variant="tinted"
+          onPress={() => openEditor({ editId: slot.id })}
+          style={styles.action}
+        />
+      )}
+      {ending && (
+        <Button
+          label="Post again"
+          onPress={() => openEditor({ copyId: slot.id })}
+          style={styles.action}
+        />
+      )}
+      <Button
+        label="Delete slot"
+        variant="danger"
+        onPress={() => setDialog(isMatched ? 'cancel' : 'delete')}
+        style={styles.action}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen footer={actions}>
+      <Heading
+        eyebrow={`${SLOT_STATES[slot.state].label} slot`}
+        title={formatDay(slot.date, now)}
+        message={`${KINDS[slot.kind].label}, ${format.window(slot)}`}
+      />
+      {slot.state === 'open' && <WhyOpen slot={slot} />}
+      {isMatched && match && <MatchItem match={match} />}
+      {ending && <Banner tone="muted" message={ending} />}
+      <SlotDetails slot={slot} repeat={repeat} />
+      {dialog === 'delete' && (
+        <DeleteSlotDialog slot={slot} onDeleted={() => navigation.goBack()} onClose={closeDialog} />
+      )}
+      {dialog === 'cancel' && match && (
+        <CancelMatchDialog
+          title="Deleting this slot cancels its match"
+          match={match}
+          onClose={closeDialog}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
