@@ -1,6 +1,7 @@
 import { DAY } from '@/core/time/durations';
 import type { Scene } from '@/dev/screenshots/scene';
-import { aPost } from '@/dev/testing/slots';
+import { storeAll } from '@/dev/testing/records';
+import { aPost, aRepeat } from '@/dev/testing/slots';
 import { inDays } from '@/dev/testing/stage';
 import { repeatsIn } from '@/functions/src/slots/ownSlots';
 
@@ -51,16 +52,7 @@ export const confirmedPlan: Scene = async ({ stage, signIn, see, snap }) => {
 export const onHold: Scene = async ({ stage, signIn, see, tap, snap }) => {
   const away = { from: inDays(4), to: inDays(6) };
   const maya = await stage.addMember({ ...MAYA, away, bannedUntil: Date.now() + 5 * DAY });
-  const { seriesId: id, settings, weekdays } = aPost();
-  await repeatsIn(stage.backend.db).doc(id).set({
-    id,
-    userId: maya.id,
-    settings,
-    weekdays,
-    skippedDates: [],
-    renewsAt: null,
-    startedAt: 0,
-  });
+  await storeAll(repeatsIn(stage.backend.db), [aRepeat(maya, { renewsAt: null })]);
   await signIn(maya);
   await see('Resume');
   await snap('home-on-hold');

@@ -177,7 +177,7 @@ describe('Home', () => {
   test('stops a repeat', async () => {
     await openWithMondays({ fields: { repeats: true } });
 
-    await tapEach(/^Lunch every Mon/, 'Stop repeating');
+    await tapEach(/Lunch every Mon/, 'Stop repeating');
 
     await expectGone('Lunch every Mon');
   });
@@ -194,7 +194,7 @@ describe('Home', () => {
   test('loses the slot of a day away', async () => {
     const { dates } = await openWithMondays();
     const day = formatDate(dates[1]);
-    await tap(/^I’m away/);
+    await tap(/I’m away/);
     await expectToSee('Days away');
     if (!screen.queryByLabelText(day)) await tap('Next month');
 
