@@ -20,7 +20,10 @@ export function createLocalBackend(projectId = PROJECT_ID): Backend {
   return {
     db,
     auth: getAuth(app),
-    mailer: createSmtpMailer(`smtp://${LOOPBACK}:${ports.smtp}`, 'Noonish <hello@noonish.test>'),
+    mailer: createSmtpMailer(
+      `smtp://${LOOPBACK}:${ports.smtp}?requireTLS=false`,
+      'Noonish <hello@noonish.test>',
+    ),
     push: createInboxPush(db, Date.now),
     hashKey: 'a key for the emulators',
     now: Date.now,

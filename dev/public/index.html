@@ -32,6 +32,10 @@
       [style*='background-color: rgb(0, 150, 136)'] {
         background-color: white !important;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -21,6 +21,8 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     server.searchParams.set(option, String(TIMEOUT));
   }
+  // Mail holds sign-in codes, so it goes unencrypted only where the URL asks for that.
+  if (!server.searchParams.has('requireTLS')) server.searchParams.set('requireTLS', 'true');
   const transport = createTransport(server.href);
 
   return {
