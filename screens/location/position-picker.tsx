@@ -47,20 +47,16 @@ export function PositionPicker({
   const { title, area } = usePlaceName(position);
   useAnnouncement(title);
 
-  const footer = found ? (
-    <Button
-      label="Back to the map"
-      icon="map"
-      variant="tinted"
-      compact
-      onPress={() => picker.jumpTo(position)}
-    />
-  ) : (
-    <Column gap="md">
-      <PlaceSummary title={title} detail={area} />
-      {children}
-      <Button label={confirmLabel} pending={pending} onPress={() => onPick(position)} />
-    </Column>
+  const backToMap = () => picker.jumpTo(position);
+  const footer = (
+    <>
+      {found && <Button label="Back to the map" icon="map" variant="tinted" onPress={backToMap} />}
+      <Column gap="md" style={found && styles.hidden}>
+        <PlaceSummary title={title} detail={area} />
+        {children}
+        <Button label={confirmLabel} pending={pending} onPress={() => onPick(position)} />
+      </Column>
+    </>
   );
 
   return (
@@ -97,6 +93,8 @@ export function PositionPicker({
 }
 
 const styles = StyleSheet.create({
+  // The children stay mounted during a search, as they may be guarding what was typed.
+  hidden: { display: 'none' },
   // Runs out to the screen's sides and down to the footer.
   map: { flex: 1, minHeight: 280, margin: -space.gutter, marginTop: -space.sm },
 });

@@ -26,7 +26,7 @@ function MovedBanner({ earlier, movedM }: { earlier: Position; movedM: number })
   return (
     <Banner
       icon="navigate"
-      message={`Your spot moved ${describeDistance(movedM)} with your phone, and open slots move with it. Earlier: ${title}.`}
+      message={`Your spot moved ${describeDistance(movedM)} with your phone, and open slots move with it.\nEarlier spot: ${title}`}
       actions={[pinEarlier, { label: 'Keep following', onPress: accept.run }]}
     />
   );
@@ -41,7 +41,7 @@ function StaleBanner({ days }: { days: number }) {
   return (
     <Banner
       icon="location"
-      message={`Is this still your spot? ${title}, as of ${days} days ago.`}
+      message={`Is this still your spot?\n${title}, confirmed ${days} days ago`}
       actions={[
         { label: 'Yes, still here', pending: confirm.isPending, onPress: () => confirm.run(spot) },
         { label: 'Move it', onPress: () => navigation.navigate('SpotPicker') },

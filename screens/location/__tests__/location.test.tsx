@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
@@ -6,6 +7,7 @@ import { openApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
 import { DAY, MINUTE } from '@/core/time/durations';
 import { FakeLocator } from '@/dev/preview/locator';
 import { HELSINKI as OFFICE, metresNorth } from '@/dev/testing/fixtures';
+import { inDays } from '@/dev/testing/stage';
 
 const HOME = metresNorth(5000);
 
@@ -42,6 +44,25 @@ describe('set-up', () => {
     await tap(new RegExp(answer));
 
     await expectStored(kim, { ...OFFICE, locationSource });
+  });
+
+  test('with location denied, a member pins an office and is matched', async () => {
+    const offices = [
+      { id: 'depot', name: 'Depot', ...HOME },
+      { id: 'hq', name: 'Headquarters', ...OFFICE },
+    ];
+    await stage.addCompany({ offices });
+    const lee = await stage.addMember({ displayName: 'Lee', ...metresNorth(300) });
+    await Promise.all(range(1, 8).map((day) => stage.addSlot(lee, { date: inDays(day) })));
+    await openAsNewcomer(new FakeLocator({ access: 'denied' }));
+
+    await tap('Headquarters');
+    await tap('Pin this spot');
+    await tap('New slot');
+    await tap('Wednesday');
+    await tap('Post 2 slots');
+
+    await expectToSee('Matched');
   });
 
   test('a poor fix opens the picker there, with the reason', async () => {
@@ -83,5 +104,85 @@ describe('set-up', () => {
     await tap('Retry');
 
     await expectStored(kim, OFFICE);
+  });
+});
+
+describe('Home', () => {
+  async function openWith(fields, standIns) {
+    const member = await stage.addMember(fields);
+    await openApp(member, standIns);
+    return member;
+  }
+
+  test('offers the office back when the spot has followed the phone home', async () => {
+    let timeAway = 0;
+    const locator = new FakeLocator({ fix: { position: HOME, accuracyM: 20 } });
+    const kim = await openWith(
+      { locationSource: 'gps' },
+      { locator, now: () => Date.now() + timeAway },
+    );
+    await expectToSee('New slot');
+
+    timeAway = 10 * MINUTE;
+    await returnToApp();
+    await expectToSee(/Your spot moved 5 km/);
+    await tap('Pin earlier spot');
+
+    await expectStored(kim, { ...OFFICE, locationSource: 'manual' });
+  });
+
+  test('stops asking about an old spot once it is confirmed', async () => {
+    await openWith({ locatedAt: Date.now() - 8 * DAY });
+
+    await tap('Yes, still here');
+
+    await expectGone(/Is this still your spot/);
+  });
+
+  test('offers to pin a spot that has lost its permission', async () => {
+    const locator = new FakeLocator({ access: 'blocked' });
+    const kim = await openWith({ locationSource: 'gps' }, { locator });
+
+    await tap('Pin it there');
+
+    await expectStored(kim, { ...OFFICE, locationSource: 'manual' });
+  });
+});
+
+describe('the Spot screen', () => {
+  async function openSpot(locator = new FakeLocator()) {
+    const member = await stage.addMember(HOME);
+    await openApp(member, { locator });
+    await tap(/Settings/);
+    await tap(/Your spot/);
+    return member;
+  }
+
+  test('switches a pinned spot to following the phone', async () => {
+    const kim = await openSpot();
+
+    await tap('Follow my phone');
+
+    await expectStored(kim, { ...OFFICE, locationSource: 'gps' });
+  });
+
+  test('says why the spot can’t follow the phone', async () => {
+    await openSpot(new FakeLocator({ fix: null }));
+
+    await tap('Follow my phone');
+
+    await expectToSee(/couldn’t find where it is/);
+  });
+
+  test('shows a spot that was found by name', async () => {
+    await openSpot();
+
+    await tap('Pick another spot');
+    await type('Search or paste', 'ATENEUM');
+    await tap(/^Ateneum.*Landmark/);
+    await tap('Pin this spot');
+
+    await expectGone('Pin this spot');
+    await expectToSee('Near Ateneum');
   });
 });
