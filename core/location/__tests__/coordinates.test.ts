@@ -102,10 +102,10 @@ test.each(['Kaivokatu 8', 'Kaivokatu 8, 00100 Helsinki', '60.1699', '60,1699', '
   },
 );
 
-test('reads back any coordinates that the app shows', () => {
+test('reads back any coordinates that the app shows', async () => {
   const degrees = (max) => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((n) => n / 1e6);
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.record({ lat: degrees(90), lng: degrees(180) }), (shown) => {
       const { position } = readCoordinates(formatCoordinates(shown));
       expect(distanceM(position, shown)).toBeLessThan(10);
