@@ -32,7 +32,7 @@ function plainly(text: string): string {
       .replace(/\u066b/g, '.')
       .replace(/[\u060c、]/g, ',')
       .replace(/[−–]/g, '-')
-      .replace(/[\s()]+/g, ' ')
+      .replace(/[\s()[\]]+/g, ' ')
       .trim()
   );
 }

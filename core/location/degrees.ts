@@ -1,10 +1,9 @@
 import type { Position } from '@/core/geo/position';
 
-const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const SIXTIETHS = String.raw`[0-5]?\d(?:\.\d+)?`;
 
-/** Degrees; degrees and minutes; or degrees, minutes and seconds. Only the last has a fraction. */
-const SIZE = String.raw`${NUMBER}°?|\d+[° ]+${SIXTIETHS}'?|\d+[° ]+[0-5]?\d[' ]+${SIXTIETHS}"?`;
+/** Degrees with a fraction, with minutes, or with seconds too. Whole degrees are 100 km apart. */
+const SIZE = String.raw`\d+\.\d+°?|\d+[° ]+${SIXTIETHS}'?|\d+[° ]+[0-5]?\d[' ]+${SIXTIETHS}"?`;
 const BETWEEN = ' ?[,;/ ] ?';
 
 const FORMS = [
@@ -30,8 +29,7 @@ function angleOf(size: string, side: string): number {
 export function positionInDegrees(text: string): Position | null {
   const written = withDecimalPoints(text.toUpperCase().replace(LABELLED, '$1$2'));
   const found = FORMS.map((form) => form.exec(written)?.groups).find(Boolean);
-  // Two bare whole numbers are coordinates half typed, and many kilometres off.
-  if (!found || !/[.°]/.test(written)) return null;
+  if (!found) return null;
 
   const { size1 = '', side1 = '', size2 = '', side2 = '' } = found;
   const sides = side1 + side2;

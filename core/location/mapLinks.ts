@@ -23,7 +23,7 @@ const PATTERNS = [
 ].map((pattern) => new RegExp(pattern, 'i'));
 
 export function isLink(text: string): boolean {
-  return /https?:\/\/|geo:|\w\.[a-z]{2,}\//i.test(text);
+  return /https?:\/\/|geo:|\w\.(com|org|gl)\//i.test(text);
 }
 
 export function positionInLink(link: string): Position | null {

@@ -11,6 +11,7 @@ const at = (lat, lng) => ({
 test.each([
   ['Google Maps', '60.1699, 24.9384'],
   ['Google Maps on iOS', '(60.1699000, 24.9384000)'],
+  ['square brackets', '[60.1699, 24.9384]'],
   ['no space', '60.1699,24.9384'],
   ['spreadsheet cells', ' 60.1699\t24.9384\n'],
   ['decimal commas', '60,1699, 24,9384'],
@@ -95,7 +96,7 @@ test('refuses a pasted page of text', () => {
   expect(readCoordinates('1 '.repeat(5000))).toEqual({ error: expect.stringMatching(/too long/) });
 });
 
-test.each(['Kaivokatu 8', 'Kaivokatu 8, 00100 Helsinki', '60.1699', '60,1699', '60, 24', 'N1 E2'])(
+test.each(['Kaivokatu 8', 'Kaivokatu 8, 00100 Helsinki', '60.1699', '60,1699', '60, 24', '60.17, 24', 'St.Olav/East'])(
   'leaves "%s" to the search by name',
   (text) => {
     expect(readCoordinates(text)).toBeNull();

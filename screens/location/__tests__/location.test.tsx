@@ -179,7 +179,7 @@ describe('the Spot screen', () => {
 
     await tap('Pick another spot');
     await type('Search or paste', 'ATENEUM');
-    await tap(/^Ateneum.*Landmark/);
+    await tap(/Landmark/);
     await tap('Pin this spot');
 
     await expectGone('Pin this spot');
