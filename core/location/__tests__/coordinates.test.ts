@@ -96,12 +96,17 @@ test('refuses a pasted page of text', () => {
   expect(readCoordinates('1 '.repeat(5000))).toEqual({ error: expect.stringMatching(/too long/) });
 });
 
-test.each(['Kaivokatu 8', 'Kaivokatu 8, 00100 Helsinki', '60.1699', '60,1699', '60, 24', '60.17, 24', 'St.Olav/East'])(
-  'leaves "%s" to the search by name',
-  (text) => {
-    expect(readCoordinates(text)).toBeNull();
-  },
-);
+test.each([
+  'Kaivokatu 8',
+  'Kaivokatu 8, 00100 Helsinki',
+  '60.1699',
+  '60,1699',
+  '60, 24',
+  '60.17, 24',
+  'St.Olav/East',
+])('leaves "%s" to the search by name', (text) => {
+  expect(readCoordinates(text)).toBeNull();
+});
 
 test('reads back any coordinates that the app shows', async () => {
   const degrees = (max) => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((n) => n / 1e6);
