@@ -7,6 +7,7 @@ import { server } from '@/__tests__/support/server';
 import { snapToGrid } from '@/core/geo/privacyGrid';
 import { metresNorth, MONDAY } from '@/dev/testing/fixtures';
 import { addVenues } from '@/dev/testing/venues';
+import { keepDirectory } from '@/functions/src/company/directory';
 import { announceBatch, announceMatch } from '@/functions/src/notices/announce';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
 
@@ -118,6 +119,22 @@ describe('Kim’s coordinates', () => {
     await server.addCompany({ verified: true });
 
     expect(fieldsThatTell(await allThatReaches(await member()))).toEqual([]);
+  });
+
+  test('are not in the admin’s list of members', async () => {
+    await server.addCompany({ verified: true });
+    const admin = await server.addMember({ isAdmin: true });
+    await pin(kim, KIMS_SPOT);
+    await keepDirectory(server.backend.db, { after: kim });
+
+    const reply = await server.call(admin, 'listMembers', {
+      status: 'active',
+      query: '',
+      after: '',
+    });
+
+    expect(reply.members).toContainEqual(expect.objectContaining({ id: kim.id }));
+    expect(fieldsThatTell(reply)).toEqual([]);
   });
 });
 

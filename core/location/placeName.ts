@@ -38,7 +38,7 @@ const landmarksOf = memoize((region: Region): Named[] => {
 
 export function namePlace(position: Position, offices: Office[], regions: Region[]): PlaceName {
   const region = regions.find(({ bounds }) => contains(bounds, position));
-  const area = region?.name ?? 'No street map here. Matching works as usual.';
+  const area = region?.name ?? 'No map here, but matching works';
   const office = nearest(offices, position, AT_OFFICE_M);
   if (office) return { title: office.name, area };
 

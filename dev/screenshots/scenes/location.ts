@@ -8,7 +8,7 @@ const OFFICES = [
   { id: 'lab', name: 'Kaisaniemi Research and Design Workshops', lat: 60.1722, lng: 24.948 },
 ];
 
-export const settingUpLocation: Scene = async ({ stage, signIn, tap, type, see, snap }) => {
+export const settingUpLocation: Scene = async ({ page, stage, signIn, tap, type, see, snap }) => {
   await signIn(await stage.addMember(NEWCOMER));
   await see('Where do you work?');
   await snap('location-setup');
@@ -17,6 +17,11 @@ export const settingUpLocation: Scene = async ({ stage, signIn, tap, type, see, 
   await snap('location-first-fix');
   await tap('Pick another spot');
   await snap('location-picker');
+  await page.mouse.move(100, 560);
+  await page.mouse.down();
+  await page.mouse.move(220, 400, { steps: 12 });
+  await page.mouse.up();
+  await snap('location-picker-dragged');
   await type('Search or paste', 'aleksanterin');
   await snap('location-search');
   await type('Search or paste', 'Teheran-ro 152');
