@@ -1,4 +1,5 @@
 import { server } from '@/__tests__/support/server';
+import { DAY } from '@/core/time/durations';
 import { findOrCreateUser } from '@/functions/src/signIn/findOrCreateUser';
 
 import { admin } from './operator';
@@ -56,6 +57,19 @@ test('a flag names the new account of somebody who deleted theirs', async () => 
 
 test('a deleted account can be suspended by its id', async () => {
   await deleteLee();
+
+  await admin('member', 'suspend', 'lee');
+
+  expect(await statusAtSignIn()).toBe('suspended');
+});
+
+test('an open report still leads to somebody who has deleted two accounts', async () => {
+  await reportLee();
+  await deleteLee();
+  lee = await findOrCreateUser(server.backend, lee.email);
+  await deleteLee();
+  server.clock.now += 31 * DAY;
+  await server.sweep();
 
   await admin('member', 'suspend', 'lee');
 

@@ -1,3 +1,6 @@
+import { createInterface } from 'node:readline/promises';
+
+import { Refusal } from '@/core/refusal';
 import type { Instant } from '@/core/time/types';
 
 // Escape sequences, line breaks and marks that reorder text. Joiners stay, for emoji and Persian.
@@ -30,4 +33,16 @@ export function sayRecords(records: Fields[]): void {
 
 export function inUtc(instant: Instant): string {
   return `${new Date(instant).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+}
+
+export async function askConsent(projectId: string): Promise<void> {
+  if (!process.stdin.isTTY) {
+    throw new Refusal('failed-precondition', `Add --yes to change ${projectId} from a script.`);
+  }
+  const prompt = createInterface(process.stdin, process.stdout);
+  const answer = await prompt.question(`Change ${projectId}? (y/N) `);
+  prompt.close();
+  if (!/^y(es)?$/i.test(answer.trim())) {
+    throw new Refusal('failed-precondition', 'Nothing was changed.');
+  }
 }

@@ -57,6 +57,8 @@ async function isStillNeeded(db: Firestore, { id, standing, successorId }: Forme
     blocksOn(db, id).limit(1).get(),
     flagsIn(db).where('userId', '==', id).limit(1).get(),
     reportsIn(db).where('aboutId', '==', id).where('resolvedAt', '==', null).limit(1).get(),
+    // An older record of the same person leads here.
+    formerMembersIn(db).where('successorId', '==', id).limit(1).get(),
   ]);
   return reasons.some(({ empty }) => !empty);
 }
