@@ -10,7 +10,7 @@ export type PoolSlot = Omit<
   'seriesId' | 'startTime' | 'endTime' | 'timeZone' | 'geohash' | 'state' | 'matchId' | 'dueAt'
 >;
 
-export type PoolUser = Pick<User, 'id' | 'companyId' | 'team' | 'tags' | 'leftOutAt'>;
+type PoolUser = Pick<User, 'id' | 'companyId' | 'team' | 'tags' | 'leftOutAt'>;
 
 /** Open slots, with all that the matcher needs to know about their owners. */
 export type Pool = {

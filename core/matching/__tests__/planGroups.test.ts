@@ -10,11 +10,8 @@ test('seats everybody, even if that repeats a pair', () => {
   expect(seat(poolOf(inARow, { met: [['ann', 'bo']] }))).toEqual(['ann bo', 'cy di']);
 });
 
-test('seats a long street in which only neighbours fit', () => {
-  const street = range(300).map((i) => {
-    const id = String((i * 7) % 300);
-    return person(id, metresNorth(400 * Math.floor(i / 3)));
-  });
+test('seats a whole street of offices of three, where each reaches only the next', () => {
+  const street = range(300).map((i) => person(`p${i}`, metresNorth(400 * (i % 100))));
 
   expect(seat(poolOf(street))).toHaveLength(150);
 });

@@ -2,7 +2,7 @@ import { chunkBy, filterAsync, flatMapAsync, partition } from 'es-toolkit';
 
 import { fittingAny } from '@/core/matching/nearby';
 import { planGroups } from '@/core/matching/planGroups';
-import type { Candidate, PoolSlot } from '@/core/matching/pool';
+import type { Candidate } from '@/core/matching/pool';
 import type { Slot } from '@/core/model/slot';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
@@ -27,8 +27,11 @@ async function tryToBook(backend: Backend, group: Candidate[], run: Run): Promis
   }
 }
 
-/** Books date by date, so that a pair's earliest meal is their first meeting. Returns the misses. */
-async function bookGroups(backend: Backend, groups: Candidate[][], run: Run): Promise<PoolSlot[]> {
+/**
+ * Books date by date, so that a pair's earliest meal is their first meeting. It returns the ids of
+ * the members whose group fell through.
+ */
+async function bookGroups(backend: Backend, groups: Candidate[][], run: Run): Promise<Set<string>> {
   const isMissed = async (group: Candidate[]) => !(await tryToBook(backend, group, run));
   const missed = await flatMapAsync(
     chunkBy(groups, ([first]) => first?.slot.date),
@@ -36,7 +39,7 @@ async function bookGroups(backend: Backend, groups: Candidate[][], run: Run): Pr
     { concurrency: 1 },
   );
   run.booked += groups.length - missed.length;
-  return missed.flat().map(({ slot }) => slot);
+  return new Set(missed.flat().map(({ member }) => member.id));
 }
 
 /** Returns the due slots that are unsettled, as a group that was planned near them fell through. */
@@ -47,10 +50,12 @@ async function matchOnce(backend: Backend, due: Slot[], run: Run): Promise<Slot[
   const owners = await readOwners(backend, nearby);
 
   const groups = planGroups({ slots: nearby, ...owners }, lookedAt);
-  const missed = await bookGroups(backend, groups, run);
+  const missedIds = await bookGroups(backend, groups, run);
+  // Their later dates are in doubt too, as those were planned as if they had met.
+  const inDoubt = nearby.filter(({ userId }) => missedIds.has(userId));
 
   const plannedIds = new Set(groups.flat().map(({ slot }) => slot.id));
-  const [unsettled, settled] = partition(due, fittingAny(missed, lookedAt));
+  const [unsettled, settled] = partition(due, fittingAny(inDoubt, lookedAt));
   const leftOpen = settled.filter(({ id }) => !plannedIds.has(id));
   await markLookedAt(backend, leftOpen, { meetings: owners.meetings, lookedAt });
   return unsettled;

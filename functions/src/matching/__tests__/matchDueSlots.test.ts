@@ -89,6 +89,22 @@ describe('a slot that waits for someone new', () => {
     expect(await stateAfterSweepAt(slot.startsAt - DAY, slot)).toBe('matched');
   });
 
+  test('takes somebody with whom an earlier meal was planned but never booked', async () => {
+    const [kim, lee, mover] = await Promise.all(range(3).map(() => server.addMember()));
+    const trio = await Promise.all(
+      [mover, kim, lee].map((member) => server.addSlot(member, { groupSize: 3 })),
+    );
+    const slot = await server.addSlot(kim, { date: FRIDAY, waitsForNew: true });
+    await server.addSlot(lee, { date: FRIDAY });
+
+    await server.backend.db.doc(`users/${mover.id}`).update(metresNorth(900));
+    await sweep();
+    await server.backend.db.doc(`slots/${trio[0].id}`).update(metresNorth(900));
+    await sweep();
+
+    expect(await stored(slot)).toMatchObject({ state: 'matched' });
+  });
+
   test('takes them sooner when their meal turns 30 days old', async () => {
     const { slot, meetsAt } = await waitAfterMeetingOn(daysAfter(MONDAY, -29));
 

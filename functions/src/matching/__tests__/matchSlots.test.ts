@@ -5,7 +5,9 @@ import { daysAfter } from '@/core/time/wallClock';
 import { aSlot, aUser, metresNorth, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
 import { storeAll } from '@/dev/testing/records';
 import { slotsIn } from '@/functions/src/platform/collections';
+import { dataOf } from '@/functions/src/platform/documents';
 
+import { matchBatchesIn } from '../batches';
 import { matchSlots } from '../matchSlots';
 
 async function post(member, fields = {}) {
@@ -15,6 +17,7 @@ async function post(member, fields = {}) {
 }
 
 const addMembers = (count) => Promise.all(Array.from({ length: count }, () => server.addMember()));
+const batches = async () => dataOf(await matchBatchesIn(server.backend.db).get());
 const stored = (slot) => server.read(`slots/${slot.id}`);
 const matchOf = async (slot) => server.read(`matches/${(await stored(slot)).matchId}`);
 
@@ -88,7 +91,7 @@ describe('a save of several dates', () => {
   });
 
   test('makes one batch', async () => {
-    const [batch, ...others] = await server.list('matchBatches');
+    const [batch, ...others] = await batches();
 
     expect(others).toEqual([]);
     expect(await server.list('matches')).toMatchObject([
@@ -113,7 +116,7 @@ describe('a save of several dates', () => {
 test('a run that books nothing makes no batch', async () => {
   await post(await server.addMember());
 
-  expect(await server.list('matchBatches')).toEqual([]);
+  expect(await batches()).toEqual([]);
 });
 
 test('slots in another city cost a save no reads', async () => {
