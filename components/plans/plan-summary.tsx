@@ -13,28 +13,32 @@ import type { Match } from '@/core/model/match';
 import { formatDay } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 
-type Props = { match: Match; now: Instant; isOpen?: boolean };
+type Props = { match: Match; now: Instant; details?: 'open' | 'folded' };
 
-/** The plan in one line. With `isOpen` it heads something that folds. */
-export function PlanSummary({ match, now, isOpen }: Props) {
+const CHEVRONS = { open: 'chevron-up', folded: 'chevron-down' } as const;
+
+/** The plan in a line, above its details if it has any. */
+export function PlanSummary({ match, now, details }: Props) {
   const format = useTimeFormat();
   const time = match.meetTime ? format.time(match.meetTime) : format.window(match.window);
+  const parts = compact([formatDay(match.date, now), time, details !== 'open' && match.venueName]);
+  const isFolded = details === 'folded';
 
   return (
     <Row style={styles.line}>
       <Icon name={KINDS[match.kind].icon} tone={match.kind} size={18} />
-      <Text variant="calloutStrong" numberOfLines={isOpen ? 2 : 1} style={styles.words}>
-        {compact([formatDay(match.date, now), time, !isOpen && match.venueName]).join(' · ')}
-      </Text>
-      <Pill {...describeState(match, now)} />
-      {isOpen !== undefined && (
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={18} />
-      )}
+      <Row fill wrap={!isFolded}>
+        <Text variant="calloutStrong" numberOfLines={isFolded ? 1 : 2} style={styles.words}>
+          {parts.join(' · ')}
+        </Text>
+        {!isFolded && <Pill {...describeState(match, now)} />}
+      </Row>
+      {details && <Icon name={CHEVRONS[details]} tone="muted" size={18} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: space.huge, paddingHorizontal: space.gutter },
-  words: { flex: 1 },
+  line: { minHeight: space.huge, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  words: { flexGrow: 1 },
 });

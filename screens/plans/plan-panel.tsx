@@ -38,7 +38,7 @@ export function PlanPanel({ match, folded }: { match: Match; folded: boolean }) 
   return (
     <View style={styles.panel}>
       <Touchable aria-expanded={isOpen} onPress={toggle}>
-        <PlanSummary match={match} now={now} isOpen={isOpen} />
+        <PlanSummary match={match} now={now} details={isOpen ? 'open' : 'folded'} />
       </Touchable>
       {isOpen && (
         <ScrollView

@@ -28,7 +28,7 @@ export function TimeSheet({ match, onClose }: { match: Match; onClose: () => voi
       <Text variant="callout" tone="muted">
         {formatDay(match.date, now)}, everyone is free {format.window(match.window)}.
         {match.meetTime &&
-          ` ${format.time(match.meetTime)} stands until everyone accepts another time.`}
+          ` The plan stays at ${format.time(match.meetTime)} until everyone accepts another time.`}
       </Text>
       {times.length === 0 && (
         <Banner message="No time is left to propose. Settle it in the chat." />

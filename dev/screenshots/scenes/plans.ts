@@ -1,0 +1,70 @@
+import type { Match } from '@/core/model/match';
+import type { Scene, SceneTools } from '@/dev/screenshots/scene';
+import { seedVenues } from '@/scripts/map/seedVenues';
+
+async function openChat({ stage, signIn, tap }: SceneTools, partnerNames: string[]) {
+  await seedVenues(stage.backend.db);
+  const maya = await stage.addMember({ displayName: 'Maya Lindqvist', team: 'Design' });
+  const partners = await Promise.all(
+    partnerNames.map((displayName) => stage.addMember({ displayName, team: 'Finance' })),
+  );
+  const { id: matchId } = await stage.addMatch([maya, ...partners], {
+    startTime: '11:30',
+    endTime: '13:30',
+  });
+  await signIn(maya);
+  await tap(/^Matches/);
+  await tap(/Jonas/);
+
+  async function partnersAccept(part: 'timeProposal' | 'placeProposal') {
+    const match = (await stage.read(`matches/${matchId}`)) as Match;
+    const proposalId = match[part]?.id ?? '';
+    for (const partner of partners)
+      await stage.call(partner, 'acceptProposal', { matchId, proposalId });
+  }
+  return { matchId, jonas: partners[0] ?? null, partnersAccept };
+}
+
+export const agreeingOnAPlan: Scene = async (tools) => {
+  const { stage, tap, see, snap } = tools;
+  const { matchId, jonas, partnersAccept } = await openChat(tools, ['Jonas Berg']);
+  await see('Tap to suggest');
+  await snap('plan-new');
+  await tap(/^Accept 11:30/);
+  await partnersAccept('timeProposal');
+  await tap(/ m · /);
+  await see('You suggested a place');
+  await snap('plan-waiting');
+  await partnersAccept('placeProposal');
+  await see('Add to calendar');
+  await snap('plan-confirmed');
+  await stage.call(jonas, 'proposeTime', { matchId, proposalId: 'later', time: '12:15' });
+  await see('Jonas Berg proposed a time');
+  await snap('plan-change');
+  await tap('Propose a time');
+  await tap(/^12:30/);
+  await snap('plan-time-sheet');
+};
+
+export const searchingForAPlace: Scene = async (tools) => {
+  const { page, tap, type, see, snap } = tools;
+  await openChat(tools, ['Jonas Berg', 'Alexandria Wolfeschlegelsteinhausen-Berg', '김민준']);
+  await tap('Suggest a place');
+  await see(/Distances are/);
+  await snap('venues');
+  await type('Search or type a place', 'sushi');
+  await see(/ m · .*Sushi/);
+  await page.getByText('Searching…').waitFor({ state: 'detached' });
+  await snap('venues-found');
+  await type('Search or type a place', 'The fourth-floor terrace');
+  await see('No places found nearby');
+  await snap('venues-none');
+  await page.context().setOffline(true);
+  await type('Search or type a place', 'The terrace on the fourth floor');
+  await see('Search again');
+  await snap('venues-failed');
+  await page.context().setOffline(false);
+  await tap(/as typed/);
+  await see('You suggested a place');
+  await snap('plan-group');
+};
