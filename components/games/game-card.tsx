@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
@@ -13,17 +14,24 @@ type Props = { game: keyof typeof GAMES; title: string; aside?: ReactNode; child
 export function GameCard({ game, title, aside, children }: Props) {
   return (
     <Card>
-      <Row gap="md">
-        <IconBadge icon={GAMES[game].icon} />
-        <Column fill>
-          <Text variant="eyebrow" tone="primary">
-            {GAMES[game].label}
-          </Text>
-          <Text variant="heading">{title}</Text>
-        </Column>
+      <Row wrap style={styles.header}>
+        <Row gap="md" style={styles.shrinks}>
+          <IconBadge icon={GAMES[game].icon} />
+          <Column style={styles.shrinks}>
+            <Text variant="eyebrow" tone="primary">
+              {GAMES[game].label}
+            </Text>
+            <Text variant="heading">{title}</Text>
+          </Column>
+        </Row>
         {aside}
       </Row>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
+});

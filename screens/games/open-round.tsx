@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { CountdownRing } from '@/components/games/countdown-ring';
 import { SidePicker } from '@/components/games/side-picker';
 import { AvatarStack } from '@/components/ui/avatar-stack';
 import { Banner } from '@/components/ui/banner';
 import { Heading } from '@/components/ui/heading';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { describeProgress } from '@/core/games/balance';
@@ -19,10 +21,13 @@ function Progress({ match, round }: Props) {
   return (
     <Row gap="md">
       <CountdownRing timeLeft={useRoundClock(round)} />
-      <Column fill>
+      <Row fill wrap style={styles.answered}>
         <Text variant="label">{describeProgress(round)}</Text>
-      </Column>
-      <AvatarStack people={round.answeredIds.map((userId) => personIn(match, userId))} size={32} />
+        <AvatarStack
+          people={round.answeredIds.map((userId) => personIn(match, userId))}
+          size={32}
+        />
+      </Row>
     </Row>
   );
 }
@@ -36,7 +41,7 @@ export function OpenRound({ match, round }: Props) {
       <Heading
         eyebrow="This or that"
         title={side ? 'Locked in' : 'Pick a side'}
-        message="Picks stay secret until everyone has answered or the time is up."
+        message="Picks stay secret until the round ends."
       />
       {!isOnline && (
         <Banner tone="muted" icon="cloud-offline" message="You’re offline. Reconnect to play on." />
@@ -45,3 +50,5 @@ export function OpenRound({ match, round }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ answered: { justifyContent: 'space-between' } });
