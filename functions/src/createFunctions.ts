@@ -1,4 +1,6 @@
-import { mapValues, once } from 'es-toolkit';
+import { basename, dirname } from 'node:path/posix';
+
+import { groupBy, mapValues, once } from 'es-toolkit';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
@@ -8,6 +10,7 @@ import { REGION } from '@/core/calls';
 import { Refusal } from '@/core/refusal';
 
 import { handlers, sweep, triggers } from './features';
+import { attemptEach } from './platform/attemptEach';
 import type { Backend } from './platform/backend';
 
 /**
@@ -35,10 +38,17 @@ export function createFunctions(createBackend: () => Backend, secrets: string[] 
     }),
   );
 
-  const listeners = mapValues(triggers, ({ document, run }) =>
-    onDocumentWritten({ document, retry: true }, ({ data }) =>
-      run(backend(), { before: data?.before, after: data?.after }),
-    ),
+  // A write starts one function, such as `usersWritten`, however many features follow it.
+  const byDocument = Object.entries(groupBy(Object.values(triggers), ({ document }) => document));
+  const listeners = Object.fromEntries(
+    byDocument.map(([document, followers]) => [
+      `${basename(dirname(document))}Written`,
+      onDocumentWritten({ document, retry: true }, ({ data }) =>
+        attemptEach(followers, ({ run }) =>
+          run(backend(), { before: data?.before, after: data?.after }),
+        ),
+      ),
+    ]),
   );
 
   return {
