@@ -57,8 +57,9 @@ export const triggers = Object.fromEntries(
   features.flatMap((feature) => Object.entries(feature.triggers ?? {})),
 );
 
+export const jobs = features.flatMap((feature) => feature.jobs ?? []);
+
 /** The work that the clock brings, every five minutes. */
 export function sweep(backend: Backend): Promise<void> {
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
   return attemptEach(jobs, (job) => job(backend), { atOnce: 1 });
 }
