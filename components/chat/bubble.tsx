@@ -31,7 +31,7 @@ const useStyles = themedStyles((colors) => ({
   incoming: {
     borderTopLeftRadius: JOINED,
     borderBottomLeftRadius: JOINED,
-    backgroundColor: tint(colors.muted, 0.14),
+    backgroundColor: tint(colors.border, 0.8),
   },
   outgoing: {
     borderTopRightRadius: JOINED,

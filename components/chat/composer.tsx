@@ -19,7 +19,7 @@ export function Composer({ text, onChange, onSend }: Props) {
   const { body, error } = readDraft(text);
 
   return (
-    <Column gap="xs" style={styles.composer}>
+    <Column gap="xs">
       <FieldNote error={error} />
       <Row style={styles.line}>
         <TextInput
@@ -47,7 +47,6 @@ export function Composer({ text, onChange, onSend }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  composer: { paddingHorizontal: space.lg },
   line: { alignItems: 'flex-end' },
   input: {
     flex: 1,

@@ -95,3 +95,11 @@ export function chatRows({ userId, messages, outbox, blockedIds }: Thread): Chat
   const waiting = outbox.filter(({ id }) => !arrivedIds.has(id)).map(outboxRow);
   return withGroups(withDays([...arrived, ...waiting]));
 }
+
+/** The id of the thread's last row, if that is the member's own message or card. */
+export function ownLastId(rows: ChatRow[], userId: string): string | undefined {
+  const last = rows.at(-1);
+  if (!last || last.type === 'day') return undefined;
+  const { senderId } = isBubble(last) ? last : last.message;
+  return senderId === userId ? last.id : undefined;
+}

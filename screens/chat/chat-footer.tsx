@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { useIsOnline } from '@/domains/app/connection';
 import { useDraft } from '@/domains/chat/useDraft';
 import { GameActions } from '@/screens/games/game-actions';
 import { PlanActions } from '@/screens/plans/plan-actions';
+import { RatingPrompt } from '@/screens/ratings/rating-prompt';
 
 /** The only part that reads the draft, so typing renders nothing else. */
 function DraftComposer({ matchId }: { matchId: string }) {
@@ -30,21 +31,21 @@ export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolea
       offset={{ opened: insets.bottom }}
       style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}
     >
+      {!isTyping && <RatingPrompt match={match} />}
       {isOpen && !isOnline && (
-        <View style={styles.gutter}>
-          <Banner
-            tone="lunch"
-            icon="cloud-offline"
-            message="Offline — messages will send when connected."
-          />
-        </View>
+        <Banner
+          tone="lunch"
+          icon="cloud-offline"
+          message="Offline — messages will send when connected."
+        />
       )}
       {isOpen && isOnline && !isTyping && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.gutter, styles.actions]}
+          style={styles.edgeToEdge}
+          contentContainerStyle={styles.actions}
         >
           <PlanActions match={match} />
           <GameActions match={match} />
@@ -65,11 +66,12 @@ const useStyles = themedStyles((colors) => ({
   footer: {
     gap: space.sm,
     paddingTop: space.sm,
+    paddingHorizontal: space.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  gutter: { paddingHorizontal: space.lg },
-  actions: { gap: space.sm },
+  edgeToEdge: { marginHorizontal: -space.lg },
+  actions: { gap: space.sm, paddingHorizontal: space.lg },
   closed: { padding: space.md },
 }));

@@ -5,16 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { IncomingMessage } from '@/components/chat/incoming-message';
 import { OutgoingMessage } from '@/components/chat/outgoing-message';
 import { DaySeparator, SystemLine } from '@/components/chat/thread-lines';
+import { Column } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import type { ChatRow, RowOf } from '@/core/chat/rows';
 import { describeEvent } from '@/core/chat/wording';
 import { personIn, type Match } from '@/core/model/match';
+import { SYSTEM_SENDER } from '@/core/model/message';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useFailedMessages } from '@/domains/chat/useFailedMessages';
 import { useAccount } from '@/domains/session/account';
 import { GameMessage } from '@/screens/games/game-message';
 import { ProposalMessage } from '@/screens/plans/proposal-message';
+import { SuggestedPlaces } from '@/screens/plans/suggested-places';
 
 import type { Overlay } from './chat-overlay';
 
@@ -49,7 +52,12 @@ function RowContent({ row, match, onOpen }: Props) {
       return <OwnMessage row={row} />;
     // The list reuses its rows. A key keeps one card's state from passing to the next.
     case 'proposal':
-      return <ProposalMessage key={row.id} match={match} message={row.message} />;
+      return (
+        <Column key={row.id} gap="lg">
+          <ProposalMessage match={match} message={row.message} />
+          {row.message.senderId === SYSTEM_SENDER && <SuggestedPlaces match={match} />}
+        </Column>
+      );
     case 'game':
       return <GameMessage key={row.id} match={match} message={row.message} />;
     case 'system':

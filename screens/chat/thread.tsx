@@ -3,14 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { MoreToLoad } from '@/components/chat/more-to-load';
 import { PartnerCards } from '@/components/chat/partner-cards';
 import { ThreadList } from '@/components/chat/thread-list';
-import { Column } from '@/components/ui/layout';
+import { ownLastId } from '@/core/chat/rows';
 import type { Match } from '@/core/model/match';
 import { useMarkAsRead } from '@/domains/chat/useReadMarks';
 import { useThread } from '@/domains/chat/useThread';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useAccount } from '@/domains/session/account';
-import { SuggestedPlaces } from '@/screens/plans/suggested-places';
-import { RatingPrompt } from '@/screens/ratings/rating-prompt';
 
 import type { Overlay } from './chat-overlay';
 import { ThreadRow } from './thread-row';
@@ -43,12 +41,7 @@ export function Thread({ match, onOpen }: Props) {
       rows={rows}
       renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
       header={header}
-      footer={
-        <Column gap="md">
-          <SuggestedPlaces match={match} />
-          <RatingPrompt match={match} />
-        </Column>
-      }
+      ownLastId={isFocused ? ownLastId(rows, userId) : undefined}
       onTopReached={history.older?.load}
     />
   );

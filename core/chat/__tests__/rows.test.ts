@@ -1,4 +1,4 @@
-import { chatRows } from '@/core/chat/rows';
+import { chatRows, ownLastId } from '@/core/chat/rows';
 import { DAY, MINUTE } from '@/core/time/durations';
 import { aText } from '@/dev/testing/messages';
 
@@ -74,4 +74,11 @@ test('a cancellation shows even when it came from a blocked member', () => {
   const rows = rowsOf([from('lee', { type: 'system' })], { blockedIds: ['lee'] });
 
   expect(typesOf(rows)).toEqual(['day', 'system']);
+});
+
+test('the thread follows the member’s own last card, and not a partner’s', () => {
+  const proposal = { type: 'place', id: 'ramen' };
+
+  expect(ownLastId(rowsOf([from('kim', proposal)]), 'kim')).toBe('ramen');
+  expect(ownLastId(rowsOf([from('lee', proposal)]), 'kim')).toBeUndefined();
 });
