@@ -31,7 +31,7 @@ export function SlotRow({ slot, detail, onPress }: Props) {
             <Text variant="label">{window}</Text>
             <Pill {...state} />
           </Row>
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted">
             {detail}
           </Text>
         </Column>

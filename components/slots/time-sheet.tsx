@@ -55,4 +55,4 @@ export function TimeSheet({ title, time, onPick, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '15%', paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ hour: { flexGrow: 1, minWidth: '23%', paddingHorizontal: 0 } });
