@@ -6,7 +6,7 @@ import type { Slot } from '@/core/model/slot';
 import { describeMeal } from '@/core/plans/wording';
 
 export function greetingAt(hour: number): string {
-  if (hour < 4 || hour >= 18) return 'Good evening';
+  if (hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
