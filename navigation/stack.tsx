@@ -156,7 +156,8 @@ function header({ navigation, options }: NativeStackHeaderProps) {
 
 export function FlowStack({ flow }: { flow: Flow }) {
   return (
-    <Stack.Navigator screenOptions={{ header }}>
+    // iOS 26 goes back on a swipe from anywhere, which is also how the map and the slider move.
+    <Stack.Navigator screenOptions={{ header, fullScreenGestureEnabled: false }}>
       {/* The key also closes a screen that both the old and the new flow have. */}
       <Stack.Group navigationKey={flow}>{SCREENS[flow]}</Stack.Group>
     </Stack.Navigator>

@@ -13,6 +13,9 @@ import type { MapCamera } from './useMapCamera';
 const FLING_SPEED = 400;
 const FLING_SECONDS = 0.1;
 
+/** In points. It is less than a scroll takes, so a drag moves the map and not the page around it. */
+const DRAG_AFTER = 4;
+
 export function useMapGestures({ live, glideTo }: MapCamera, { width, height }: Size) {
   function fromMiddle(x: number, y: number) {
     'worklet';
@@ -22,6 +25,7 @@ export function useMapGestures({ live, glideTo }: MapCamera, { width, height }: 
   const pan = usePanGesture({
     testID: 'map-pan',
     averageTouches: true,
+    minDistance: DRAG_AFTER,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
       live.set(panned(live.get(), { x: changeX, y: changeY }));

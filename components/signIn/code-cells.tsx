@@ -6,13 +6,20 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/constants/theme';
 import { radius } from '@/constants/tokens';
-import { CODE_LENGTH } from '@/core/signIn/code';
+import { CODE_LENGTH, digitsOf } from '@/core/signIn/code';
 
 type Props = { code: string; error?: string; onChange: (typed: string) => void };
 
 /** One unseen input lies over the cells, so that typing, pasting and autofill work as usual. */
 export function CodeCells({ code, error, onChange }: Props) {
   const styles = useStyles();
+
+  /** A whole code that is pasted or filled in takes the place of the digits before it. */
+  function changeText(text: string) {
+    const added = digitsOf(text).slice(code.length);
+    onChange(added.length >= CODE_LENGTH ? added : text);
+  }
+
   return (
     <Column gap="sm">
       <View>
@@ -33,11 +40,12 @@ export function CodeCells({ code, error, onChange }: Props) {
         <TextInput
           aria-label="Six-digit code"
           value={code}
-          onChangeText={onChange}
+          onChangeText={changeText}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
+          // `caretHidden` would also take the Paste menu away.
+          selectionColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -1,33 +1,20 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColors } from '@/constants/theme';
 import { space } from '@/constants/tokens';
 
-import { ToastHost } from './toast-host';
+import { OverlayWindow } from './overlay-window';
 
 type Props = { onClose: () => void; align: 'center' | 'flex-end'; children: ReactNode };
 
-/** What a sheet or a dialog stands on. A tap outside and Android's back button close it. */
+/** What a sheet or a dialog stands on, clear of the status bar and the keyboard. */
 export function Overlay({ onClose, align, children }: Props) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <Pressable
-        aria-hidden
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
+    <OverlayWindow onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
@@ -35,9 +22,7 @@ export function Overlay({ onClose, align, children }: Props) {
       >
         {children}
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own toasts. */}
-      <ToastHost />
-    </Modal>
+    </OverlayWindow>
   );
 }
 

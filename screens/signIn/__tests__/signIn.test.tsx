@@ -20,6 +20,15 @@ test('a newcomer who pastes the mailed code goes on to their profile', async () 
   await expectToSee('Say hello');
 });
 
+test('a code that is pasted after a false start takes its place', async () => {
+  const code = await askForCode();
+  await type('Six-digit code', '12');
+
+  await type('Six-digit code', `12${code}`);
+
+  await expectToSee('Say hello');
+});
+
 test('a wrong code is refused beside the cells', async () => {
   const code = await askForCode();
 

@@ -1,0 +1,25 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Dialog } from '../dialog';
+import { OverlayWindow } from '../overlay-window';
+import { Sheet } from '../sheet';
+
+const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
+test('Android’s back button closes a sheet', async () => {
+  const onClose = jest.fn();
+  await render(<Sheet title="Options" onClose={onClose} />);
+
+  await fireEvent(modals()[0], 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog takes over the modal of the sheet that led to it', async () => {
+  await render(<Sheet title="Options" />, { wrapper: OverlayWindow });
+  const [sheetModal] = modals();
+
+  await screen.rerender(<Dialog title="Sure?" confirm={{ label: 'Yes' }} closeLabel="No" />);
+
+  expect(modals().map((modal) => modal === sheetModal)).toEqual([true]);
+});
