@@ -73,6 +73,21 @@ module.exports = defineConfig([
   },
   ...Object.keys(LAYERS).map(importRulesOf),
   {
+    // Node and Chromium have these, so no test would notice.
+    files: Object.keys(LAYERS).map((layer) => `${layer}/**`),
+    ignores: [...TESTS, 'functions/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[property.name=/^(toSorted|fromAsync)$/]',
+          'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+          'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+        ].map((selector) => ({ selector, message: 'Hermes can’t be relied on to have this.' })),
+      ],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
     rules: {

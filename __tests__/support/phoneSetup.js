@@ -19,6 +19,9 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
+// jest-expo's mock of it lacks Android's call.
+jest.mock('expo-haptics');
+
 // On a phone Firestore talks through XMLHttpRequest. xhr2 refuses the empty body of its GETs.
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
   send(body) {
