@@ -36,6 +36,8 @@ async function play(name: string, scene: Scene, browser: Browser, framing: Frami
 async function picture(features: string[], options: Options) {
   await startMailbox();
   await startEmulators();
+  // Otherwise Metro watches the files, and flashes its refresh badge at each new picture.
+  process.env.CI = 'true';
   await startServer({
     command: ['expo', 'start', 'dev', '--localhost', '--port', String(ports.expo)],
     readyText: 'Waiting on',
