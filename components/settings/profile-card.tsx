@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -12,9 +13,9 @@ type Props = { member: User; companyName: string | undefined; onEdit: () => void
 export function ProfileCard({ member, companyName, onEdit }: Props) {
   return (
     <Card hero>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Avatar person={member} size={64} />
-        <Column fill>
+        <Column style={styles.words}>
           <Text variant="title">{member.displayName}</Text>
           <Text variant="callout" tone="muted">
             {compact([member.team, companyName]).join(' · ')}
@@ -28,3 +29,5 @@ export function ProfileCard({ member, companyName, onEdit }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { maxWidth: '100%' } });

@@ -49,7 +49,8 @@ test('saves the default target', async () => {
 });
 
 test('signing out warns of an unsent message', async () => {
-  await openChatWithLee();
+  const { kim, match } = await openChatWithLee();
+  await expectStored(`readMarks/${kim.id}_${match.id}`, { userId: kim.id });
   await type('Message', 'On my way');
   await setAirplaneMode(true);
   await tap('Send');
