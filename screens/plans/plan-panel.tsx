@@ -11,15 +11,16 @@ import { useNow } from '@/domains/app/useNow';
 import { PlaceCard } from './place-card';
 import { PlaceStep, TimeStep } from './plan-steps';
 
-// With large text the rest scrolls, so that the chat keeps its room.
+// The chat keeps its room: with large text the panel starts folded, and what doesn't fit scrolls.
+const LARGE_TEXT_SCALE = 1.3;
 const MAX_SHARE_OF_SCREEN = 0.36;
 
 /** The plan, pinned above the chat. It is one line while `folded`, and once the meal is over. */
 export function PlanPanel({ match, folded }: { match: Match; folded: boolean }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const now = useNow();
-  const [wantsOpen, setWantsOpen] = useState(true);
+  const [wantsOpen, setWantsOpen] = useState(fontScale < LARGE_TEXT_SCALE);
   const isOpen = wantsOpen && !folded;
   const isConfirmed = stateAt(match, now) === 'confirmed';
 

@@ -66,7 +66,7 @@ export function VenueSearchScreen({ navigation, route }: ScreenProps<'VenueSearc
       footer={
         search.typedName !== '' && (
           <Button
-            label={`Suggest “${search.typedName}” as typed`}
+            label="Suggest it as typed"
             variant="tinted"
             {...proposing({ name: search.typedName })}
           />

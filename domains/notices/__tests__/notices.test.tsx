@@ -11,7 +11,8 @@ import { watchInbox } from '@/services/repositories/notices';
 let kim, lee, notifier, push;
 
 beforeEach(async () => {
-  [kim, lee] = [await stage.addMember(), await stage.addMember({ displayName: 'Lee' })];
+  kim = await stage.addMember({ pushToken: null });
+  lee = await stage.addMember({ displayName: 'Lee' });
   notifier = new FakeNotifier();
   push = new FakePush();
 });
