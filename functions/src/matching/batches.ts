@@ -1,31 +1,51 @@
-import { DAY } from '@/core/time/durations';
+import { DAY, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection } from '@/functions/src/platform/collections';
 import { expiringAt, type Expiring } from '@/functions/src/platform/documents';
 
-/** Says that a run of the matcher has ended, so that no more matches will get this `batchId`. */
-export type MatchBatch = Expiring & { id: string; createdAt: Instant };
+/** The matches that one run of the matcher books. Once it is closed, it gets no more. */
+export type MatchBatch = Expiring & {
+  id: string;
+  /** When the sweep closes it in place of a run that has died, or null once it is closed. */
+  closesAt: Instant | null;
+};
 
 export const matchBatchesIn = collection<MatchBatch>('matchBatches');
 
 /** One run of the matcher. After its deadline it books no more, and leaves the rest due. */
-export type Run = { batchId: string; deadline: Instant; booked: number; failures: unknown[] };
+export type Run = { batchId: string; deadline: Instant; isBatchOpen: boolean; failures: unknown[] };
 
-/** Does the work as one run, and announces what it booked even if it then failed. */
+// For a booking that began just before the deadline.
+const GRACE = 2 * MINUTE;
+
+/** Comes before the run's first booking, so that no match is without a batch to announce it. */
+export async function openBatch({ db, now }: Backend, run: Run): Promise<void> {
+  if (run.isBatchOpen) return;
+  const batch = { id: run.batchId, closesAt: run.deadline + GRACE, ...expiringAt(now() + 7 * DAY) };
+  await matchBatchesIn(db).doc(batch.id).set(batch);
+  run.isBatchOpen = true;
+}
+
+/** Does the work as one run, and closes its batch even if it then failed. */
 export async function inOneRun(
   { db, now }: Backend,
   timeBudget: number,
   work: (run: Run) => Promise<void>,
 ): Promise<void> {
   const batch = matchBatchesIn(db).doc();
-  const run: Run = { batchId: batch.id, deadline: now() + timeBudget, booked: 0, failures: [] };
+  const deadline = now() + timeBudget;
+  const run: Run = { batchId: batch.id, deadline, isBatchOpen: false, failures: [] };
   try {
     await work(run);
   } finally {
-    if (run.booked > 0) {
-      await batch.set({ id: batch.id, createdAt: now(), ...expiringAt(now() + 7 * DAY) });
-    }
+    if (run.isBatchOpen) await batch.update({ closesAt: null });
   }
   if (run.failures.length > 0) throw new AggregateError(run.failures, 'Some bookings failed.');
+}
+
+export async function closeAbandonedBatches({ db, now }: Backend): Promise<void> {
+  const { docs } = await matchBatchesIn(db).where('closesAt', '<=', now()).get();
+  await attemptEach(docs, ({ ref }) => ref.update({ closesAt: null }));
 }

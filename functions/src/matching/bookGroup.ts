@@ -5,7 +5,6 @@ import { candidatesIn, type Candidate } from '@/core/matching/pool';
 import { groupFits, isWaitingForNew, pairsIn, sharedWindow } from '@/core/matching/rules';
 import { blockId } from '@/core/model/block';
 import type { Slot } from '@/core/model/slot';
-import { hasSpot } from '@/core/model/user';
 import type { Instant } from '@/core/time/types';
 import { createMatch } from '@/functions/src/matches/createMatch';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -19,6 +18,7 @@ import {
 import { readAll } from '@/functions/src/platform/documents';
 
 import { areStrangers, readMeetings } from './meetings';
+import { canBeSeated } from './readPool';
 import { unlessChanged } from './unlessChanged';
 
 /** The group's slots that are still open, each with the condition that it stays as it was read. */
@@ -44,8 +44,7 @@ async function readPeople(tx: Transaction, db: Firestore, slots: Slot[], now: In
     readAll(tx, blockRefs),
     readMeetings(db, waitingIds, now, tx),
   ]);
-  const members = users.filter(hasSpot).filter(({ status }) => status === 'active');
-  return { users: members, blocks, meetings };
+  return { users: users.filter(canBeSeated), blocks, meetings };
 }
 
 /** Books a planned group if every rule still holds on live data, and says whether it did. */

@@ -2,13 +2,13 @@ import { chunkBy, filterAsync, flatMapAsync, partition } from 'es-toolkit';
 
 import { fittingAny } from '@/core/matching/nearby';
 import { planGroups } from '@/core/matching/planGroups';
-import type { Candidate } from '@/core/matching/pool';
+import { mealOf, type Candidate } from '@/core/matching/pool';
 import type { Slot } from '@/core/model/slot';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
 
-import type { Run } from './batches';
+import { openBatch, type Run } from './batches';
 import { bookGroup } from './bookGroup';
 import { markLookedAt } from './markLookedAt';
 import { readSlotsNear, readOwners } from './readPool';
@@ -28,17 +28,17 @@ async function tryToBook(backend: Backend, group: Candidate[], run: Run): Promis
 }
 
 /**
- * Books date by date, so that a pair's earliest meal is their first meeting. It returns the ids of
- * the members whose group fell through.
+ * Books meal by meal, by date, so that a pair has one first meeting. It returns the ids of the
+ * members whose group fell through.
  */
 async function bookGroups(backend: Backend, groups: Candidate[][], run: Run): Promise<Set<string>> {
+  if (groups.length > 0) await openBatch(backend, run);
   const isMissed = async (group: Candidate[]) => !(await tryToBook(backend, group, run));
   const missed = await flatMapAsync(
-    chunkBy(groups, ([first]) => first?.slot.date),
-    (sameDate) => filterAsync(sameDate, isMissed, { concurrency: 10 }),
+    chunkBy(groups, ([first]) => first && mealOf(first.slot)),
+    (sameMeal) => filterAsync(sameMeal, isMissed, { concurrency: 10 }),
     { concurrency: 1 },
   );
-  run.booked += groups.length - missed.length;
   return new Set(missed.flat().map(({ member }) => member.id));
 }
 

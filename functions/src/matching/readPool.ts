@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { searchAreas, type Search } from '@/core/matching/searchAreas';
 import type { Slot } from '@/core/model/slot';
+import { hasSpot, type Spot, type User } from '@/core/model/user';
 import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
@@ -26,7 +27,12 @@ export function readSlotsNear(db: Firestore, searches: Search[]): Promise<Slot[]
   return readQueries(queries);
 }
 
-/** What a pool holds besides its slots. It leaves out users who have lost access. */
+/** A member who was removed and restored has no spot until they set one again. */
+export function canBeSeated(user: User): user is User & Spot {
+  return user.status === 'active' && hasSpot(user);
+}
+
+/** What a pool holds besides its slots. */
 export async function readOwners({ db, now }: Backend, slots: Pick<Slot, 'userId'>[]) {
   const userIds = uniq(slots.map(({ userId }) => userId));
   const userRefs = userIds.map((id) => usersIn(db).doc(id));
@@ -35,5 +41,5 @@ export async function readOwners({ db, now }: Backend, slots: Pick<Slot, 'userId
     readQueries(filterLists(userIds).map((ids) => blocksIn(db).where('blockerId', 'in', ids))),
     readMeetings(db, userIds, now()),
   ]);
-  return { users: users.filter(({ status }) => status === 'active'), blocks, meetings };
+  return { users: users.filter(canBeSeated), blocks, meetings };
 }

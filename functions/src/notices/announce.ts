@@ -70,7 +70,8 @@ export async function announceMessage(backend: Backend, { before, after }: Chang
 
 /** One email to each member, with all the matches that one run of the matcher booked for them. */
 export async function announceBatch(backend: Backend, { after: batch }: Change<MatchBatch>) {
-  if (!batch) return;
+  const isClosed = batch && !batch.closesAt;
+  if (!isClosed) return;
   const matches = dataOf(await matchesIn(backend.db).where('batchId', '==', batch.id).get());
   const seats = matches.flatMap(({ id, memberIds }) =>
     memberIds.map((userId) => ({ matchId: id, userId })),

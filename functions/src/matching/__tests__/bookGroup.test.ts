@@ -40,3 +40,17 @@ test.each([
   expect(await book()).toBe(false);
   expect(await server.read(`slots/${kimsSlot.id}`)).toMatchObject({ matchId: null });
 });
+
+test.each([
+  ['edited', (slot) => slot.update({ radiusM: 200 })],
+  ['erased', (slot) => slot.delete()],
+])('books nothing if a slot is %s in the middle of the booking', async (_, change) => {
+  const { db } = server.backend;
+  jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (booking) => {
+    await change(db.doc(`slots/${kimsSlot.id}`));
+    return db.runTransaction(booking);
+  });
+
+  expect(await book()).toBe(false);
+  expect(await server.list('matches')).toEqual([]);
+});

@@ -38,8 +38,11 @@ test('finds a partner across the date line', async () => {
   expect(await server.list('matches')).toHaveLength(1);
 });
 
-test('passes over a removed member for one who still has access', async () => {
-  await server.addSlot(await server.addMember({ status: 'removed' }), { createdAt: 0 });
+test.each([
+  ['was removed', { status: 'removed' }],
+  ['has lost their spot', { lat: null, lng: null }],
+])('passes over a member who %s for one who can come', async (_, fields) => {
+  await server.addSlot(await server.addMember(fields), { createdAt: 0 });
   const [kim, lee] = await addMembers(2);
   await server.addSlot(kim);
 
@@ -111,6 +114,19 @@ describe('a save of several dates', () => {
 
     expect(await server.list('matches')).toHaveLength(2);
   });
+});
+
+test('of two meals on one date, only one is a first meeting', async () => {
+  const members = await addMembers(2);
+  const coffee = { kind: 'coffee', startTime: '10:00', endTime: '10:30' };
+  const slots = await Promise.all(
+    members.flatMap((member) => [server.addSlot(member), server.addSlot(member, coffee)]),
+  );
+
+  await matchSlots(server.backend, slots);
+
+  const matches = await server.list('matches');
+  expect(matches.map(({ reason }) => reason.firstMeeting).sort()).toEqual([false, true]);
 });
 
 test('a run that books nothing makes no batch', async () => {

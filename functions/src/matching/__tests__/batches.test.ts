@@ -1,0 +1,37 @@
+import { server } from '@/__tests__/support/server';
+import { MINUTE, SECOND } from '@/core/time/durations';
+import { announceBatch } from '@/functions/src/notices/announce';
+
+import { inOneRun } from '../batches';
+import { matchAround } from '../matchAround';
+
+/** A run that books a pair, and then never goes on. */
+beforeEach(async () => {
+  const members = [await server.addMember(), await server.addMember()];
+  const slots = await Promise.all(members.map((member) => server.addSlot(member)));
+  const forever = new Promise(() => {});
+
+  await new Promise((onBooked) => {
+    void inOneRun(server.backend, 8 * SECOND, async (run) => {
+      await matchAround(server.backend, slots, run);
+      onBooked();
+      await forever;
+    });
+  });
+});
+
+async function mailAfterSweepIn(time) {
+  server.clock.now += time;
+  await server.sweep();
+  const [after] = await server.list('matchBatches');
+  await announceBatch(server.backend, { after });
+  return server.mailer.sent;
+}
+
+test('nobody is emailed while a run could still book more', async () => {
+  expect(await mailAfterSweepIn(MINUTE)).toEqual([]);
+});
+
+test('the matches of a run that died are emailed after the next sweep', async () => {
+  expect(await mailAfterSweepIn(5 * MINUTE)).toHaveLength(2);
+});
