@@ -6,8 +6,6 @@ import { usePages } from '@/domains/live/usePages';
 import { useAccount } from '@/domains/session/account';
 import { matchFeed, matchPages } from '@/services/repositories/matches';
 
-export { MATCHES_A_PAGE } from '@/services/repositories/matches';
-
 /** The member's latest matches, which include every upcoming one. */
 export function useMatches(): Remote<Match[]> {
   const page = useLive(matchPages(useServices().firebase, useAccount().userId).latest);

@@ -7,7 +7,7 @@ import { documentFeed } from '@/services/firebase/feeds';
 import { pagesOf } from './pages';
 
 /** More than a lunch and two coffees on every weekday that can be booked. */
-export const MATCHES_A_PAGE = 50;
+const MATCHES_A_PAGE = 50;
 
 /** A member's matches, from the latest date back. */
 export function matchPages({ db }: Firebase, userId: string) {

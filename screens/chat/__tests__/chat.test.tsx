@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
 import { openApp, restartApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
 import { addTexts } from '@/dev/testing/messages';
 import { startSession } from '@/services/repositories/auth';
+
+// The SDK warns when a write is cut off or refused, and here those are the point.
+setLogLevel('error');
 
 let kim, lee, match, services;
 
