@@ -1,4 +1,3 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -14,6 +13,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { playHaptic } from '@/components/ui/haptics';
 import type { Waypoint } from '@/core/games/ladderLayout';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -47,7 +47,7 @@ export function LadderTrail({ way, color, state, onArrive, children }: Props) {
 
   function passCorner(isLast: boolean) {
     if (state !== 'running') return;
-    void (isLast ? notificationAsync() : selectionAsync());
+    playHaptic(isLast ? 'thud' : 'tick');
     if (isLast) onArrive();
   }
 

@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
-import { selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { regions } from '@/assets/maps';
+import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -35,7 +35,7 @@ export function RadiusControl({ center, radiusM, onChange }: Props) {
   function choose(chosenStep: number) {
     const chosenM = RADIUS_STEPS_M[chosenStep];
     if (chosenM === undefined || chosenStep === step) return;
-    void selectionAsync();
+    playHaptic('tick');
     onChange(chosenM);
   }
 

@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
@@ -9,6 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { opacity, SPRING } from '@/constants/tokens';
+
+import { playHaptic } from './haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -33,7 +34,7 @@ export function Touchable({ onPress, style, ...props }: Props) {
       onPressIn={() => pressed.set(1)}
       onPressOut={() => pressed.set(withSpring(0, SPRING))}
       onPress={() => {
-        void impactAsync(ImpactFeedbackStyle.Light);
+        playHaptic('tap');
         onPress();
       }}
       style={[style, feedback]}
