@@ -59,6 +59,18 @@ test('the retry toast sends the request again', async () => {
   await expectToSee('Check your inbox');
 });
 
+test('a mail outage brings the retry toast, and the retry gets a code at once', async () => {
+  const address = `outage@${stage.companyId}.test`;
+  await openApp();
+  await type('Work email', address);
+  await tap('Email me a code');
+
+  await tap('Retry');
+
+  await expectToSee('Check your inbox');
+  expect(await mailTo(address)).toHaveLength(1);
+});
+
 test('the session survives a restart without a connection', async () => {
   await type('Six-digit code', await askForCode());
   await expectToSee('Say hello');
