@@ -1,0 +1,95 @@
+import { inspect } from 'node:util';
+
+import { createTestServer } from '@/dev/testing/testServer';
+import { jobs, triggers } from '@/functions/src/features';
+import { createInboxPush } from '@/functions/src/notices/inboxPush';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
+
+import { stageBacklog } from './support/backlog';
+import { Mirror, type Delivery } from './support/mirror';
+
+const RANDOM_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|[0-9A-Za-z]{20}/g;
+const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})/g;
+
+/** Sorted lines, without what differs from one run to the next. */
+function comparable(things: unknown[]): string[] {
+  return things
+    .map((thing) =>
+      inspect(thing, { depth: null, sorted: true, breakLength: Infinity, compact: true }),
+    )
+    .map((line) => line.replace(RANDOM_ID, 'ID').replace(EMULATORS_TIME, 'sentAt'))
+    .sort();
+}
+
+/** Works off the backlog with two sweeps, and all the events that follow from it. */
+async function outcomeOf(deliver: (deliveries: Delivery[], mirror: Mirror) => Promise<unknown>) {
+  const server = createTestServer();
+  const backend = {
+    ...server.backend,
+    push: createInboxPush(server.backend.db, server.backend.now),
+  };
+  const mirror = new Mirror(backend);
+  await stageBacklog(server, mirror);
+
+  async function deliverWithEvents(others: Delivery[]) {
+    await deliver([...mirror.takeEvents(), ...others], mirror);
+    await mirror.catchUp();
+  }
+  const sweep = jobs.map((job) => ({ name: job.name, run: () => job(backend) }));
+  await deliverWithEvents(sweep);
+  await deliverWithEvents(sweep);
+  while (mirror.hasEvents) await deliverWithEvents([]);
+
+  await server.close();
+  // Matchers that race have a batch each.
+  const docs = mirror.entries().filter(([path]) => !path.startsWith('matchBatches/'));
+  return comparable([...docs, ...server.mailer.sent]);
+}
+
+async function oneByOne(deliveries: Delivery[]) {
+  for (const { run } of deliveries) await run();
+}
+
+function lostALock(error: Error): boolean {
+  if (error instanceof AggregateError) return error.errors.every(lostALock);
+  return /Transaction (lock timeout|is invalid or closed)/.test(error.message);
+}
+
+/** What loses a lock comes again, as it would in production. Any other failure is a fault. */
+async function allAtOnce(deliveries: Delivery[]) {
+  const again: Delivery[] = [];
+  const attempt = (delivery: Delivery) =>
+    delivery.run().catch((error) => {
+      if (!lostALock(error)) throw error;
+      again.push(delivery);
+    });
+  await attemptEach(deliveries, attempt, { atOnce: Infinity });
+  await oneByOne(again);
+}
+
+let onceInOrder;
+const hadWork = new Set();
+
+beforeAll(async () => {
+  onceInOrder = await outcomeOf(async (deliveries, mirror) => {
+    for (const { name, run } of deliveries) {
+      await run();
+      if (await mirror.catchUp()) hadWork.add(name);
+    }
+  });
+});
+
+test('the backlog has work for every trigger and every job', () => {
+  expect(hadWork).toEqual(new Set([...Object.keys(triggers), ...jobs.map(({ name }) => name)]));
+});
+
+test.each([
+  ['twice', (deliveries) => oneByOne([...deliveries, ...deliveries])],
+  ['backwards', (deliveries) => oneByOne(deliveries.toReversed())],
+  ['twice, all at once', (deliveries) => allAtOnce([...deliveries, ...deliveries])],
+])(
+  'triggers and jobs that run %s leave the same data and send the same mail',
+  async (_, deliver) => {
+    expect(await outcomeOf(deliver)).toEqual(onceInOrder);
+  },
+);
