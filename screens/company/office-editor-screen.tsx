@@ -10,20 +10,22 @@ export function OfficeEditorScreen({ navigation, route }: ScreenProps<'OfficeEdi
   const form = useOfficeForm(office, () => navigation.dispatch(LEAVE_SAVED));
 
   return (
-    <PositionPicker
-      start={office}
-      confirmLabel="Save office"
-      pending={form.isSaving}
-      onPick={form.saveAt}
-    >
-      <Field
-        label="Office name"
-        placeholder="Head office"
-        value={form.name}
-        onChangeText={form.changeName}
-        error={form.error}
-      />
+    <>
+      <PositionPicker
+        start={office}
+        confirmLabel="Save office"
+        pending={form.isSaving}
+        onPick={form.saveAt}
+      >
+        <Field
+          label="Office name"
+          placeholder="Head office"
+          value={form.name}
+          onChangeText={form.changeName}
+          error={form.error}
+        />
+      </PositionPicker>
       <LeaveGuard hasChanges={form.hasChanges} />
-    </PositionPicker>
+    </>
   );
 }
