@@ -3,11 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openCache } from './cache';
 import { FORMAT, storedValue, type StoredValue } from './storedValue';
 
-async function removeKeys(isToGo: (key: string) => boolean): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(isToGo);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-}
-
 /** What the phone keeps for one account, apart from what it keeps for any other. */
 export function openAccountStorage(userId: string) {
   const folder = `accounts/${userId}/`;
@@ -26,13 +21,11 @@ export function openAccountStorage(userId: string) {
     value,
     cached: openCache({ value, remove }),
 
-    erase(): Promise<void> {
+    async erase(): Promise<void> {
       isErased = true;
-      return removeKeys((key) => key.startsWith(prefix));
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },
-
-    /** A session that the server ended leaves its cache behind. Its outbox waits for its return. */
-    eraseOtherCaches: () => removeKeys((key) => key.includes('/cache/') && !key.startsWith(prefix)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { Mutex, partition, sumBy } from 'es-toolkit';
+import { limitAsync, partition, sumBy } from 'es-toolkit';
 
 import type { StoredValue } from './storedValue';
 
@@ -28,7 +28,6 @@ function bytesOf(value: unknown): number {
 export function openCache(folder: Folder) {
   const index = folder.value<Listing[]>('cache/index');
   const heldNames = new Set<string>();
-  const oneAtATime = new Mutex();
 
   function namesOverBudget(newestFirst: Listing[]): string[] {
     const [held, others] = partition(newestFirst, ({ name }) => heldNames.has(name));
@@ -54,14 +53,13 @@ export function openCache(folder: Folder) {
     await folder.value(name).write(value);
   }
 
+  const writeInTurn = limitAsync(write, 1);
+
   return function entry<Value>(key: string): CacheEntry<Value> {
     const name = `cache/entries/${key}`;
     return {
       read: folder.value<Value>(name).read,
-      async write(value) {
-        await oneAtATime.acquire();
-        await write(name, value).finally(() => oneAtATime.release());
-      },
+      write: (value) => writeInTurn(name, value),
       hold() {
         heldNames.add(name);
         return () => heldNames.delete(name);

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { SECOND } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
+import { useOnReturn } from './appState';
 import { useServices } from './services';
 
 /** The time, read again at each interval and on return from the background, where timers rest. */
@@ -11,14 +11,10 @@ export function useNow(interval = 15 * SECOND): Instant {
   const { now } = useServices();
   const [instant, setInstant] = useState(now);
 
+  useOnReturn(() => setInstant(now()));
   useEffect(() => {
-    const readClock = () => setInstant(now());
-    const timer = setInterval(readClock, interval);
-    const subscription = AppState.addEventListener('change', readClock);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    const timer = setInterval(() => setInstant(now()), interval);
+    return () => clearInterval(timer);
   }, [interval, now]);
 
   return instant;

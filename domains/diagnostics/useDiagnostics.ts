@@ -1,8 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Refusal } from '@/core/refusal';
+import { watchAppState } from '@/domains/app/appState';
 import { useIsOnline } from '@/domains/app/connection';
 import { useServices } from '@/domains/app/services';
 import { APP_VERSION } from '@/domains/app/version';
@@ -58,8 +59,7 @@ export function useDiagnostics(): void {
     if (!sharesDiagnostics || !isOnline) return;
     const flush = () => void send(firebase, log).catch(reportError);
     flush();
-    const subscription = AppState.addEventListener('change', flush);
-    return () => subscription.remove();
+    return watchAppState(flush);
   }, [firebase, isOnline, log, sharesDiagnostics]);
 
   // After the first flush, so that opening the app makes no call unless an error is waiting.

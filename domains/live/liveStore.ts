@@ -3,8 +3,7 @@ import { createStore } from 'zustand';
 
 import type { Remote } from '@/core/remote';
 import { SECOND } from '@/core/time/durations';
-import { reportError } from '@/domains/diagnostics/reportError';
-import { isDenied } from '@/services/firebase/errors';
+import { reportError, reportUnlessDenied } from '@/domains/diagnostics/reportError';
 import type { Feed, Reading } from '@/services/firebase/feeds';
 import type { CacheEntry } from '@/storage/cache';
 
@@ -37,8 +36,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
 
     const unsubscribe = feed.watch(onReading, (error) => {
       fail();
-      // Signing out and being removed end every listener in this way.
-      if (!isDenied(error)) reportError(error);
+      reportUnlessDenied(error);
     });
     store.setState({ hasFailed: false });
 

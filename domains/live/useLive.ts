@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import type { Remote } from '@/core/remote';
 import { useIsOnline } from '@/domains/app/connection';
-import { reportError } from '@/domains/diagnostics/reportError';
 import { perAccount } from '@/domains/session/account';
 import type { Feed } from '@/services/firebase/feeds';
 
@@ -11,7 +10,6 @@ import { createLiveStore, type LiveStore } from './liveStore';
 
 const useLiveStores = perAccount(({ storage }) => {
   const stores = new Map<string, unknown>();
-  storage.eraseOtherCaches().catch(reportError);
 
   return function storeOf<Data>(feed: Feed<Data>) {
     if (!stores.has(feed.key)) {

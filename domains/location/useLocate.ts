@@ -2,10 +2,10 @@ import { useRef } from 'react';
 
 import type { Position } from '@/core/geo/position';
 import type { LocationProblem, Miss } from '@/core/location/fix';
+import { useOnReturn } from '@/domains/app/appState';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 
-import { useOnReturn } from './useOnReturn';
 import { useSpotTracker } from './useSpotTracker';
 
 type Outcomes = { onFound: (position: Position) => void; onMiss: (miss: Miss) => void };

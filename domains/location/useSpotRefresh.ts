@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
 import { Refusal } from '@/core/refusal';
+import { isInFront, useOnReturn } from '@/domains/app/appState';
 import { useIsOnline } from '@/domains/app/connection';
 import { reportError } from '@/domains/diagnostics/reportError';
 import { showFailure } from '@/domains/feedback/toasts';
 import { Unreachable } from '@/services/firebase/requests';
 
-import { useOnReturn } from './useOnReturn';
 import { useSpot } from './useSpot';
 import { useSpotTracker } from './useSpotTracker';
 
@@ -25,7 +24,7 @@ export function useSpotRefresh(): void {
   const isOnline = useIsOnline();
   const refresh = () => void tracker.refresh(spot, { isOnline }).catch(onFailure);
   const refreshIfOpen = useEffectEvent(() => {
-    if (AppState.currentState !== 'background') refresh();
+    if (isInFront()) refresh();
   });
 
   useEffect(() => refreshIfOpen(), [isOnline]);

@@ -1,14 +1,14 @@
 import { compact, debounce } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
 import type { PushPayload } from '@/core/model/push';
 import { bannerFor, newestOfEach, type News } from '@/core/notices/summary';
+import { isInFront } from '@/domains/app/appState';
 import { useServices } from '@/domains/app/services';
+import { reportUnlessDenied } from '@/domains/diagnostics/reportError';
 import type { Firebase } from '@/services/firebase/connection';
 import { loadMatch, loadMessage } from '@/services/repositories/notices';
 
-import { reportUnlessDenied } from './reportUnlessDenied';
 import { useDestinations } from './useDestinations';
 import { useReader } from './useReader';
 
@@ -31,9 +31,7 @@ export function useBanners(isAllowed: boolean): void {
 
   const isInSight = useEffectEvent(
     (payload: PushPayload) =>
-      AppState.currentState !== 'background' &&
-      'matchId' in payload &&
-      isOpen('Chat', payload.matchId),
+      isInFront() && 'matchId' in payload && isOpen('Chat', payload.matchId),
   );
 
   useEffect(() => {

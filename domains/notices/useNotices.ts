@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/domains/app/services';
+import { reportUnlessDenied } from '@/domains/diagnostics/reportError';
 import { useMatches } from '@/domains/matches/useMatches';
 import { useMember } from '@/domains/session/member';
 import { useSlots } from '@/domains/slots/useSlots';
 import { savePushToken } from '@/services/repositories/notices';
 
-import { reportUnlessDenied } from './reportUnlessDenied';
 import { useBanners } from './useBanners';
 import { useDestinations } from './useDestinations';
 import { usePushToken } from './usePushToken';

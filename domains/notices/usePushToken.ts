@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useOnReturn } from '@/domains/app/appState';
 import { useServices } from '@/domains/app/services';
 import { reportError } from '@/domains/diagnostics/reportError';
 
@@ -17,14 +17,10 @@ export function usePushToken(mayAsk: boolean): string | null | undefined {
     enabled: mayAsk,
   });
 
-  useEffect(() => {
-    if (!mayAsk) return;
-    // The member may be back from the phone's settings, or from the prompt itself.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch({ cancelRefetch: false });
-    });
-    return () => subscription.remove();
-  }, [mayAsk, refetch]);
+  // The member may be back from the phone's settings, or from the prompt itself.
+  useOnReturn(() => {
+    if (mayAsk) void refetch({ cancelRefetch: false });
+  });
 
   useEffect(() => {
     if (error) reportError(error);
