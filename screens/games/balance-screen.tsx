@@ -1,4 +1,4 @@
-import { LoadedScreen } from '@/components/games/loaded-screen';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { useRound } from '@/domains/games/useRound';
 import { useMatch } from '@/domains/matches/useMatches';
 import type { ScreenProps } from '@/navigation/routes';

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { LadderBoard } from '@/components/games/ladder-board';
 import { LadderOutcome } from '@/components/games/ladder-outcome';
-import { LoadedScreen } from '@/components/games/loaded-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Row } from '@/components/ui/layout';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { Screen } from '@/components/ui/screen';
 import { playersOn } from '@/core/games/players';
 import type { LadderResult } from '@/core/model/games';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { LoadedScreen } from '@/components/games/loaded-screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { Screen } from '@/components/ui/screen';
 import type { Match } from '@/core/model/match';
 import { describeStars, whyNotRatable } from '@/core/ratings/rules';
