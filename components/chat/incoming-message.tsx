@@ -1,7 +1,7 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
+import { playHaptic } from '@/components/ui/haptics';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { opacity, space } from '@/constants/tokens';
@@ -40,7 +40,7 @@ export function IncomingMessage({ row, sender, showsName, onSafety }: Props) {
           accessibilityActions={ACTIONS}
           onAccessibilityAction={onSafety}
           onLongPress={() => {
-            void impactAsync(ImpactFeedbackStyle.Medium);
+            playHaptic('thud');
             onSafety();
           }}
           style={({ pressed }) => [styles.bubble, pressed && styles.pressed]}

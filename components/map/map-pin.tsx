@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { useColors } from '@/constants/theme';
@@ -11,18 +11,21 @@ export const isUnderPin: Cover = ({ x, y }, { width, height }) =>
 export function MapPin() {
   const colors = useColors();
   return (
-    <Svg width={32} height={80} viewBox="-16 -40 32 80" style={styles.pin}>
-      <Ellipse rx={5} ry={2} fill={colors.scrim} />
-      <Path
-        d="M0 0C-2-8-13.5-13-13.5-24a13.5 13.5 0 0 1 27 0C13.5-13 2-8 0 0Z"
-        fill={colors.primary}
-        stroke={colors.card}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      <Circle cy={-24} r={5} fill={colors.onFill} />
-    </Svg>
+    <View style={styles.pin}>
+      <Svg width={32} height={80} viewBox="-16 -40 32 80">
+        <Ellipse rx={5} ry={2} fill={colors.scrim} />
+        <Path
+          d="M0 0C-2-8-13.5-13-13.5-24a13.5 13.5 0 0 1 27 0C13.5-13 2-8 0 0Z"
+          fill={colors.primary}
+          stroke={colors.card}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        <Circle cy={-24} r={5} fill={colors.onFill} />
+      </Svg>
+    </View>
   );
 }
 
+// On iOS an SVG ignores its own `pointerEvents`, and would swallow a drag that starts on the pin.
 const styles = StyleSheet.create({ pin: { position: 'absolute', pointerEvents: 'none' } });

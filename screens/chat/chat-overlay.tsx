@@ -7,7 +7,7 @@ import { useAccount } from '@/domains/session/account';
 import { SafetySheet } from '@/screens/safety/safety-sheet';
 import { CancelMatchDialog } from '@/screens/slots/cancel-match-dialog';
 
-/** What can cover a chat. There is one at most, as iOS shows one modal at a time. */
+/** What can cover a chat, one at a time. */
 export type Overlay =
   { type: 'menu' } | { type: 'cancel' } | { type: 'safety'; userId: string; messageId?: string };
 

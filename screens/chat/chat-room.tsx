@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
+import { OverlayWindow } from '@/components/ui/overlay-window';
 import { partnerNames } from '@/core/chat/wording';
 import type { Match } from '@/core/model/match';
 import { useAccount } from '@/domains/session/account';
@@ -24,6 +25,7 @@ export function ChatRoom({ match }: { match: Match }) {
     Keyboard.dismiss();
     setOverlay(next);
   }, []);
+  const close = () => setOverlay(undefined);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -44,12 +46,9 @@ export function ChatRoom({ match }: { match: Match }) {
       <Thread match={match} onOpen={open} />
       <ChatFooter match={match} isTyping={isTyping} />
       {overlay && (
-        <ChatOverlay
-          match={match}
-          overlay={overlay}
-          onOpen={open}
-          onClose={() => setOverlay(undefined)}
-        />
+        <OverlayWindow onClose={close}>
+          <ChatOverlay match={match} overlay={overlay} onOpen={open} onClose={close} />
+        </OverlayWindow>
       )}
     </Column>
   );

@@ -86,6 +86,8 @@ export function MatchesScreen() {
       ListHeaderComponent={Opening}
       ListFooterComponent={matches.older && <MoreToLoad what="older matches" {...matches.older} />}
       onEndReached={matches.older?.load}
+      // Otherwise the list holds its rows still, and a new match lands above them, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

@@ -48,15 +48,14 @@ export function PositionPicker({
   useAnnouncement(title);
 
   const backToMap = () => picker.jumpTo(position);
-  const footer = (
-    <>
-      {found && <Button label="Back to the map" icon="map" variant="tinted" onPress={backToMap} />}
-      <Column gap="md" style={found && styles.hidden}>
-        <PlaceSummary title={title} detail={area} />
-        {children}
-        <Button label={confirmLabel} pending={pending} onPress={() => onPick(position)} />
-      </Column>
-    </>
+  const footer = found ? (
+    <Button label="Back to the map" icon="map" variant="tinted" onPress={backToMap} />
+  ) : (
+    <Column gap="md">
+      <PlaceSummary title={title} detail={area} />
+      {children}
+      <Button label={confirmLabel} pending={pending} onPress={() => onPick(position)} />
+    </Column>
   );
 
   return (
@@ -93,8 +92,6 @@ export function PositionPicker({
 }
 
 const styles = StyleSheet.create({
-  // The children stay mounted during a search, as they may be guarding what was typed.
-  hidden: { display: 'none' },
   // Runs out to the screen's sides and down to the footer.
   map: { flex: 1, minHeight: 280, margin: -space.gutter, marginTop: -space.sm },
 });
