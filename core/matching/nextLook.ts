@@ -1,4 +1,5 @@
 import type { Match } from '@/core/model/match';
+import type { Slot } from '@/core/model/slot';
 import type { Instant } from '@/core/time/types';
 
 import type { PoolSlot } from './pool';
@@ -16,4 +17,12 @@ export function nextLookAt(slot: PoolSlot, meetings: Meeting[], now: Instant): I
     .filter(({ memberIds }) => memberIds.includes(slot.userId))
     .map(({ meetsAt }) => meetsAt + MET_LASTS);
   return Math.min(waitEndsAt(slot), ...lapses);
+}
+
+/**
+ * The `dueAt` that asks for another look. It never equals the stored one, so a look that is under
+ * way sees that the slot has changed, and a slot that is due already keeps its turn.
+ */
+export function dueAgain({ dueAt }: Pick<Slot, 'dueAt'>, now: Instant): Instant {
+  return dueAt === null ? now : Math.min(dueAt - 1, now);
 }

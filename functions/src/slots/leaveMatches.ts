@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { dueAgain } from '@/core/matching/nextLook';
 import { isUpcoming, type Match } from '@/core/model/match';
 import { reopened } from '@/core/slots/reopen';
 import { postMessage } from '@/functions/src/chat/messages';
@@ -59,5 +60,5 @@ export async function leaveMatches(
     else tx.set(ref, reopened(slot, owner, now()));
   }
   // These members may count as new to each other again.
-  for (const { id } of waiting) tx.update(slotsIn(db).doc(id), { dueAt: now() });
+  for (const slot of waiting) tx.update(slotsIn(db).doc(slot.id), { dueAt: dueAgain(slot, now()) });
 }

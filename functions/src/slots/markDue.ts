@@ -1,3 +1,4 @@
+import { dueAgain } from '@/core/matching/nextLook';
 import { hasSpot } from '@/core/model/user';
 import { placement } from '@/core/slots/placement';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -12,7 +13,8 @@ export function markOpenSlotsDue({ db, now }: Backend, userId: string): Promise<
     if (!owner || !hasSpot(owner)) return;
 
     for (const slot of await readOpenSlots(tx, db, userId)) {
-      tx.update(slotsIn(db).doc(slot.id), { ...placement(slot, owner), dueAt: now() });
+      const dueAt = dueAgain(slot, now());
+      tx.update(slotsIn(db).doc(slot.id), { ...placement(slot, owner), dueAt });
     }
   });
 }

@@ -3,7 +3,7 @@ import { onWrite } from '@/functions/src/platform/feature';
 
 import { markOpenSlotsDue } from './markDue';
 
-const MATCHED_ON = ['lat', 'lng', 'timeZone', 'team', 'companyId'] as const;
+const MATCHED_ON = ['lat', 'lng', 'timeZone', 'team', 'companyId', 'status'] as const;
 
 export const slotsFollowMember = onWrite<User>(
   'users/{userId}',

@@ -61,6 +61,14 @@ test.each([{ team: 'Legal' }, { companyId: 'other' }])(
   },
 );
 
+test('so does a suspension that was lifted before it could end the slot', async () => {
+  await changeKim({ status: 'suspended' });
+
+  await changeAndDeliver({ status: 'active' });
+
+  expect(await slotsOf(kim)).toMatchObject([{ dueAt: server.clock.now }]);
+});
+
 test('a new name does not', async () => {
   await changeAndDeliver({ displayName: 'Kimberly' });
 
