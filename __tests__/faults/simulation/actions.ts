@@ -1,0 +1,147 @@
+import { sortBy, without } from 'es-toolkit';
+
+import type { Dice } from '@/core/matching/dice';
+import { isUpcoming } from '@/core/model/match';
+import type { Repeat } from '@/core/model/slot';
+import type { User } from '@/core/model/user';
+import { daysAfter } from '@/core/time/wallClock';
+import type { TestServer } from '@/dev/testing/testServer';
+
+import { block, editProfile, unblock } from '../support/phoneWrites';
+import type { World } from './referee';
+import { adminOf, someSettings, someWeekdays, somewhere, TEAMS } from './town';
+
+type Scene = World & { repeats: Repeat[] };
+
+export type Action<Subject = never> = {
+  /** How often it happens, against the others. */
+  weight: number;
+  /** All that it could be done to, in an order that is the same in every run. */
+  among: (scene: Scene) => Subject[];
+  act: (subject: Subject, server: TestServer, dice: Dice) => Promise<unknown>;
+};
+
+const STOCKHOLM = { lat: 59.33, lng: 18.06 };
+const SCOPES = ['date', 'series'] as const;
+
+const membersWho = (are: (user: User) => boolean) => (scene: Scene) =>
+  Object.values(scene.users).filter(are);
+const members = membersWho(({ status, isAdmin }) => status === 'active' && !isAdmin);
+const ownerOf = ({ userId }: { userId: string }) => ({ id: userId });
+
+function openSlots({ slots }: Scene) {
+  const open = slots.filter(({ state }) => state === 'open');
+  return sortBy(open, ['id']);
+}
+
+function seats({ matches, now }: Scene) {
+  const taken = matches
+    .filter((match) => isUpcoming(match, now))
+    .flatMap((match) =>
+      match.memberIds.map((userId, index) => ({ match, userId, slotId: match.slotIds[index] })),
+    );
+  return sortBy(taken, ['slotId']);
+}
+
+function action<Subject>(
+  weight: number,
+  among: Action<Subject>['among'],
+  act: Action<Subject>['act'],
+): Action<Subject> {
+  return { weight, among, act };
+}
+
+export const ACTIONS = {
+  post: action(5, members, (member, { call }, dice) =>
+    call(member, 'postSlots', {
+      seriesId: `series${dice.below(1_000_000)}`,
+      settings: someSettings(dice),
+      weekdays: someWeekdays(dice),
+      repeats: dice.below(7) === 0,
+    }),
+  ),
+
+  edit: action(3, openSlots, (slot, { call }, dice) =>
+    call(ownerOf(slot), 'editSlot', {
+      slotId: slot.id,
+      settings: someSettings(dice),
+      scope: dice.pick(SCOPES),
+    }),
+  ),
+
+  deleteSlot: action(1, openSlots, (slot, { call }, dice) =>
+    call(ownerOf(slot), 'deleteSlot', { slotId: slot.id, scope: dice.pick(SCOPES) }),
+  ),
+
+  changeRepeat: action(
+    1,
+    ({ repeats }) => repeats,
+    (repeat, { call }) =>
+      call(ownerOf(repeat), 'changeRepeat', {
+        repeatId: repeat.id,
+        change: repeat.renewsAt ? 'stop' : 'resume',
+      }),
+  ),
+
+  move: action(3, openSlots, (slot, { call }, dice) => {
+    const position = dice.below(8) === 0 ? STOCKHOLM : somewhere(dice);
+    return call(ownerOf(slot), 'setSpot', { ...position, source: 'manual' });
+  }),
+
+  changeTeam: action(2, openSlots, ({ userId }, { backend }, dice) =>
+    editProfile(backend, userId, { team: dice.pick(TEAMS) }),
+  ),
+
+  goAway: action(2, seats, (seat, { call }, dice) => {
+    const from = seat.match.date;
+    return call(ownerOf(seat), 'setAway', { away: { from, to: daysAfter(from, dice.below(10)) } });
+  }),
+
+  comeBack: action(
+    1,
+    membersWho(({ away }) => away !== null),
+    (member, { call }) => call(member, 'setAway', { away: null }),
+  ),
+
+  agreeOnPlan: action(2, seats, async ({ match, userId }, { call }) => {
+    const time = { matchId: match.id, proposalId: match.timeProposal.id };
+    const place = { matchId: match.id, proposalId: 'kitchen' };
+    await call({ id: userId }, 'proposePlace', { ...place, place: { name: 'The kitchen' } });
+    for (const id of match.memberIds) {
+      await call({ id }, 'acceptProposal', time);
+      await call({ id }, 'acceptProposal', place);
+    }
+  }),
+
+  cancel: action(3, seats, (seat, { call }) =>
+    call(ownerOf(seat), 'cancelMatch', { matchId: seat.match.id }),
+  ),
+
+  block: action(2, seats, ({ match, userId }, { backend }, dice) => {
+    const blockedId = dice.pick(without(match.memberIds, userId).sort());
+    return block(backend, { blockerId: userId, blockedId }, match.id);
+  }),
+
+  unblock: action(
+    1,
+    ({ blocks }) => blocks,
+    (pair, { backend }) => unblock(backend, pair),
+  ),
+
+  remove: action(1, members, (member, { call }) =>
+    call(adminOf(member), 'removeMember', { userId: member.id }),
+  ),
+
+  restore: action(
+    1,
+    membersWho(({ status }) => status === 'removed'),
+    async (member, { call }, dice) => {
+      await call(adminOf(member), 'restoreMember', { userId: member.id });
+      await call(member, 'setSpot', { ...somewhere(dice), source: 'manual' });
+    },
+  ),
+
+  deleteAccount: action(1, members, (member, { call }) =>
+    call(member, 'deleteAccount', { erasesMessages: false }),
+  ),
+};

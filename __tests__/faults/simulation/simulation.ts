@@ -1,0 +1,141 @@
+import { chunk, keyBy, range, sortBy } from 'es-toolkit';
+
+import { seededDice, type Dice } from '@/core/matching/dice';
+import type { Match } from '@/core/model/match';
+import type { Repeat, Slot } from '@/core/model/slot';
+import type { User } from '@/core/model/user';
+import { Refusal } from '@/core/refusal';
+import { MINUTE } from '@/core/time/durations';
+import { daysAfter } from '@/core/time/wallClock';
+import { instantAt } from '@/core/time/zones';
+import { HELSINKI_ZONE, MONDAY } from '@/dev/testing/fixtures';
+import { storeAll } from '@/dev/testing/records';
+import type { TestServer } from '@/dev/testing/testServer';
+import { companiesIn, usersIn } from '@/functions/src/platform/collections';
+
+import { Mirror } from '../support/mirror';
+import { ACTIONS } from './actions';
+import * as audits from './audits';
+import { COMPANIES, townspeople } from './town';
+
+type ActionName = keyof typeof ACTIONS;
+
+const DAYS = 28;
+/** The second falls within the lunch windows, where only a part of a slot is left. */
+const BUSY_TIMES = ['08:00', '11:50'];
+const NEWCOMERS_A_SPELL = 5;
+const ACTIONS_A_SPELL = 4;
+
+const WEIGHTED_NAMES = Object.entries(ACTIONS).flatMap(([name, { weight }]) =>
+  Array<ActionName>(weight).fill(name as ActionName),
+);
+
+/** Four weeks of a town on the real server, audited after every step. */
+export class Simulation {
+  /** By audit, the faults of the first step at which it found any. */
+  readonly faults: Partial<Record<keyof typeof audits, string[]>> = {};
+  /** The actions that the server took, without those that it refused. */
+  readonly done: ActionName[] = [];
+  readonly bookings: { step: string; slots: Slot[] }[] = [];
+  private readonly mirror: Mirror;
+  private readonly dice: Dice;
+
+  constructor(
+    private readonly server: TestServer,
+    private readonly seed: number,
+  ) {
+    this.mirror = new Mirror(server.backend);
+    this.dice = seededDice(seed);
+  }
+
+  get world() {
+    return {
+      now: this.server.clock.now,
+      users: keyBy(this.mirror.list<User>('users'), ({ id }) => id),
+      slots: this.mirror.list<Slot>('slots'),
+      repeats: this.mirror.list<Repeat>('repeats'),
+      matches: this.mirror.list<Match>('matches'),
+      blocks: this.mirror.list('blocks'),
+    };
+  }
+
+  async run(): Promise<void> {
+    const { backend, clock } = this.server;
+    const members = townspeople(this.dice);
+    await storeAll(companiesIn(backend.db), COMPANIES);
+    await storeAll(usersIn(backend.db), members);
+    const newcomers = chunk(members, NEWCOMERS_A_SPELL);
+
+    for (const day of range(DAYS)) {
+      for (const time of BUSY_TIMES) {
+        clock.now = instantAt(daysAfter(MONDAY, day), time, HELSINKI_ZONE);
+        await this.busySpell(newcomers.shift() ?? []);
+        await this.settle();
+      }
+    }
+  }
+
+  /** No event is delivered meanwhile, so calls meet data that the triggers have yet to follow. */
+  private async busySpell(newcomers: User[]): Promise<void> {
+    for (const member of newcomers) await this.act('post', member);
+    for (let count = 0; count < ACTIONS_A_SPELL; count++) {
+      const name = this.dice.pick(WEIGHTED_NAMES);
+      const subjects = ACTIONS[name].among(this.world);
+      if (subjects.length > 0) await this.act(name, this.dice.pick(subjects));
+    }
+  }
+
+  private async act(name: ActionName, subject: unknown): Promise<void> {
+    this.server.clock.now += this.dice.below(10 * MINUTE);
+    try {
+      await ACTIONS[name].act(subject, this.server, this.dice);
+      this.done.push(name);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+    await this.auditAfter(name);
+  }
+
+  /** Once the events are in, one sweep has to leave nothing undone. */
+  private async settle(): Promise<void> {
+    await this.deliverEvents();
+    await this.server.sweep();
+    await this.auditAfter('sweep');
+    await this.deliverEvents();
+    this.note('unbookedGroups', 'sweep');
+    this.note('leftovers', 'sweep');
+  }
+
+  private async deliverEvents(): Promise<void> {
+    const events = this.mirror.takeEvents();
+    if (events.length === 0) return;
+    // Dice of their own, so that one event more or less changes nothing that members do.
+    const dice = seededDice(this.seed + this.done.length);
+    const queue = events.map(({ run }) => ({ run, place: dice.below(events.length) }));
+    for (const { run } of sortBy(queue, ['place'])) await run();
+    await this.auditAfter('events');
+    await this.deliverEvents();
+  }
+
+  private async auditAfter(step: string): Promise<void> {
+    const knownIds = new Set(this.world.matches.map(({ id }) => id));
+    const isNew = ({ id }: Match) => !knownIds.has(id);
+    await this.mirror.catchUp();
+
+    const { matches, slots } = this.world;
+    for (const { slotIds } of matches.filter(isNew)) {
+      this.bookings.push({ step, slots: slots.filter(({ id }) => slotIds.includes(id)) });
+    }
+    this.note('brokenRules', step, isNew);
+    this.note('slotsInTwoMatches', step);
+    this.note('slotsWithoutMatch', step);
+    this.note('seatsWithoutSlot', step);
+    this.note('overlappingSlots', step);
+  }
+
+  private note(audit: keyof typeof audits, step: string, isNew?: (match: Match) => boolean): void {
+    const found = audits[audit](this.world, isNew);
+    const when = `after ${step} at ${new Date(this.server.clock.now).toISOString()}`;
+    if (found.length > 0) this.faults[audit] ??= found.map((fault) => `${fault} ${when}`);
+  }
+}
