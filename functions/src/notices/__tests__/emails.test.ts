@@ -123,7 +123,8 @@ test.each([
   ['=?utf-8?Q?The_CEO?=', '=?utf-8?Q?The_CEO?='],
 ])('the name %j stays text in a subject', async (displayName, shown) => {
   await update(`matches/${match.id}`, { [`cards.${lee.id}.displayName`]: displayName });
-  const mailer = createSmtpMailer(`smtp://${LOOPBACK}:${ports.smtp}`, 'hello@noonish.test');
+  const mailbox = `smtp://${LOOPBACK}:${ports.smtp}?requireTLS=false`;
+  const mailer = createSmtpMailer(mailbox, 'hello@noonish.test');
 
   await endBatch({ ...server.backend, mailer });
 

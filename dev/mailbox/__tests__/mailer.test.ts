@@ -4,8 +4,7 @@ import { inspect } from 'node:util';
 import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK } from '@/dev/ports';
-
-import { createSmtpMailer } from '../mailer';
+import { createSmtpMailer } from '@/functions/src/platform/mailer';
 
 let smtp, url, recipients;
 
