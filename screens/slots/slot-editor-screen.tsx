@@ -1,12 +1,13 @@
 import { useLayoutEffect } from 'react';
 
-import { MissingSlot } from '@/components/slots/missing-slot';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { useSlot } from '@/domains/slots/useSlots';
 import { LEAVE_SAVED } from '@/navigation/leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { EditForm } from './edit-form';
 import { PostForm } from './post-form';
+import { SLOT_IS_GONE } from './slotIsGone';
 
 export function SlotEditorScreen({ navigation, route }: ScreenProps<'SlotEditor'>) {
   const { editId, copyId } = route.params ?? {};
@@ -18,5 +19,9 @@ export function SlotEditorScreen({ navigation, route }: ScreenProps<'SlotEditor'
   }, [editId, navigation]);
 
   if (!editId) return <PostForm original={slot.data ?? null} onSaved={leave} />;
-  return slot.data ? <EditForm slot={slot.data} onSaved={leave} /> : <MissingSlot from={slot} />;
+  return (
+    <LoadedScreen from={slot} ifGone={SLOT_IS_GONE}>
+      {(slot) => <EditForm slot={slot} onSaved={leave} />}
+    </LoadedScreen>
+  );
 }

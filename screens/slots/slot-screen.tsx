@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { MissingSlot } from '@/components/slots/missing-slot';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { useSlot } from '@/domains/slots/useSlots';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { SlotPage } from './slot-page';
+import { SLOT_IS_GONE } from './slotIsGone';
 
 export function SlotScreen({ navigation, route }: ScreenProps<'Slot'>) {
   const slot = useSlot(route.params.slotId);
@@ -12,5 +13,9 @@ export function SlotScreen({ navigation, route }: ScreenProps<'Slot'>) {
   const [shown, setShown] = useState(slot.data);
   if (slot.data && slot.data !== shown) setShown(slot.data);
 
-  return shown ? <SlotPage slot={shown} navigation={navigation} /> : <MissingSlot from={slot} />;
+  return (
+    <LoadedScreen from={{ ...slot, data: shown ?? slot.data }} ifGone={SLOT_IS_GONE}>
+      {(slot) => <SlotPage slot={slot} navigation={navigation} />}
+    </LoadedScreen>
+  );
 }
