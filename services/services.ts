@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo, Appearance } from 'react-native';
 
@@ -24,6 +25,7 @@ export type Services = {
   push: PushReceiver;
   notifier: Notifier;
   pickPhoto: typeof pickPhoto;
+  copyText: (text: string) => Promise<unknown>;
   shareText: typeof shareText;
   openDirections: typeof openDirections;
   addToCalendar: typeof addToCalendar;
@@ -42,6 +44,7 @@ export function createPhoneServices(chosen: Chosen): Services {
     connectivity: createConnectivity(),
     locator,
     pickPhoto,
+    copyText: setStringAsync,
     shareText,
     openDirections,
     addToCalendar,

@@ -15,13 +15,13 @@ type Props = {
   row: RowOf<'incoming'>;
   sender: Person;
   showsName: boolean;
-  onSafety: () => void;
+  onOptions: () => void;
 };
 
 const AVATAR_SIZE = 32;
-const ACTIONS = [{ name: 'safety', label: 'Block or report' }];
+const ACTIONS = [{ name: 'options', label: 'Copy, block or report' }];
 
-export function IncomingMessage({ row, sender, showsName, onSafety }: Props) {
+export function IncomingMessage({ row, sender, showsName, onOptions }: Props) {
   const time = useClockTime(row.at);
 
   return (
@@ -38,10 +38,10 @@ export function IncomingMessage({ row, sender, showsName, onSafety }: Props) {
         <Pressable
           aria-label={`${sender.displayName}: ${row.body}`}
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={onSafety}
+          onAccessibilityAction={onOptions}
           onLongPress={() => {
             playHaptic('thud');
-            onSafety();
+            onOptions();
           }}
           style={({ pressed }) => [styles.bubble, pressed && styles.pressed]}
         >

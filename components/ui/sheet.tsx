@@ -7,7 +7,7 @@ import { themedStyles } from '@/constants/theme';
 import { radius, space, SPRING } from '@/constants/tokens';
 
 import { IconButton } from './icon-button';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
@@ -28,9 +28,11 @@ export function Sheet({ title, onClose, children }: Props) {
       <Animated.View style={[styles.sheet, rising]}>
         <View style={styles.handle} />
         <Row style={styles.header}>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
+          <Column fill>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+          </Column>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
         <ScrollView
@@ -60,7 +62,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   header: {
-    justifyContent: 'space-between',
     paddingVertical: space.xs,
     paddingLeft: space.gutter,
     paddingRight: space.sm,

@@ -7,9 +7,13 @@ import { useAccount } from '@/domains/session/account';
 import { SafetySheet } from '@/screens/safety/safety-sheet';
 import { CancelMatchDialog } from '@/screens/slots/cancel-match-dialog';
 
+import { CopyRow } from './copy-row';
+
 /** What can cover a chat, one at a time. */
 export type Overlay =
-  { type: 'menu' } | { type: 'cancel' } | { type: 'safety'; userId: string; messageId?: string };
+  | { type: 'menu' }
+  | { type: 'cancel' }
+  | { type: 'safety'; userId: string; message?: { id: string; body: string } };
 
 type Props = { match: Match; onOpen: (overlay: Overlay) => void; onClose: () => void };
 
@@ -51,9 +55,11 @@ export function ChatOverlay({ overlay, match, onOpen, onClose }: Props & { overl
         <SafetySheet
           match={match}
           userId={overlay.userId}
-          messageId={overlay.messageId}
+          messageId={overlay.message?.id}
           onClose={onClose}
-        />
+        >
+          {overlay.message && <CopyRow text={overlay.message.body} onCopied={onClose} />}
+        </SafetySheet>
       );
   }
 }

@@ -45,7 +45,7 @@ function RowContent({ row, match, onOpen }: Props) {
           row={row}
           sender={personIn(match, row.senderId)}
           showsName={match.memberIds.length > 2 || !match.cards[row.senderId]}
-          onSafety={() => onOpen({ type: 'safety', userId: row.senderId, messageId: row.id })}
+          onOptions={() => onOpen({ type: 'safety', userId: row.senderId, message: row })}
         />
       );
     case 'outgoing':

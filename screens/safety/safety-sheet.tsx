@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { BlockEffects } from '@/components/safety/block-effects';
 import { Button } from '@/components/ui/button';
@@ -9,10 +9,17 @@ import { personIn, type Match } from '@/core/model/match';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useBlock } from '@/domains/safety/useBlocks';
 
-type Props = { match: Match; userId: string; messageId?: string; onClose: () => void };
+type Props = {
+  match: Match;
+  userId: string;
+  messageId?: string;
+  onClose: () => void;
+  /** A further row, which comes first. */
+  children?: ReactNode;
+};
 
 /** Block and Report, for a partner or for one of their messages. */
-export function SafetySheet({ match, userId, messageId, onClose }: Props) {
+export function SafetySheet({ match, userId, messageId, onClose, children }: Props) {
   const navigation = useNavigation();
   const person = personIn(match, userId);
   const isBlocked = useBlockedIds().includes(userId);
@@ -36,6 +43,7 @@ export function SafetySheet({ match, userId, messageId, onClose }: Props) {
   return (
     <Sheet title={person.displayName} onClose={onClose}>
       <RowGroup>
+        {children}
         <LinkRow
           icon="flag"
           tone="lunch"

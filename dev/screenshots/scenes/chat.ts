@@ -76,6 +76,11 @@ export const chatting: Scene = async ({ page, stage, signIn, tap, type, see, sna
   await see('Ramen, always');
   await snap('chat');
 
+  await page.getByLabel('Arjun Mehta: Ramen or something lighter?').click({ delay: 900 });
+  await see('Copy this message');
+  await snap('chat-message-options');
+  await tap('Close');
+
   await page.context().setOffline(true);
   await type('Message', 'In the lift, two minutes');
   await tap('Send');

@@ -101,6 +101,17 @@ test('the next account on the phone gets nothing of the last one', async () => {
   );
 });
 
+test('a long press offers to copy the partner’s message', async () => {
+  const copyText = jest.spyOn(services, 'copyText').mockResolvedValue(true);
+  await openChat();
+
+  await fireEvent(screen.getByLabelText('Lee: Ramen?'), 'longPress');
+  await tap(/Copy this message/);
+
+  await expectToSee('Message copied');
+  expect(copyText).toHaveBeenCalledWith('Ramen?');
+});
+
 test('blocking from a long press hides the partner’s messages', async () => {
   await openChat();
 
