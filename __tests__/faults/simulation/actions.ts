@@ -52,12 +52,12 @@ function action<Subject>(
 }
 
 export const ACTIONS = {
-  post: action(5, members, (member, { call }, dice) =>
+  post: action(2, members, (member, { call }, dice) =>
     call(member, 'postSlots', {
       seriesId: `series${dice.below(1_000_000)}`,
       settings: someSettings(dice),
       weekdays: someWeekdays(dice),
-      repeats: dice.below(7) === 0,
+      repeats: dice.below(9) === 0,
     }),
   ),
 

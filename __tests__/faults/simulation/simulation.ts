@@ -11,6 +11,7 @@ import { instantAt } from '@/core/time/zones';
 import { HELSINKI_ZONE, MONDAY } from '@/dev/testing/fixtures';
 import { storeAll } from '@/dev/testing/records';
 import type { TestServer } from '@/dev/testing/testServer';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
 import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 
 import { Mirror } from '../support/mirror';
@@ -20,7 +21,7 @@ import { COMPANIES, townspeople } from './town';
 
 type ActionName = keyof typeof ACTIONS;
 
-const DAYS = 28;
+const WORKDAYS = range(28).filter((day) => day % 7 < 5);
 /** The second falls within the lunch windows, where only a part of a slot is left. */
 const BUSY_TIMES = ['08:00', '11:50'];
 const NEWCOMERS_A_SPELL = 5;
@@ -64,9 +65,12 @@ export class Simulation {
     const members = townspeople(this.dice);
     await storeAll(companiesIn(backend.db), COMPANIES);
     await storeAll(usersIn(backend.db), members);
+    // They all signed up long ago.
+    await this.mirror.catchUp();
+    this.mirror.takeEvents();
     const newcomers = chunk(members, NEWCOMERS_A_SPELL);
 
-    for (const day of range(DAYS)) {
+    for (const day of WORKDAYS) {
       for (const time of BUSY_TIMES) {
         clock.now = instantAt(daysAfter(MONDAY, day), time, HELSINKI_ZONE);
         await this.busySpell(newcomers.shift() ?? []);
@@ -112,7 +116,7 @@ export class Simulation {
     // Dice of their own, so that one event more or less changes nothing that members do.
     const dice = seededDice(this.seed + this.done.length);
     const queue = events.map(({ run }) => ({ run, place: dice.below(events.length) }));
-    for (const { run } of sortBy(queue, ['place'])) await run();
+    await attemptEach(sortBy(queue, ['place']), ({ run }) => run());
     await this.auditAfter('events');
     await this.deliverEvents();
   }
