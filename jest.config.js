@@ -5,12 +5,12 @@ const shared = {
 
 /** Packages that ship only ES modules, which Jest needs transformed. */
 const SERVER_ES_MODULES = ['jose', 'kdbush', 'geojson-vt', 'commander', 'fast-check'];
+const PLAIN_ES_MODULES = [...SERVER_ES_MODULES, '@?firebase'];
 const PHONE_ES_MODULES = [
   '@?(jest-)?react-native[^/]*',
   '@?expo[^/]*',
   '@react-navigation',
   '@shopify',
-  '@?firebase',
   'standard-navigation',
 ];
 
@@ -24,19 +24,17 @@ const onNode = (displayName, testMatch) => ({
   transformIgnorePatterns: transforming(SERVER_ES_MODULES),
 });
 
-function onPhone(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  return {
-    ...shared,
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.tsx'],
-    resolver: '<rootDir>/__tests__/support/phoneResolver.js',
-    setupFiles: ['<rootDir>/__tests__/support/phoneSetup.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: transforming([...SERVER_ES_MODULES, ...PHONE_ES_MODULES]),
-  };
-}
+const onPhone = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  resolver: '<rootDir>/__tests__/support/phoneResolver.js',
+  setupFiles: ['<rootDir>/__tests__/support/phoneSetup.js'],
+  // SWC is many times faster than Babel, which only React Native code needs.
+  transform: { [`/node_modules/(${PLAIN_ES_MODULES.join('|')})/.+\\.m?js$`]: '@swc/jest' },
+  transformIgnorePatterns: transforming([...PLAIN_ES_MODULES, ...PHONE_ES_MODULES]),
+});
 
 const NEED_EMULATORS = ['<rootDir>/functions/', '<rootDir>/__tests__/'];
 
@@ -45,6 +43,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
   testTimeout: 90_000,
+  // A test mostly waits for the emulators, so three at once pay off even on two cores.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   // The Firestore SDK leaves a 45-second timer behind when it is terminated.
   forceExit: true,
@@ -57,7 +57,8 @@ module.exports = {
       'server',
       NEED_EMULATORS.map((folder) => `${folder}**/*.test.ts`),
     ),
-    onPhone('ios'),
-    onPhone('android'),
+    onPhone('ios', ['**/*.test.tsx']),
+    // The acceptance checks, and the parts that behave differently on Android.
+    onPhone('android', ['<rootDir>/{__tests__/acceptance,components/ui,services}/**/*.test.tsx']),
   ],
 };

@@ -1,18 +1,33 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  initializeFirestore,
+  type FirestoreSettings,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { connectFirebase, type Firebase } from '@/services/firebase/connection';
 
 import { emulatorPorts, LOOPBACK, PROJECT_ID } from './ports';
 
-type Options = { persistence: Persistence; host?: string; appName?: string };
+type Options = {
+  persistence: Persistence;
+  host?: string;
+  appName?: string;
+  firestore?: FirestoreSettings;
+};
 
 export const SUPPORT_EMAIL = 'support@noonish.test';
 
-export function connectToEmulators({ persistence, host = LOOPBACK, appName }: Options): Firebase {
+export function connectToEmulators({
+  persistence,
+  host = LOOPBACK,
+  appName,
+  firestore = {},
+}: Options): Firebase {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
+  initializeFirestore(app, firestore);
   const firebase = connectFirebase(app, persistence);
   connectAuthEmulator(firebase.auth, `http://${host}:${emulatorPorts.auth}`, {
     disableWarnings: true,

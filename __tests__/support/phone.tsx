@@ -19,6 +19,9 @@ import { createPhoneServices, type Services } from '@/services/services';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Unlike a phone's XMLHttpRequest, xhr2 can't stream, and listeners stall when they poll instead.
+const OVER_FETCH = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
+
 const backend = createLocalBackend();
 const isOnline = createStore(() => true);
 
@@ -36,7 +39,10 @@ const connectivity = {
 
 /** Starts the real app on the emulators. Without a member it finds whoever was signed in. */
 export async function openApp(member?: User, standIns: Partial<Services> = {}) {
-  const firebase = connectToEmulators({ persistence: getReactNativePersistence(AsyncStorage) });
+  const firebase = connectToEmulators({
+    persistence: getReactNativePersistence(AsyncStorage),
+    firestore: OVER_FETCH,
+  });
   if (member) await startSession(firebase, await backend.auth.createCustomToken(member.id));
   if (!isOnline.getState()) await disableNetwork(firebase.db);
 

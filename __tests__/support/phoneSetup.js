@@ -1,5 +1,3 @@
-const NodeXMLHttpRequest = require('xhr2');
-
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 
@@ -22,9 +20,5 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 // jest-expo's mock of it lacks Android's call.
 jest.mock('expo-haptics');
 
-// On a phone Firestore talks through XMLHttpRequest. xhr2 refuses the empty body of its GETs.
-globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
-  send(body) {
-    super.send(body || undefined);
-  }
-};
+// Firestore's transactions go over XMLHttpRequest, which Node lacks.
+globalThis.XMLHttpRequest = require('xhr2');

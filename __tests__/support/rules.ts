@@ -5,7 +5,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { emulatorPorts, LOOPBACK } from '@/dev/ports';
 
-import { server } from './server';
+import { project, server } from './server';
 
 /** Kim and Lee work at one company and Oli at another. Rem was removed, and still has a token. */
 export let kim, lee, oli, rem;
@@ -30,15 +30,18 @@ export const EVERYBODY_ELSE = [
 // The SDK warns of each refused write, and here those are the point.
 setLogLevel('error');
 
-beforeEach(async () => {
+beforeAll(async () => {
   environment = await initializeTestEnvironment({
-    projectId: server.projectId,
+    projectId: project.projectId,
     firestore: {
       host: LOOPBACK,
       port: emulatorPorts.firestore,
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });
+});
+
+beforeEach(async () => {
   [kim, lee, oli, rem] = await Promise.all([
     server.addMember({ id: 'kim' }),
     server.addMember({ id: 'lee' }),
@@ -47,4 +50,4 @@ beforeEach(async () => {
   ]);
 });
 
-afterEach(() => environment.cleanup());
+afterAll(() => environment.cleanup());

@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import { createLocalBackend } from '@/dev/backend/localBackend';
 import { FakePush } from '@/dev/fakePush';
 import { sweep } from '@/functions/src/features';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -9,6 +6,7 @@ import type { Mail } from '@/functions/src/platform/mailer';
 import { callsTo } from './directCalls';
 import { MONDAY_MORNING } from './fixtures';
 import { recordsIn } from './records';
+import { openTestProject } from './testProject';
 
 class MemoryMailer {
   isDown = false;
@@ -25,16 +23,15 @@ class MemoryMailer {
  * The real handlers in this process, on an empty project of their own in the emulators, with a
  * clock to set. Triggers don't fire there, so a test runs the one that it is about.
  */
-export function createTestServer() {
-  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+export function createTestServer(project = openTestProject()) {
   const clock = { now: MONDAY_MORNING };
   const mailer = new MemoryMailer();
   const push = new FakePush();
-  const backend: Backend = { ...createLocalBackend(projectId), mailer, push, now: () => clock.now };
+  const backend: Backend = { ...project.backend, mailer, push, now: () => clock.now };
 
   return {
     ...recordsIn(backend.db),
-    projectId,
+    projectId: project.projectId,
     backend,
     clock,
     mailer,

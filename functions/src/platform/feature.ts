@@ -12,7 +12,7 @@ export type Trigger = {
 };
 
 /** A part of the sweep. Sweeps can overlap, so a job must be safe to run twice and at once. */
-export type Job = (backend: Backend) => Promise<void>;
+type Job = (backend: Backend) => Promise<void>;
 
 /** What a feature's folder adds to the server. */
 export type Feature = {
