@@ -35,15 +35,17 @@ function isNarrower(a: Guest, b: Guest): boolean {
 
 /** The candidates as standing guests, each linked to their partners. */
 export function guestsFrom(candidates: Candidate[], now: Instant): Guest[] {
-  const guests = inQueueOrder(candidates).map(({ slot, member }, place): Guest => ({
-    slot,
-    member,
-    place,
-    partners: [],
-    table: null,
-  }));
-  // Working from south to north keeps neighbours in the processor's cache.
-  guests.sort((a, b) => a.slot.lat - b.slot.lat);
+  // Copied from south to north, so that neighbours also lie close together in memory.
+  const guests = inQueueOrder(candidates)
+    .map(({ slot, member }, place) => ({ slot, member, place, lat: slot.lat }))
+    .sort((a, b) => a.lat - b.lat)
+    .map(({ slot, member, place }): Guest => ({
+      slot: { ...slot },
+      member,
+      place,
+      partners: [],
+      table: null,
+    }));
 
   // A pair is found from the side of its smaller radius, so a wide search skips the many narrow slots.
   const finderFromKm = memoize((km: number) =>
