@@ -7,10 +7,13 @@ import type { CalendarDate } from '@/core/time/types';
 import { mealOf, type PoolSlot } from './pool';
 
 /** Where to look for slots of one date, kind and size. */
-export type Search = Position & Pick<PoolSlot, 'date' | 'kind' | 'groupSize' | 'radiusM'>;
+export type Search = Position &
+  Pick<PoolSlot, 'date' | 'kind' | 'groupSize' | 'radiusM' | 'target' | 'companyId'>;
 
 /** What one query reads: a range of geohashes, on some dates. */
 export type Area = Pick<Search, 'kind' | 'groupSize'> & {
+  /** Null for the slots of every company. */
+  companyId: string | null;
   from: string;
   to: string;
   dates: CalendarDate[];
@@ -30,9 +33,15 @@ function rangesAround({ lat, lng, radiusM }: Search): GeohashRange[] {
   return RADIUS_MARGINS.flatMap((margin) => geohashQueryBounds([lat, lng], radiusM * margin));
 }
 
+/** A slot for its own company fits no other company's, so those need not be read. */
+function onlyCompanyOf({ target, companyId }: Search): string | null {
+  return target === 'company' ? companyId : null;
+}
+
 function cellsOf(search: Search): Cell[] {
   const { date, kind, groupSize } = search;
-  return rangesAround(search).map(([from, to]) => ({ date, kind, groupSize, from, to }));
+  const companyId = onlyCompanyOf(search);
+  return rangesAround(search).map(([from, to]) => ({ date, kind, groupSize, companyId, from, to }));
 }
 
 function joinOverlapping(cells: Cell[]): Cell[] {
@@ -45,9 +54,9 @@ function joinOverlapping(cells: Cell[]): Cell[] {
   return joined;
 }
 
-/** The areas that cover the searches. None overlaps another, so no slot is read twice. */
+/** The areas that cover the searches. Those of one meal and company don't overlap. */
 export function searchAreas(searches: Search[]): Area[] {
-  const byMeal = groupBy(searches, mealOf);
+  const byMeal = groupBy(searches, (search) => [mealOf(search), onlyCompanyOf(search)].join());
   const cells = Object.values(byMeal).flatMap((same) => joinOverlapping(same.flatMap(cellsOf)));
 
   const areas = new Map<string, Area>();

@@ -46,6 +46,7 @@ export type Slot = SlotSettings &
   Position & {
     id: string;
     userId: string;
+    companyId: string;
     /** Shared by the slots of one save and by their weekly renewals. */
     seriesId: string;
     date: CalendarDate;

@@ -20,12 +20,13 @@ function clockAt({ timeZone }: Spot, now: Instant): SpotClock {
   return { date: dateAt(now, timeZone), time: timeAt(now, timeZone) };
 }
 
-/** The fields of a slot that follow from its owner's spot. */
+/** The fields of a slot that follow from its owner's spot and company. */
 export function placement(
   { date, startTime, endTime }: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
-  { lat, lng, timeZone }: Spot,
+  { companyId, lat, lng, timeZone }: User & Spot,
 ) {
   return {
+    companyId,
     lat,
     lng,
     geohash: geohashForLocation([lat, lng]),

@@ -56,6 +56,7 @@ export function aSlot(owner: User, fields: Partial<Slot> = {}): Slot {
   return {
     id: randomUUID(),
     userId: owner.id,
+    companyId: owner.companyId,
     seriesId: randomUUID(),
     kind: 'lunch',
     date,

@@ -14,6 +14,7 @@ export function toPool({ users, slots, blocks, recentlyMet }: PoolFile): Pool {
       const owner = usersById.get(slot.userId);
       if (!owner) return [];
       return {
+        companyId: owner.companyId,
         lat: owner.lat,
         lng: owner.lng,
         startsAt: Date.parse(`${slot.date}T${slot.startTime}Z`),

@@ -1,9 +1,8 @@
 import type { Photo } from '@/core/profile/photo';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection, slotsIn } from '@/functions/src/platform/collections';
+import { deleteAll } from '@/functions/src/platform/deleteAll';
 import { withdrawMember } from '@/functions/src/slots/cancelMatch';
-
-import { deleteAll } from './deleteAll';
 
 const photosIn = collection<Photo>('photos');
 

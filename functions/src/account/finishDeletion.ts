@@ -8,13 +8,13 @@ import { noticesIn } from '@/functions/src/notices/inboxPush';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, usersIn } from '@/functions/src/platform/collections';
+import { deleteAll } from '@/functions/src/platform/deleteAll';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
 import { forgetRater } from '@/functions/src/ratings/forgetRater';
 import { endingsIn } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';
 
 import { clearOut } from './clearOut';
-import { deleteAll } from './deleteAll';
 import { deletionsIn } from './deletions';
 import { formerMembersIn, REMEMBERED_FOR } from './formerMembers';
 import { leaveChats } from './leaveChats';

@@ -9,7 +9,7 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { collection } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
-import { readQueries } from '@/functions/src/matching/queries';
+import { readQueries } from '@/functions/src/platform/queries';
 import { flagsIn } from '@/functions/src/ratings/collections';
 import { blocksOn, moveBlock } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';

@@ -5,9 +5,8 @@ import { messagesIn } from '@/functions/src/chat/messages';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
+import { deleteAll } from '@/functions/src/platform/deleteAll';
 import { dataOf } from '@/functions/src/platform/documents';
-
-import { deleteAll } from './deleteAll';
 
 /** Proposals and games stay, as they are the whole group's. */
 async function eraseTexts(backend: Backend, matchId: string, senderId: string) {

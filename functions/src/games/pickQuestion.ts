@@ -10,14 +10,23 @@ import { QUESTIONS } from './questions';
 
 const HANDFUL = 3;
 
-/** Looks at a handful from a random place, and reads all only when the chat has had those. */
-export async function pickQuestion(db: Firestore, askedIds: string[]): Promise<BalanceQuestion> {
-  const all = questionsIn(db).where('active', '==', true);
-  const handful = all.orderBy(FieldPath.documentId()).startAt(sample(QUESTIONS).id).limit(HANDFUL);
+const activeQuestions = (db: Firestore) => questionsIn(db).where('active', '==', true);
 
-  for (const query of [handful, all]) {
-    const unasked = dataOf(await query.get()).filter(({ id }) => !askedIds.includes(id));
-    if (unasked.length > 0) return sample(unasked);
+/** A few questions from a random place, which usually saves reading them all. */
+export async function readHandful(db: Firestore): Promise<BalanceQuestion[]> {
+  const byId = activeQuestions(db).orderBy(FieldPath.documentId());
+  return dataOf(await byId.startAt(sample(QUESTIONS).id).limit(HANDFUL).get());
+}
+
+export async function pickQuestion(
+  db: Firestore,
+  handful: BalanceQuestion[],
+  askedIds: string[],
+): Promise<BalanceQuestion> {
+  const isNew = ({ id }: BalanceQuestion) => !askedIds.includes(id);
+  const questions = handful.some(isNew) ? handful : dataOf(await activeQuestions(db).get());
+  if (!questions.some(isNew)) {
+    throw new Refusal('resource-exhausted', 'There are no new questions left for this chat.');
   }
-  throw new Refusal('resource-exhausted', 'There are no new questions left for this chat.');
+  return sample(questions.filter(isNew));
 }

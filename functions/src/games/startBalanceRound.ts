@@ -3,7 +3,7 @@ import { memberCall } from '@/functions/src/platform/calls';
 import { dataOf } from '@/functions/src/platform/documents';
 
 import { roundsIn } from './collections';
-import { pickQuestion } from './pickQuestion';
+import { pickQuestion, readHandful } from './pickQuestion';
 import { readPlayers } from './readPlayers';
 import { announceRound, closeRound } from './rounds';
 
@@ -11,16 +11,17 @@ export const startBalanceRound = memberCall(
   'startBalanceRound',
   ({ db, now }, member, { matchId, roundId }) =>
     db.runTransaction(async (tx) => {
-      const [playerIds, rounds] = await Promise.all([
+      const [playerIds, rounds, handful] = await Promise.all([
         readPlayers(db, matchId, member.id),
         tx.get(roundsIn(db, matchId)).then(dataOf),
+        readHandful(db),
       ]);
       if (rounds.some(({ id }) => id === roundId)) return { roundId };
       const open = rounds.find(({ state }) => state === 'open');
       if (open && timeLeftIn(open, now()) > 0) return { roundId: open.id };
 
       const askedIds = rounds.map(({ questionId }) => questionId);
-      const { id: questionId, optionA, optionB } = await pickQuestion(db, askedIds);
+      const { id: questionId, optionA, optionB } = await pickQuestion(db, handful, askedIds);
       if (open) await closeRound(tx, db, open);
       announceRound(tx, db, {
         id: roundId,

@@ -7,8 +7,7 @@ import { MET_LASTS, pairsIn } from '@/core/matching/rules';
 import type { Match } from '@/core/model/match';
 import type { Instant } from '@/core/time/types';
 import { matchesIn } from '@/functions/src/platform/collections';
-
-import { filterLists, readQueries } from './queries';
+import { filterLists, readQueries } from '@/functions/src/platform/queries';
 
 /** The users' recent and upcoming matches, without the cancelled ones. */
 export async function readMeetings(

@@ -5,10 +5,10 @@ import { dueAgain } from '@/core/matching/nextLook';
 import { isUpcoming, type Match } from '@/core/model/match';
 import { reopened } from '@/core/slots/reopen';
 import { postMessage } from '@/functions/src/chat/messages';
-import { filterLists, readQueries } from '@/functions/src/matching/queries';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
+import { filterLists, readQueries } from '@/functions/src/platform/queries';
 
 export async function readUpcomingMatches(tx: Transaction, { db, now }: Backend, userId: string) {
   const ahead = matchesIn(db)

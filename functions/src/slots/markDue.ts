@@ -10,7 +10,7 @@ import { readOpenSlots } from './ownSlots';
 export function markOpenSlotsDue({ db, now }: Backend, userId: string): Promise<void> {
   return db.runTransaction(async (tx) => {
     const owner = (await tx.get(usersIn(db).doc(userId))).data();
-    if (!owner || !hasSpot(owner)) return;
+    if (owner?.status !== 'active' || !hasSpot(owner)) return;
 
     for (const slot of await readOpenSlots(tx, db, userId)) {
       const dueAt = dueAgain(slot, now());
