@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { PERSON_TONES, tint, type Tone } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
 import { radius } from '@/constants/tokens';
+import { FORMER_MEMBER } from '@/core/model/match';
 import type { Person } from '@/core/model/user';
 import { initialsOf } from '@/core/text/characters';
 
@@ -53,7 +54,7 @@ export function Avatar({
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: tint(colors[tone]) }]}
     >
-      {displayName ? (
+      {displayName && displayName !== FORMER_MEMBER ? (
         <Text
           variant="label"
           tone={tone}

@@ -1,6 +1,7 @@
 import { describeDistance } from '@/core/geo/wording';
 import type { Match } from '@/core/model/match';
 import type { SlotSettings } from '@/core/model/slot';
+import { COMMON_TAGS } from '@/core/profile/tags';
 import { minutesOfDay } from '@/core/time/wallClock';
 
 import type { FitBand, OpenReason } from './hints';
@@ -57,5 +58,9 @@ export function describeReason(reason: Match['reason'], memberCount = 2): string
   const opening = reason.firstMeeting ? 'First time meeting' : 'Meeting again';
   if (reason.sharedTags.length === 0) return opening;
   const who = memberCount > 2 ? 'you all' : 'you both';
-  return `${opening} · ${who} like ${reason.sharedTags.slice(0, 2).join(' and ')}`;
+  // A tag that a member typed may be a name, so it keeps its capitals.
+  const likes = reason.sharedTags.map((tag) =>
+    COMMON_TAGS.includes(tag) ? tag.toLowerCase() : tag,
+  );
+  return `${opening} · ${who} like ${likes.slice(0, 2).join(' and ')}`;
 }

@@ -67,8 +67,10 @@ export function isUpcoming(match: Match, now: Instant): boolean {
   return match.state !== 'cancelled' && now < match.meetsAt;
 }
 
+export const FORMER_MEMBER = 'Former member';
+
 export function personIn(match: Match, userId: string): Person {
-  const { displayName = 'Former member', photoUrl = null } = match.cards[userId] ?? {};
+  const { displayName = FORMER_MEMBER, photoUrl = null } = match.cards[userId] ?? {};
   return { id: userId, displayName, photoUrl };
 }
 

@@ -35,7 +35,8 @@ function enlargeText() {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const keepsItsSize = element.closest('[aria-hidden=true], [role=tablist], [data-enlarged]');
     if (keepsItsSize) continue;
-    const scale = parseFloat(fontSize) >= 36 ? 1.25 : 2;
+    const growsLittle = parseFloat(fontSize) >= 36 || element.closest('header');
+    const scale = growsLittle ? 1.3 : 2;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
     element.dataset.enlarged = '';

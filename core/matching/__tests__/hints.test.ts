@@ -101,7 +101,7 @@ test('says when too little of the window is left', () => {
 });
 
 test.each([
-  [true, ['climbing'], 2, 'First time meeting · you both like climbing'],
+  [true, ['Climbing'], 2, 'First time meeting · you both like climbing'],
   [true, [], 2, 'First time meeting'],
   [false, ['jazz', 'tea', 'chess'], 3, 'Meeting again · you all like jazz and tea'],
 ])('says why a match came about: %#', (firstMeeting, sharedTags, memberCount, sentence) => {
