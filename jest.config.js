@@ -4,7 +4,7 @@ const shared = {
 };
 
 /** Packages that ship only ES modules, which Jest needs transformed. */
-const SERVER_ES_MODULES = ['jose', 'kdbush', 'geojson-vt', 'commander', 'fast-check'];
+const SERVER_ES_MODULES = ['jose', 'kdbush', 'geojson-vt', 'commander'];
 const PLAIN_ES_MODULES = [...SERVER_ES_MODULES, '@?firebase'];
 const PHONE_ES_MODULES = [
   '@?(jest-)?react-native[^/]*',

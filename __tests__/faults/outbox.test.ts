@@ -88,7 +88,7 @@ function startPhone(faults) {
 test('200 messages through dropped connections, lost answers and restarts arrive once, in order', async () => {
   const match = await server.addMatch([kim, lee]);
   const everyOtherAttempt = fc.option(fc.constantFrom(...Object.keys(FAULTS)), { freq: 2 });
-  const faults = await fc.sample(everyOtherAttempt, { seed: SEED, numRuns: 280 });
+  const faults = fc.sample(everyOtherAttempt, { seed: SEED, numRuns: 280 });
   const phone = startPhone(faults);
   const bodies = range(200).map((number) => `Message ${number}`);
 

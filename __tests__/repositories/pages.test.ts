@@ -10,9 +10,11 @@ import { matchPages } from '@/services/repositories/matches';
 import { messagePages } from '@/services/repositories/messages';
 
 async function readEveryPage({ latest, readAfter }) {
-  const { promise, resolve, reject } = Promise.withResolvers();
-  const stop = latest.watch(({ data, isCurrent }) => isCurrent && resolve(data), reject);
-  const pages = [await promise.finally(stop)];
+  let stop;
+  const first = new Promise((resolve, reject) => {
+    stop = latest.watch(({ data, isCurrent }) => isCurrent && resolve(data), reject);
+  });
+  const pages = [await first.finally(stop)];
   while (pages.at(-1).hasOlder) pages.push(await readAfter(pages.at(-1).items.at(-1)));
   return pages.flatMap(({ items }) => items);
 }

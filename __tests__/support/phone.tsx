@@ -92,6 +92,14 @@ globalThis.fetch = (...request) =>
     ? realFetch(...request)
     : Promise.reject(new TypeError('Network request failed'));
 
+/** A connection that is up but answers nothing, for as long as the work takes. */
+export async function withRepliesHeld(work: () => Promise<void>) {
+  const usualFetch = globalThis.fetch;
+  const done = Promise.resolve().then(work);
+  globalThis.fetch = (...request) => Promise.allSettled([done]).then(() => usualFetch(...request));
+  await done.finally(() => (globalThis.fetch = usualFetch));
+}
+
 beforeEach(async () => {
   // The emulators answer when they please, so updates can't all be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -47,8 +47,8 @@ describe.each([
   });
 });
 
-test('following the drawn rungs gives the stored result', async () => {
-  await forAnyLadder((ladder) => {
+test('following the drawn rungs gives the stored result', () => {
+  forAnyLadder((ladder) => {
     const drawing = layOutLadder(ladder, SIZE);
     ladder.assignments.forEach(({ role }, lane) => {
       expect(ladder.roles[followDrawing(drawing, lane)]).toBe(role);
@@ -56,8 +56,8 @@ test('following the drawn rungs gives the stored result', async () => {
   });
 });
 
-test('each coloured trail ends at the foot of the stored role', async () => {
-  await forAnyLadder((ladder) => {
+test('each coloured trail ends at the foot of the stored role', () => {
+  forAnyLadder((ladder) => {
     const { rails, wayFrom } = layOutLadder(ladder, SIZE);
     ladder.assignments.forEach(({ role }, lane) => {
       const { x2: x, y2: y } = rails[ladder.roles.indexOf(role)];
@@ -66,15 +66,15 @@ test('each coloured trail ends at the foot of the stored role', async () => {
   });
 });
 
-test('every role is reached once, by a member or by a free lane', async () => {
-  await forAnyLadder((ladder) => {
+test('every role is reached once, by a member or by a free lane', () => {
+  forAnyLadder((ladder) => {
     const reached = descentsOf(ladder).map(({ role }) => role);
     expect(reached.sort()).toEqual(ladder.roles);
   });
 });
 
-test('every gap between lanes has a rung', async () => {
-  await forAnyLadder(({ rungs, roles }) => {
+test('every gap between lanes has a rung', () => {
+  forAnyLadder(({ rungs, roles }) => {
     expect(new Set(rungs)).toEqual(new Set(range(roles.length - 1)));
   });
 });

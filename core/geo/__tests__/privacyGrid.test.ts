@@ -9,8 +9,8 @@ const anywhere = record({
   lng: double({ min: -180, max: 180, noNaN: true }),
 });
 
-test('snapping moves a position by less than a cell, anywhere on Earth', async () => {
-  await assert(
+test('snapping moves a position by less than a cell, anywhere on Earth', () => {
+  assert(
     property(anywhere, (position) => distanceM(position, snapToGrid(position)) < 250),
     { seed: 1 },
   );

@@ -108,10 +108,10 @@ test.each([
   expect(readCoordinates(text)).toBeNull();
 });
 
-test('reads back any coordinates that the app shows', async () => {
+test('reads back any coordinates that the app shows', () => {
   const degrees = (max) => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((n) => n / 1e6);
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.record({ lat: degrees(90), lng: degrees(180) }), (shown) => {
       const { position } = readCoordinates(formatCoordinates(shown));
       expect(distanceM(position, shown)).toBeLessThan(10);

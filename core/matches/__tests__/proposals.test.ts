@@ -128,11 +128,11 @@ test('a cancelled match takes no acceptance', () => {
   expect(() => afterAccepting(cancelled, by('kim', OPENING))).toThrow('has been cancelled');
 });
 
-test('a group is confirmed by its last acceptance and no sooner, in any order', async () => {
+test('a group is confirmed by its last acceptance and no sooner, in any order', () => {
   const start = afterProposingPlace(aMatchOf(['Kim', 'Lee', 'Oli']), NOKKA, by('kim'));
   const moves = [by('kim', OPENING), by('lee', OPENING), by('oli', OPENING), by('lee'), by('oli')];
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.shuffledSubarray(moves, { minLength: moves.length }), (order) => {
       expect(order.slice(0, -1).reduce(afterAccepting, start).state).toBe('proposed');
       expect(order.reduce(afterAccepting, start).state).toBe('confirmed');

@@ -72,33 +72,33 @@ describe.each([2, 3, 4])('in small pools for %i', (size) => {
   const assertOfPools = (check) =>
     fc.assert(fc.property(smallPools(size), check), { seed: 7, numRuns: 50 });
 
-  test('every group fits', async () => {
-    await assertOfPools((pool) => {
+  test('every group fits', () => {
+    assertOfPools((pool) => {
       expect(planGroups(pool, MONDAY_MORNING).every(fits)).toBe(true);
     });
   });
 
-  test('nobody sits at two tables', async () => {
-    await assertOfPools((pool) => {
+  test('nobody sits at two tables', () => {
+    assertOfPools((pool) => {
       const seated = planGroups(pool, MONDAY_MORNING).flat();
       expect(new Set(seated).size).toBe(seated.length);
     });
   });
 
-  test('no other seating is better by the order of preference', async () => {
-    await assertOfPools((pool) => {
+  test('no other seating is better by the order of preference', () => {
+    assertOfPools((pool) => {
       expect(scoreOf(planGroups(pool, MONDAY_MORNING), pool)).toEqual(bestScoreOf(pool));
     });
   });
 
-  test('the order in which slots were read changes nothing', async () => {
-    await assertOfPools((pool) => {
+  test('the order in which slots were read changes nothing', () => {
+    assertOfPools((pool) => {
       expect(seat({ ...pool, slots: pool.slots.toReversed() })).toEqual(seat(pool));
     });
   });
 
-  test('the closing search leaves no fitting group standing', async () => {
-    await assertOfPools((pool) => {
+  test('the closing search leaves no fitting group standing', () => {
+    assertOfPools((pool) => {
       const guests = guestsFrom(candidatesIn(pool), MONDAY_MORNING);
       const standing = difference(guests, [...tablesAmong(guests, size)].flat());
       expect(combinations(standing, size).filter(fits)).toHaveLength(0);

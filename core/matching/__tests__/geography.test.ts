@@ -49,14 +49,14 @@ function areasHolding({ lat, lng }, searches) {
   return searchAreas(searches).filter(({ from, to }) => from <= geohash && geohash < to);
 }
 
-test('the index finds a slot on the edge of the radius, anywhere on Earth', async () => {
-  await assertEverywhere(([own, edge]) => {
+test('the index finds a slot on the edge of the radius, anywhere on Earth', () => {
+  assertEverywhere(([own, edge]) => {
     expect(nearbyFinder([{ slot: { ...slot, ...edge } }])(own)).toHaveLength(1);
   });
 });
 
-test('exactly one query reads a slot on the edge of the radius, anywhere on Earth', async () => {
-  await assertEverywhere(([own, edge]) => {
+test('exactly one query reads a slot on the edge of the radius, anywhere on Earth', () => {
+  assertEverywhere(([own, edge]) => {
     expect(areasHolding(edge, [own, { ...own, radiusM: 200 }])).toHaveLength(1);
   });
 });

@@ -48,10 +48,10 @@ test('suggestions hold only the nearest branch of a chain', () => {
   expect(rankSuggestions(branches, HELSINKI)).toMatchObject([{ distanceM: 100 }]);
 });
 
-test('a venue is stored with the terms of every word that finds it', async () => {
+test('a venue is stored with the terms of every word that finds it', () => {
   const text = (maxLength) => fc.string({ unit: fc.constantFrom(...'aaÄb 교𠮷'), maxLength });
 
-  await fc.assert(
+  fc.assert(
     fc.property(text(12), fc.nat(8), fc.nat(8), (name, start, length) => {
       const venue = aVenue({ name });
       const typed = wordsOf([...name].slice(start, start + length).join(''));

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectGone, expectToSee, tap } from '@/__tests__/support/gestures';
-import { openApp, restartApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
+import {
+  openApp,
+  restartApp,
+  setAirplaneMode,
+  stage,
+  withRepliesHeld,
+} from '@/__tests__/support/phone';
 import { DAY } from '@/core/time/durations';
 import { formatDate } from '@/core/time/format';
 import { metresNorth } from '@/dev/testing/fixtures';
@@ -172,6 +178,17 @@ describe('Home', () => {
     await restartApp();
 
     await expectToSee('You have 2 open slots.');
+  });
+
+  test('paints from the cache before any reply', async () => {
+    await openWithMondays();
+    await expectToSee('You have 2 open slots.');
+
+    await withRepliesHeld(async () => {
+      await restartApp();
+
+      await expectToSee('You have 2 open slots.');
+    });
   });
 
   test('stops a repeat', async () => {
