@@ -9,6 +9,8 @@ import { createInboxPush } from '@/functions/src/notices/inboxPush';
 import type { Backend } from '@/functions/src/platform/backend';
 import { createSmtpMailer } from '@/functions/src/platform/mailer';
 
+import { retryLostLocks } from './retryLostLocks';
+
 /** The backend on the emulators and the local mailbox. */
 export function createLocalBackend(projectId = PROJECT_ID): Backend {
   // The Admin SDK takes the emulators' addresses from the environment alone.
@@ -17,6 +19,7 @@ export function createLocalBackend(projectId = PROJECT_ID): Backend {
 
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
+  retryLostLocks(db);
   return {
     db,
     auth: getAuth(app),
