@@ -25,7 +25,7 @@ function firebaseConfig(host: string) {
       ...addresses,
       firestore: { ...addresses.firestore, websocketPort: ports.firestoreSocket },
       ui: { enabled: false },
-      // Each server test has a project to itself.
+      // Each file of server tests has a project to itself.
       singleProjectMode: false,
     },
   };
