@@ -14,10 +14,16 @@ function triesFor(preference: Preference, guests: Guest[], seekerCount: number):
   return forAnyPool + preference.tries * Math.min(seekerCount, seatCount);
 }
 
+/** Whoever already sits with all their partners has no other table to try. */
+function hasChoice({ table, partners }: Guest): boolean {
+  return table === null || partners.length >= table.length;
+}
+
 /** Reshuffles the seating for one preference, at no cost to the ones before it. */
 export function improve(preference: Preference, guests: Guest[], size: number, dice: Dice): void {
   const atStake = PREFERENCES.slice(0, PREFERENCES.indexOf(preference) + 1);
-  let seekers = guests.filter(preference.couldGain);
+  const seeks = (guest: Guest) => hasChoice(guest) && preference.couldGain(guest);
+  let seekers = guests.filter(seeks);
   let triesLeft = (size - 1) * triesFor(preference, guests, seekers.length);
 
   while (seekers.length > 0) {
@@ -27,6 +33,6 @@ export function improve(preference: Preference, guests: Guest[], size: number, d
       involved.add(seeker);
       for (const moved of reshuffleAround(seeker, atStake, dice)) involved.add(moved);
     }
-    seekers = [...involved].filter(preference.couldGain);
+    seekers = [...involved].filter(seeks);
   }
 }

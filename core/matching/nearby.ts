@@ -1,22 +1,10 @@
 import KDBush from 'kdbush';
 
-import { EARTH_RADIUS_M, toDegrees, toRadians } from '@/core/geo/position';
+import { boxesAround } from '@/core/geo/bounds';
 import type { Instant } from '@/core/time/types';
 
 import type { PoolSlot } from './pool';
 import { slotsFit } from './rules';
-
-/** The boxes, as west, south, east and north, that hold a slot's circle: two at the date line. */
-function boxesAround({ lat, lng, radiusM }: PoolSlot): [number, number, number, number][] {
-  const height = toDegrees((radiusM + 1) / EARTH_RADIUS_M);
-  const [south, north] = [lat - height, lat + height];
-  // A degree of longitude is shortest at the edge nearest to the pole.
-  const width = height / Math.cos(toRadians(Math.min(90, Math.abs(lat) + height)));
-  if (width >= 180) return [[-180, south, 180, north]];
-
-  const centres = Math.abs(lng) + width < 180 ? [lng] : [lng, lng - Math.sign(lng) * 360];
-  return centres.map((centre) => [centre - width, south, centre + width, north]);
-}
 
 /** Indexes items by position. The result finds those within a slot's radius, and a few beyond. */
 export function nearbyFinder<Item extends { slot: PoolSlot }>(items: Item[]) {
@@ -26,8 +14,10 @@ export function nearbyFinder<Item extends { slot: PoolSlot }>(items: Item[]) {
 
   return (slot: PoolSlot): Item[] => {
     const found: Item[] = [];
-    for (const box of boxesAround(slot)) {
-      for (const position of index.range(...box)) found.push(items[position] as Item);
+    for (const { west, south, east, north } of boxesAround(slot, slot.radiusM)) {
+      for (const position of index.range(west, south, east, north)) {
+        found.push(items[position] as Item);
+      }
     }
     return found;
   };

@@ -1,6 +1,6 @@
-import { groupBy, sortBy } from 'es-toolkit';
-import { geohashQueryBounds, type GeohashRange } from 'geofire-common';
+import { groupBy, partition } from 'es-toolkit';
 
+import { boxesAround, enclosing, intersects, type Bounds } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
 import type { CalendarDate } from '@/core/time/types';
 
@@ -10,59 +10,43 @@ import { mealOf, type PoolSlot } from './pool';
 export type Search = Position &
   Pick<PoolSlot, 'date' | 'kind' | 'groupSize' | 'radiusM' | 'target' | 'companyId'>;
 
-/** What one query reads: a range of geohashes, on some dates. */
+/** A box to read, on some dates. */
 export type Area = Pick<Search, 'kind' | 'groupSize'> & {
   /** Null for the slots of every company. */
   companyId: string | null;
-  from: string;
-  to: string;
+  box: Bounds;
   dates: CalendarDate[];
 };
-
-type Cell = Omit<Area, 'dates'> & { date: CalendarDate };
-
-// The library can miss a point right at the radius, and at a few radii it skips a row of cells.
-// No two of those are 1% apart, so one of these margins always covers the circle.
-const RADIUS_MARGINS = [1.01, 1.02];
-
-// Around a pole it misses whole meridians, so a search there reads every cell.
-const POLAR_LATITUDE = 89.9;
-
-function rangesAround({ lat, lng, radiusM }: Search): GeohashRange[] {
-  if (Math.abs(lat) > POLAR_LATITUDE) return [['0', '~']];
-  return RADIUS_MARGINS.flatMap((margin) => geohashQueryBounds([lat, lng], radiusM * margin));
-}
 
 /** A slot for its own company fits no other company's, so those need not be read. */
 function onlyCompanyOf({ target, companyId }: Search): string | null {
   return target === 'company' ? companyId : null;
 }
 
-function cellsOf(search: Search): Cell[] {
-  const { date, kind, groupSize } = search;
-  const companyId = onlyCompanyOf(search);
-  return rangesAround(search).map(([from, to]) => ({ date, kind, groupSize, companyId, from, to }));
+function areasOf(search: Search): Area[] {
+  const { date, kind, groupSize, radiusM } = search;
+  const meal = { kind, groupSize, companyId: onlyCompanyOf(search), dates: [date] };
+  return boxesAround(search, radiusM).map((box) => ({ ...meal, box }));
 }
 
-function joinOverlapping(cells: Cell[]): Cell[] {
-  const joined: Cell[] = [];
-  for (const cell of sortBy(cells, ['from'])) {
-    const last = joined.at(-1);
-    if (!last || last.to < cell.from) joined.push({ ...cell });
-    else if (last.to < cell.to) last.to = cell.to;
-  }
-  return joined;
+/** Adds an area to some that don't overlap, as one with all those that it reaches into. */
+function joinedWith(areas: Area[], area: Area): Area[] {
+  const [reached, others] = partition(areas, ({ box }) => intersects(box, area.box));
+  if (reached.length === 0) return [...others, area];
+  return joinedWith(others, { ...area, box: enclosing([area, ...reached].map(({ box }) => box)) });
 }
 
 /** The areas that cover the searches. Those of one meal and company don't overlap. */
 export function searchAreas(searches: Search[]): Area[] {
   const byMeal = groupBy(searches, (search) => [mealOf(search), onlyCompanyOf(search)].join());
-  const cells = Object.values(byMeal).flatMap((same) => joinOverlapping(same.flatMap(cellsOf)));
+  const daily = Object.values(byMeal).flatMap((same) =>
+    same.flatMap(areasOf).reduce(joinedWith, []),
+  );
 
   const areas = new Map<string, Area>();
-  for (const { date, ...cell } of cells) {
-    const key = Object.values(cell).join(' ');
-    areas.set(key, { ...cell, dates: [...(areas.get(key)?.dates ?? []), date] });
+  for (const { dates, ...place } of daily) {
+    const key = JSON.stringify(place);
+    areas.set(key, { ...place, dates: [...(areas.get(key)?.dates ?? []), ...dates] });
   }
   return [...areas.values()];
 }

@@ -1,4 +1,5 @@
 import {
+  differenceInCalendarDays,
   eachWeekOfInterval,
   endOfMonth,
   formatISO,
@@ -41,6 +42,16 @@ export function datesAhead(
   return range(firstDay, firstDay + DAYS_AHEAD)
     .map((days) => daysAfter(clock.date, days))
     .filter((date) => weekdays.includes(weekdayOf(date)));
+}
+
+/** The first and the last of some dates, and the other workdays between those two. */
+export function spanOf(dates: CalendarDate[]) {
+  const first = dates.reduce((a, b) => (a < b ? a : b));
+  const last = dates.reduce((a, b) => (a > b ? a : b));
+  const skipped = range(differenceInCalendarDays(parseISO(last), parseISO(first)))
+    .map((days) => daysAfter(first, days))
+    .filter((date) => !dates.includes(date) && WEEKDAYS.includes(weekdayOf(date)));
+  return { first, last, skipped };
 }
 
 /** Monday to Friday of each week that has one of those days in the month. */

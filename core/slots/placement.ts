@@ -4,7 +4,7 @@ import { geohashForLocation } from 'geofire-common';
 
 import type { Repeat, Slot } from '@/core/model/slot';
 import type { Spot, User } from '@/core/model/user';
-import type { Instant } from '@/core/time/types';
+import type { CalendarDate, Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
 import { dateAt, instantAt, timeAt } from '@/core/time/zones';
 
@@ -36,23 +36,29 @@ export function placement(
   };
 }
 
-/** The open slots that a series asks for in the next 14 days. */
+/** The dates on which a series asks for a slot in the next 14 days. */
+export function datesOf(series: Series, owner: User & Spot, now: Instant): CalendarDate[] {
+  const { settings, weekdays, skippedDates } = series;
+  return datesAhead(weekdays, settings.startTime, clockAt(owner, now)).filter(
+    (date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away),
+  );
+}
+
+/** An open slot for each of those dates. */
 export function slotsAhead(series: Series, owner: User & Spot, now: Instant): Slot[] {
-  const { id: seriesId, settings, weekdays, skippedDates } = series;
-  return datesAhead(weekdays, settings.startTime, clockAt(owner, now))
-    .filter((date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away))
-    .map((date) => ({
-      ...settings,
-      ...placement({ ...settings, date }, owner),
-      id: `${seriesId}_${date}`,
-      userId: owner.id,
-      seriesId,
-      date,
-      state: 'open',
-      matchId: null,
-      dueAt: now,
-      createdAt: now,
-    }));
+  const { id: seriesId, settings } = series;
+  return datesOf(series, owner, now).map((date) => ({
+    ...settings,
+    ...placement({ ...settings, date }, owner),
+    id: `${seriesId}_${date}`,
+    userId: owner.id,
+    seriesId,
+    date,
+    state: 'open',
+    matchId: null,
+    dueAt: now,
+    createdAt: now,
+  }));
 }
 
 export function nextRenewalAt(spot: Spot, now: Instant): Instant {

@@ -12,7 +12,7 @@ import { beginDeletion } from '@/functions/src/account/deletions';
 import { messagesIn } from '@/functions/src/chat/messages';
 import { questionsIn } from '@/functions/src/games/collections';
 import { QUESTIONS } from '@/functions/src/games/questions';
-import { openBatch } from '@/functions/src/matching/batches';
+import { matchBatchesIn, newBatch } from '@/functions/src/matching/batches';
 import { emailOnce } from '@/functions/src/notices/emails';
 import { usersIn } from '@/functions/src/platform/collections';
 import { repeatsIn } from '@/functions/src/slots/ownSlots';
@@ -104,7 +104,7 @@ const STORIES: Record<string, Story> = {
   },
 
   matcherWasKilled: ({ backend, matchId }) => [
-    () => openBatch(backend, { batchId: matchId, deadline: MONDAY_MORNING }),
+    () => storeAll(matchBatchesIn(backend.db), [newBatch(matchId, MONDAY_MORNING)]),
   ],
 };
 

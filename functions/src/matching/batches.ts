@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { DAY, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
@@ -15,17 +17,18 @@ export type MatchBatch = Expiring & {
 export const matchBatchesIn = collection<MatchBatch>('matchBatches');
 
 /** One run of the matcher. After its deadline it books no more, and leaves the rest due. */
-export type Run = { batchId: string; deadline: Instant; isBatchOpen: boolean; failures: unknown[] };
+export type Run = {
+  deadline: Instant;
+  /** Stores the run's batch when it is first called, and gives its id. */
+  openBatch: () => Promise<string>;
+  failures: unknown[];
+};
 
 // For a booking that began just before the deadline.
 const GRACE = 2 * MINUTE;
 
-/** Comes before the run's first booking, so that no match is without a batch to announce it. */
-export async function openBatch({ db, now }: Backend, run: Run): Promise<void> {
-  if (run.isBatchOpen) return;
-  const batch = { id: run.batchId, closesAt: run.deadline + GRACE, ...expiringAt(now() + 7 * DAY) };
-  await matchBatchesIn(db).doc(batch.id).set(batch);
-  run.isBatchOpen = true;
+export function newBatch(id: string, deadline: Instant): MatchBatch {
+  return { id, closesAt: deadline + GRACE, ...expiringAt(deadline + 7 * DAY) };
 }
 
 /** Does the work as one run, and closes its batch even if it then failed. */
@@ -36,11 +39,18 @@ export async function inOneRun(
 ): Promise<void> {
   const batch = matchBatchesIn(db).doc();
   const deadline = now() + timeBudget;
-  const run: Run = { batchId: batch.id, deadline, isBatchOpen: false, failures: [] };
+  let isBatchOpen = false;
+  const openBatch = once(async () => {
+    await batch.set(newBatch(batch.id, deadline));
+    isBatchOpen = true;
+    return batch.id;
+  });
+  const run: Run = { deadline, openBatch, failures: [] };
+
   try {
     await work(run);
   } finally {
-    if (run.isBatchOpen) await batch.update({ closesAt: null });
+    if (isBatchOpen) await batch.update({ closesAt: null });
   }
   if (run.failures.length > 0) throw new AggregateError(run.failures, 'Some bookings failed.');
 }

@@ -16,7 +16,8 @@ import { dataOf } from '@/functions/src/platform/documents';
 import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
 import { requireSpot } from '@/functions/src/slots/ownSlots';
 
-import { readSlotsNear, readOwners } from './readPool';
+import { readOwners } from './readOwners';
+import { readSlotsNear } from './readSlotsNear';
 
 const message = 'You’ve checked a lot just now. Try again in a few minutes.';
 const COUNT_LIMIT: RateLimit = { name: 'countFits', uses: 40, per: 10 * MINUTE, message };

@@ -1,11 +1,21 @@
 import { chunk, flatMapAsync } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
+import type { Bounds } from '@/core/geo/bounds';
+import type { Position } from '@/core/geo/position';
 import { dataOf } from '@/functions/src/platform/documents';
 
 /** Splits values into lists that are short enough for one Firestore filter. */
 export function filterLists<Value>(values: Value[]): Value[][] {
   return chunk(values, 30);
+}
+
+export function within<Doc extends Position>(query: Query<Doc>, bounds: Bounds): Query<Doc> {
+  return query
+    .where('lat', '>=', bounds.south)
+    .where('lat', '<=', bounds.north)
+    .where('lng', '>=', bounds.west)
+    .where('lng', '<=', bounds.east);
 }
 
 export function readQueries<Doc>(queries: Query<Doc>[], tx?: Transaction): Promise<Doc[]> {

@@ -6,6 +6,7 @@ import type { Position } from '@/core/geo/position';
 import type { Venue } from '@/core/model/venue';
 import { SEARCH_REACH_M } from '@/core/venues/rank';
 import { dataOf } from '@/functions/src/platform/documents';
+import { within } from '@/functions/src/platform/queries';
 
 import { venuesIn } from './venues';
 
@@ -16,13 +17,7 @@ const FINEST_STEP_M = 25;
 type Search = { db: Firestore; center: Position; term: string };
 
 function venuesWithin({ db, center, term }: Search, reachM: number) {
-  const { west, south, east, north } = boundsAround(center, reachM);
-  return venuesIn(db)
-    .where('terms', 'array-contains', term)
-    .where('lat', '>=', south)
-    .where('lat', '<=', north)
-    .where('lng', '>=', west)
-    .where('lng', '<=', east);
+  return within(venuesIn(db).where('terms', 'array-contains', term), boundsAround(center, reachM));
 }
 
 async function countWithin(search: Search, reachM: number): Promise<number> {

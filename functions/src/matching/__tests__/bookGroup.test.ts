@@ -14,7 +14,7 @@ beforeEach(async () => {
   group = candidatesIn({ slots, users: [kim, lee], blocks: [], meetings: [] });
 });
 
-const book = () => bookGroup(server.backend, group, 'batch');
+const book = () => bookGroup(server.backend, group, { openBatch: async () => 'batch' });
 const write = (path, fields) => server.backend.db.doc(path).set(fields, { merge: true });
 
 test('books a group for which nothing has changed', async () => {
@@ -46,10 +46,13 @@ test.each([
   ['erased', (slot) => slot.delete()],
 ])('books nothing if a slot is %s in the middle of the booking', async (_, change) => {
   const { db } = server.backend;
-  jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (booking) => {
-    await change(db.doc(`slots/${kimsSlot.id}`));
-    return db.runTransaction(booking);
-  });
+  jest.spyOn(db, 'runTransaction').mockImplementationOnce((booking) =>
+    db.runTransaction(async (tx) => {
+      const isReadyToCommit = await booking(tx);
+      await change(db.doc(`slots/${kimsSlot.id}`));
+      return isReadyToCommit;
+    }),
+  );
 
   expect(await book()).toBe(false);
   expect(await server.list('matches')).toEqual([]);

@@ -129,6 +129,34 @@ test('of two meals on one date, only one is a first meeting', async () => {
   expect(matches.map(({ reason }) => reason.firstMeeting).sort()).toEqual([false, true]);
 });
 
+describe('a glimpse from before the save', () => {
+  let own, other;
+
+  beforeEach(async () => {
+    [own, other] = await Promise.all((await addMembers(2)).map((one) => server.addSlot(one)));
+  });
+
+  test('is enough to book the slot that it shows', async () => {
+    await matchSlots(server.backend, [own], [other]);
+
+    expect((await matchOf(own)).slotIds).toContain(other.id);
+  });
+
+  test('hides no slot that came after it', async () => {
+    await matchSlots(server.backend, [own], [aSlot(aUser(metresNorth(800)))]);
+
+    expect((await matchOf(own)).slotIds).toContain(other.id);
+  });
+
+  test('gives way to another partner when its slot has been taken since', async () => {
+    const taken = await server.addSlot(await server.addMember(), { state: 'matched' });
+
+    await matchSlots(server.backend, [own], [{ ...taken, state: 'open' }]);
+
+    expect((await matchOf(own)).slotIds).toContain(other.id);
+  });
+});
+
 test('a run that books nothing makes no batch', async () => {
   await post(await server.addMember());
 

@@ -87,3 +87,9 @@ test('a member without a spot is asked for one', async () => {
 
   await expect(post(newcomer)).rejects.toThrow('Set your spot first.');
 });
+
+test('two colleagues who post at the same moment are matched without a sweep', async () => {
+  await Promise.all([post(kim), post(lee)]);
+
+  expect(await server.list('matches')).toHaveLength(2);
+});

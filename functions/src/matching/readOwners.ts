@@ -1,34 +1,13 @@
-import { uniq, uniqBy } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import { uniq } from 'es-toolkit';
 
-import { searchAreas, type Search } from '@/core/matching/searchAreas';
 import type { Slot } from '@/core/model/slot';
 import { hasSpot, type Spot, type User } from '@/core/model/user';
 import type { Backend } from '@/functions/src/platform/backend';
-import { blocksIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
+import { blocksIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
 import { filterLists, readQueries } from '@/functions/src/platform/queries';
 
 import { readMeetings } from './meetings';
-
-/** The open slots in the cells that the searches touch, which reach somewhat past their radii. */
-export async function readSlotsNear(db: Firestore, searches: Search[]): Promise<Slot[]> {
-  const queries = searchAreas(searches).flatMap(
-    ({ companyId, kind, groupSize, dates, from, to }) => {
-      const slots = companyId ? slotsIn(db).where('companyId', '==', companyId) : slotsIn(db);
-      return filterLists(dates).map((someDates) =>
-        slots
-          .where('state', '==', 'open')
-          .where('kind', '==', kind)
-          .where('groupSize', '==', groupSize)
-          .where('date', 'in', someDates)
-          .where('geohash', '>=', from)
-          .where('geohash', '<', to),
-      );
-    },
-  );
-  return uniqBy(await readQueries(queries), ({ id }) => id);
-}
 
 /** A member who was removed and restored has no spot until they set one again. */
 export function canBeSeated(user: User): user is User & Spot {

@@ -1,0 +1,40 @@
+import { server } from '@/__tests__/support/server';
+import { daysAfter } from '@/core/time/wallClock';
+import { aSlot, aUser, metresNorth, MONDAY } from '@/dev/testing/fixtures';
+
+import { readSlotsNear } from '../readSlotsNear';
+
+const NEXT_MONDAY = daysAfter(MONDAY, 7);
+
+const readOn = (dates) =>
+  readSlotsNear(
+    server.backend.db,
+    dates.map((date) => aSlot(aUser(), { date })),
+  );
+
+test('reads the slots of each date that is asked for', async () => {
+  const dates = [NEXT_MONDAY, MONDAY, daysAfter(MONDAY, 2)];
+  await Promise.all(dates.map((date) => server.addSlot(aUser(), { date })));
+
+  expect(await readOn(dates)).toHaveLength(3);
+});
+
+test('reads dates with more days between them than one filter can skip', async () => {
+  const slot = await server.addSlot(aUser(), { date: daysAfter(MONDAY, 28) });
+
+  expect(await readOn([MONDAY, slot.date])).toEqual([slot]);
+});
+
+test.each([
+  ['on a day in between', {}, { date: daysAfter(MONDAY, 2) }],
+  ['on a later day', {}, { date: daysAfter(MONDAY, 8) }],
+  ['just past the radius', metresNorth(510), {}],
+  ['of another company', { companyId: 'globex' }, {}],
+  ['of another kind', {}, { kind: 'coffee' }],
+  ['for another group size', {}, { groupSize: 3 }],
+  ['that is matched', {}, { state: 'matched' }],
+])('reads no slot %s', async (_, owner, fields) => {
+  await server.addSlot(aUser(owner), fields);
+
+  expect(await readOn([MONDAY, NEXT_MONDAY])).toEqual([]);
+});
