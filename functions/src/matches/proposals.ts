@@ -13,7 +13,7 @@ import { Refusal } from '@/core/refusal';
 import { MINUTE } from '@/core/time/durations';
 import { messagesIn, postMessage } from '@/functions/src/chat/messages';
 import type { Backend } from '@/functions/src/platform/backend';
-import { memberCall } from '@/functions/src/platform/calls';
+import { memberCall, memberTransaction } from '@/functions/src/platform/calls';
 import { matchesIn } from '@/functions/src/platform/collections';
 import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
 import { venuesIn } from '@/functions/src/venues/venues';
@@ -92,11 +92,10 @@ export const proposePlace = memberCall('proposePlace', async (backend, member, i
   );
 });
 
-export const acceptProposal = memberCall(
+export const acceptProposal = memberTransaction(
   'acceptProposal',
-  ({ db, now }, { id: userId }, { matchId, proposalId }) =>
-    db.runTransaction(async (tx) => {
-      const match = await readOwnMatch(tx, db, { matchId, userId });
-      savePlan(tx, db, match, afterAccepting(match, { userId, proposalId, now: now() }));
-    }),
+  async (tx, { db, now }, { userId, matchId, proposalId }) => {
+    const match = await readOwnMatch(tx, db, { matchId, userId });
+    savePlan(tx, db, match, afterAccepting(match, { userId, proposalId, now: now() }));
+  },
 );

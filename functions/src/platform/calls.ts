@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { contracts, type CallName, type CallOutput, type ParsedInput } from '@/core/calls';
 import type { User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
@@ -55,13 +57,42 @@ export function accountCall<Name extends CallName>(
     run(backend, requireSignedIn(userId), parseInput(name, data));
 }
 
-/** A call for members. It reads membership live, because a token outlives a removal. */
+/** Membership is read live, because a token outlives a removal. */
+async function readMember({ db }: Backend, userId: string): Promise<User> {
+  return requireActive((await usersIn(db).doc(userId).get()).data());
+}
+
+/** A call for members. */
 export function memberCall<Name extends CallName>(
   name: Name,
   run: (backend: Backend, member: User, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
 ): Handler<Name> {
-  return async (backend, { userId, data }) => {
-    const user = await usersIn(backend.db).doc(requireSignedIn(userId)).get();
-    return run(backend, requireActive(user.data()), parseInput(name, data));
+  return async (backend, { userId, data }) =>
+    run(backend, await readMember(backend, requireSignedIn(userId)), parseInput(name, data));
+}
+
+/**
+ * A call for members that is one transaction. Membership is read beside its first reads, which
+ * saves a round trip, so `run` must change nothing but through `tx`.
+ */
+export function memberTransaction<Name extends CallName>(
+  name: Name,
+  run: (
+    tx: Transaction,
+    backend: Backend,
+    input: ParsedInput<Name> & { userId: string },
+  ) => Promise<CallOutput<Name>>,
+): Handler<Name> {
+  return async (backend, request) => {
+    const userId = requireSignedIn(request.userId);
+    const work = async (tx: Transaction) =>
+      run(tx, backend, { ...parseInput(name, request.data), userId });
+
+    return backend.db.runTransaction(async (tx) => {
+      const [member, reply] = await Promise.allSettled([readMember(backend, userId), work(tx)]);
+      if (member.status === 'rejected') throw member.reason;
+      if (reply.status === 'rejected') throw reply.reason;
+      return reply.value;
+    });
   };
 }

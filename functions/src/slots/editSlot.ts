@@ -7,7 +7,7 @@ import { settingsOf } from '@/core/slots/draft';
 import { openInSeries } from '@/core/slots/listing';
 import { clashingDates } from '@/core/slots/overlap';
 import { placement } from '@/core/slots/placement';
-import { memberCall } from '@/functions/src/platform/calls';
+import { memberCall, memberTransaction } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 
 import { readCurrentSlots, readOwnerAndSlots, repeatsIn } from './ownSlots';
@@ -62,11 +62,11 @@ export const editSlot = memberCall('editSlot', (backend, member, input) => {
   });
 });
 
-export const deleteSlot = memberCall('deleteSlot', (backend, member, { slotId, scope }) => {
-  const { db } = backend;
-
-  return db.runTransaction(async (tx) => {
-    const stored = await readCurrentSlots(tx, backend, member.id);
+export const deleteSlot = memberTransaction(
+  'deleteSlot',
+  async (tx, backend, { userId, slotId, scope }) => {
+    const { db } = backend;
+    const stored = await readCurrentSlots(tx, backend, userId);
     const chosen = findSlot(stored, slotId);
     if (chosen.state === 'matched') throw new Refusal('failed-precondition', JUST_MATCHED);
 
@@ -74,5 +74,5 @@ export const deleteSlot = memberCall('deleteSlot', (backend, member, { slotId, s
       tx.update(slotsIn(db).doc(id), DELETED);
     }
     if (scope === 'series') tx.delete(repeatsIn(db).doc(chosen.seriesId));
-  });
-});
+  },
+);
