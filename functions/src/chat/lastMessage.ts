@@ -3,7 +3,6 @@ import { isEqual } from 'es-toolkit';
 import type { Match } from '@/core/model/match';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
-import { dataOf } from '@/functions/src/platform/documents';
 
 import { messagesIn, type StoredMessage } from './messages';
 
@@ -23,8 +22,12 @@ export function keepLastMessage({ db }: Backend, matchId: string): Promise<void>
   return db.runTransaction(async (tx) => {
     const match = (await tx.get(matchRef)).data();
     // Read outside the transaction, which would otherwise hold up the members' next messages.
-    const [newest] = dataOf(await newestFirst.limit(1).get());
-    const lastMessage = newest ? summaryOf(newest) : null;
-    if (match && !isEqual(match.lastMessage, lastMessage)) tx.update(matchRef, { lastMessage });
+    const [newest] = (await newestFirst.limit(1).get()).docs;
+    const lastMessage = newest ? summaryOf(newest.data()) : null;
+    if (!match || isEqual(match.lastMessage, lastMessage)) return;
+
+    // Locks this one message: erased now, its event could pass before the copy is there to remove.
+    const isErased = newest && !(await tx.get(newest.ref)).exists;
+    if (!isErased) tx.update(matchRef, { lastMessage });
   });
 }

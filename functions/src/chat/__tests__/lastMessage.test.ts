@@ -1,3 +1,5 @@
+import { Query } from 'firebase-admin/firestore';
+
 import { server } from '@/__tests__/support/server';
 import { addTexts } from '@/dev/testing/messages';
 import { keepLastMessage } from '@/functions/src/chat/lastMessage';
@@ -33,6 +35,17 @@ test('an erased message leaves no copy in the match', async () => {
   await messagesIn(server.backend.db, match.id).doc(id).delete();
 
   expect(await lastMessage()).toMatchObject({ body: 'Ramen?' });
+});
+
+test('a message that is erased just after it was found is not copied', async () => {
+  await addTexts(server.backend.db, match, [[kim, 'Ramen?']]);
+  jest.spyOn(Query.prototype, 'get').mockImplementationOnce(async function () {
+    const found = await this.get();
+    await found.docs[0].ref.delete();
+    return found;
+  });
+
+  expect(await lastMessage()).toBeNull();
 });
 
 test('a long message is cut between characters', async () => {
