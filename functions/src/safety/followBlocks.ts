@@ -1,4 +1,3 @@
-import { union } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import { BLOCK_SETTLES_AFTER, blockId, type Block } from '@/core/model/block';
@@ -9,40 +8,41 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, usersIn } from '@/functions/src/platform/collections';
 import { expiringAt } from '@/functions/src/platform/documents';
 import { onWrite } from '@/functions/src/platform/feature';
-import { endMatch } from '@/functions/src/slots/cancelMatch';
-import { readUpcomingMatches } from '@/functions/src/slots/leaveMatches';
+import { leaveMatches, readUpcomingMatches } from '@/functions/src/slots/leaveMatches';
 import { markOpenSlotsDue } from '@/functions/src/slots/markDue';
 
 import { endingsIn, moveBlock } from './blocks';
 
 type Pair = Pick<Block, 'blockerId' | 'blockedId'>;
 
-/** Records which matches the block has to end, and returns them, or null if it is lifted. */
-function noteEndings(backend: Backend, { blockerId, blockedId }: Pair): Promise<string[] | null> {
+/** Ends the upcoming matches of the two, and keeps a record of them in case the block is lifted. */
+function enforceBlock(
+  backend: Backend,
+  { blockerId, blockedId }: Pair,
+): Promise<'stands' | 'lifted'> {
   const { db } = backend;
   const id = blockId(blockerId, blockedId);
 
   return db.runTransaction(async (tx) => {
     const block = (await tx.get(blocksIn(db).doc(id))).data();
-    if (!block) return null;
+    if (!block) return 'lifted';
 
     const successorId = (await tx.get(formerMembersIn(db).doc(blockedId))).data()?.successorId;
     if (successorId) {
       moveBlock(tx, db, block, successorId);
-      return [];
+      return 'stands';
     }
 
     const upcoming = await readUpcomingMatches(tx, backend, blockerId);
-    const sharedIds = upcoming
-      .filter(({ memberIds }) => memberIds.includes(blockedId))
-      .map((match) => match.id);
-    if (sharedIds.length === 0) return [];
+    const matches = upcoming.filter(({ memberIds }) => memberIds.includes(blockedId));
+    if (matches.length === 0) return 'stands';
 
     const ending = await tx.get(endingsIn(db).doc(id));
-    const matchIds = union(ending.data()?.matchIds ?? [], sharedIds);
+    await leaveMatches(tx, backend, { matches, leaverId: blockerId });
+    const matchIds = [...(ending.data()?.matchIds ?? []), ...matches.map((match) => match.id)];
     const settlesAt = backend.now() + BLOCK_SETTLES_AFTER;
     tx.set(ending.ref, { blockerId, matchIds, settlesAt, ...expiringAt(settlesAt) });
-    return sharedIds;
+    return 'stands';
   });
 }
 
@@ -69,17 +69,10 @@ export const followBlocks = onWrite<Block<Timestamp>>(
   'blocks/{blockId}',
   async (backend, { before, after }) => {
     const pair = after ?? before;
-    if (!pair) return;
+    if (!pair || (await enforceBlock(backend, pair)) === 'stands') return;
 
-    const matchIds = await noteEndings(backend, pair);
-    if (matchIds) {
-      for (const matchId of matchIds) {
-        await endMatch(backend, { matchId, leaverId: pair.blockerId, counts: false });
-      }
-    } else {
-      await countEndedMatches(backend, pair);
-      // Looking at the blocker's slots is enough to find the other's, which stay untouched.
-      await markOpenSlotsDue(backend, pair.blockerId);
-    }
+    await countEndedMatches(backend, pair);
+    // Looking at the blocker's slots is enough to find the other's, which stay untouched.
+    await markOpenSlotsDue(backend, pair.blockerId);
   },
 );

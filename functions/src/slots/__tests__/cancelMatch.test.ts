@@ -2,7 +2,7 @@ import { server } from '@/__tests__/support/server';
 import { DAY } from '@/core/time/durations';
 import { metresNorth } from '@/dev/testing/fixtures';
 import { SEOUL } from '@/dev/testing/slots';
-import { withdrawMember } from '@/functions/src/slots/cancelMatch';
+import { withdrawMember } from '@/functions/src/slots/withdrawMember';
 
 import { kim, lee, post, slotsOf, statesOf } from './support';
 
