@@ -48,10 +48,12 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
   if (!deletion) return;
 
   await clearOut(backend, userId);
-  await leaveChats(backend, userId, deletion.erasesMessages);
-  await forgetRater(db, userId);
-  await forgetReporter(db, userId);
-  await eraseOwnRecords(db, userId);
+  await Promise.all([
+    leaveChats(backend, userId, deletion.erasesMessages),
+    forgetRater(db, userId),
+    forgetReporter(db, userId),
+    eraseOwnRecords(db, userId),
+  ]);
   await deleteAuthUser(backend, userId);
 
   await db.runTransaction(async (tx) => {

@@ -4,6 +4,8 @@ const PAGE_SIZE = 250;
 
 export async function deleteAll<Doc>(query: Query<Doc>): Promise<void> {
   const { docs } = await query.select().limit(PAGE_SIZE).get();
+  if (docs.length === 0) return;
+
   const batch = query.firestore.batch();
   docs.forEach(({ ref }) => batch.delete(ref));
   await batch.commit();
