@@ -1,10 +1,10 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, omit, partition } from 'es-toolkit';
 
 import { boxesAround, enclosing, intersects, type Bounds } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
 import type { CalendarDate } from '@/core/time/types';
 
-import { mealOf, type PoolSlot } from './pool';
+import type { PoolSlot } from './pool';
 
 /** Where to look for slots of one date, kind and size. */
 export type Search = Position &
@@ -12,21 +12,19 @@ export type Search = Position &
 
 /** A box to read, on some dates. */
 export type Area = Pick<Search, 'kind' | 'groupSize'> & {
-  /** Null for the slots of every company. */
+  /** Null for the slots that are open to all, of whatever company. */
   companyId: string | null;
   box: Bounds;
   dates: CalendarDate[];
 };
 
-/** A slot for its own company fits no other company's, so those need not be read. */
-function onlyCompanyOf({ target, companyId }: Search): string | null {
-  return target === 'company' ? companyId : null;
-}
-
+/** Another company's slots can fit only if both sides are open to all. */
 function areasOf(search: Search): Area[] {
-  const { date, kind, groupSize, radiusM } = search;
-  const meal = { kind, groupSize, companyId: onlyCompanyOf(search), dates: [date] };
-  return boxesAround(search, radiusM).map((box) => ({ ...meal, box }));
+  const { date, kind, groupSize, radiusM, target } = search;
+  const companyIds = target === 'open' ? [search.companyId, null] : [search.companyId];
+  return boxesAround(search, radiusM).flatMap((box) =>
+    companyIds.map((companyId) => ({ kind, groupSize, companyId, box, dates: [date] })),
+  );
 }
 
 /** Adds an area to some that don't overlap, as one with all those that it reaches into. */
@@ -38,10 +36,8 @@ function joinedWith(areas: Area[], area: Area): Area[] {
 
 /** The areas that cover the searches. Those of one meal and company don't overlap. */
 export function searchAreas(searches: Search[]): Area[] {
-  const byMeal = groupBy(searches, (search) => [mealOf(search), onlyCompanyOf(search)].join());
-  const daily = Object.values(byMeal).flatMap((same) =>
-    same.flatMap(areasOf).reduce(joinedWith, []),
-  );
+  const byMeal = groupBy(searches.flatMap(areasOf), (area) => JSON.stringify(omit(area, ['box'])));
+  const daily = Object.values(byMeal).flatMap((same) => same.reduce(joinedWith, []));
 
   const areas = new Map<string, Area>();
   for (const { dates, ...place } of daily) {

@@ -20,7 +20,9 @@ function onDates(slots: Query<Slot>, dates: CalendarDate[]): Query<Slot> {
 }
 
 function queriesOf(db: Firestore, { companyId, kind, groupSize, box, dates }: Area) {
-  const slots = companyId ? slotsIn(db).where('companyId', '==', companyId) : slotsIn(db);
+  const slots = companyId
+    ? slotsIn(db).where('companyId', '==', companyId)
+    : slotsIn(db).where('target', '==', 'open');
   const ofMeal = onDates(slots, dates)
     .where('state', '==', 'open')
     .where('kind', '==', kind)

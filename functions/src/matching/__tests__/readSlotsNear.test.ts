@@ -25,6 +25,17 @@ test('reads dates with more days between them than one filter can skip', async (
   expect(await readOn([MONDAY, slot.date])).toEqual([slot]);
 });
 
+test('a search that is open to all reads, of other companies, only what is open too', async () => {
+  const stranger = aUser({ companyId: 'globex' });
+  const colleagues = await server.addSlot(aUser());
+  const open = await server.addSlot(stranger, { target: 'open' });
+  await server.addSlot(stranger);
+
+  const found = await readSlotsNear(server.backend.db, [aSlot(aUser(), { target: 'open' })]);
+
+  expect(found).toEqual([colleagues, open]);
+});
+
 test.each([
   ['on a day in between', {}, { date: daysAfter(MONDAY, 2) }],
   ['on a later day', {}, { date: daysAfter(MONDAY, 8) }],
