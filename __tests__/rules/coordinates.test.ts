@@ -8,7 +8,7 @@ import { snapToGrid } from '@/core/geo/privacyGrid';
 import { metresNorth, MONDAY } from '@/dev/testing/fixtures';
 import { addVenues } from '@/dev/testing/venues';
 import { keepDirectory } from '@/functions/src/company/directory';
-import { announceBatch, announceMatch } from '@/functions/src/notices/announce';
+import { announceBatch, announceMessage } from '@/functions/src/notices/announce';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
 
 const KIMS_SPOT = { lat: 60.171234, lng: 24.941812 };
@@ -85,8 +85,9 @@ describe('Kim’s coordinates', () => {
     const { db, now } = server.backend;
     const backend = { ...server.backend, push: createInboxPush(db, now) };
     for (const after of await server.list('matchBatches')) await announceBatch(backend, { after });
-    for (const after of await server.list('matches')) {
-      await announceMatch(backend, { before: { ...after, state: 'proposed' }, after });
+    for (const { id } of await server.list('matches')) {
+      const messages = await server.list(`matches/${id}/messages`);
+      for (const after of messages) await announceMessage(backend, { after });
     }
   }
 

@@ -7,7 +7,6 @@ import { themedStyles } from '@/constants/theme';
 import { space } from '@/constants/tokens';
 
 const EVENTS = {
-  matched: { icon: 'sparkles', tone: 'primary' },
   confirmed: { icon: 'checkmark-circle', tone: 'success' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
 } as const;

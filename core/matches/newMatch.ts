@@ -2,7 +2,7 @@ import { invariant } from 'es-toolkit';
 
 import { snappedMidpoint } from '@/core/geo/privacyGrid';
 import type { Company } from '@/core/model/company';
-import type { Match, MemberCard } from '@/core/model/match';
+import { OPENING_PROPOSAL_ID, type Match, type MemberCard } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { nameKey } from '@/core/text/tidy';
@@ -54,7 +54,7 @@ export function newMatch({ id, batchId, seats, window, firstMeeting, now }: Book
     timeZone,
     window: { startTime, endTime: timeAt(endsAt, timeZone), startsAt, endsAt },
     midpoint: snappedMidpoint(seats.map(({ slot }) => slot)),
-    timeProposal: { id: 'opening-time', choice: startTime, acceptedBy: [] },
+    timeProposal: { id: OPENING_PROPOSAL_ID, choice: startTime, acceptedBy: [] },
     placeProposal: null,
     meetTime: null,
     meetsAt: endsAt,

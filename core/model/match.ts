@@ -18,6 +18,9 @@ export type Proposal<Choice> = {
   acceptedBy: string[];
 };
 
+/** The time that a new chat opens with. */
+export const OPENING_PROPOSAL_ID = 'opening-time';
+
 export type MatchState = 'proposed' | 'confirmed' | 'done' | 'cancelled';
 
 export type Match = {

@@ -15,7 +15,7 @@ export type MessageContent = { body: string } & (
   | { type: 'place'; payload: { place: Place } }
   | { type: 'ladder'; payload: LadderPayload }
   | { type: 'balance'; payload: BalancePayload }
-  | { type: 'system'; payload: { event: 'matched' | 'confirmed' | 'cancelled' } }
+  | { type: 'system'; payload: { event: 'confirmed' | 'cancelled' } }
 );
 
 export type Message<Time = Instant> = MessageContent & {

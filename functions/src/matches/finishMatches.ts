@@ -1,8 +1,10 @@
 import { DONE_AFTER } from '@/core/model/match';
+import { announce } from '@/functions/src/notices/announce';
+import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
 
-const PAGE = 500;
+const MATCHES_A_SWEEP = 2000;
 
 /** Marks past matches as done. It needs no transaction, as nothing else changes their state. */
 export async function finishMatches(backend: Backend): Promise<void> {
@@ -11,12 +13,12 @@ export async function finishMatches(backend: Backend): Promise<void> {
     .where('state', 'in', ['proposed', 'confirmed'])
     .where('meetsAt', '<=', now() - DONE_AFTER)
     .select()
-    .limit(PAGE)
+    .limit(MATCHES_A_SWEEP)
     .get();
-  if (docs.length === 0) return;
 
-  const batch = db.batch();
-  docs.forEach(({ id }) => batch.update(matchesIn(db).doc(id), { state: 'done' }));
-  await batch.commit();
-  if (docs.length === PAGE) await finishMatches(backend);
+  await attemptEach(docs, async ({ id: matchId }) => {
+    // The notice goes first: if it fails, the next sweep finds the match again.
+    await announce(backend, { id: `${matchId}_rate`, type: 'rate', matchId });
+    await matchesIn(db).doc(matchId).update({ state: 'done' });
+  });
 }

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import type { Match } from '@/core/model/match';
+import { OPENING_PROPOSAL_ID } from '@/core/model/match';
 import { SYSTEM_SENDER } from '@/core/model/message';
 import type { User } from '@/core/model/user';
 import type { MatchPayload } from '@/core/notices/rules';
@@ -16,7 +16,7 @@ import { shouldHear } from './audience';
 import { emailOnce } from './emails';
 
 /** Tells the members of a match, apart from the one whose doing it was. */
-async function announce(backend: Backend, payload: MatchPayload, senderId?: string) {
+export async function announce(backend: Backend, payload: MatchPayload, senderId?: string) {
   const { db, push } = backend;
   const { type: event, matchId } = payload;
   const match = (await matchesIn(db).doc(matchId).get()).data();
@@ -40,30 +40,21 @@ async function announce(backend: Backend, payload: MatchPayload, senderId?: stri
   await attemptEach([pushTo, emailTo], (sendTo) => attemptEach(users, sendTo));
 }
 
-export async function announceMatch(backend: Backend, { before, after }: Change<Match>) {
-  if (!after || after.state === before?.state) return;
-  const payloadOf = (type: 'matched' | 'cancelled' | 'rate') => ({
-    id: `${after.id}_${type}`,
-    type,
-    matchId: after.id,
-  });
-
-  if (!before) await announce(backend, payloadOf('matched'));
-  else if (after.state === 'done') await announce(backend, payloadOf('rate'));
-  else if (after.state === 'cancelled')
-    await announce(backend, payloadOf('cancelled'), after.cancelledBy);
-}
-
+/** Whatever happens to a match posts a message, so its chat is the source of its news. */
 export async function announceMessage(backend: Backend, { before, after }: Change<StoredMessage>) {
   if (before || !after) return;
   const { id: messageId, matchId, senderId } = after;
+  // Each confirmation posts a line of its own, so a replaced plan is announced anew.
   const id = `${matchId}_message_${messageId}`;
+  const event = after.type === 'system' && after.payload.event;
 
-  if (after.type === 'system') {
-    // Each confirmation posts a line of its own, so a replaced plan is announced anew.
-    if (after.payload.event === 'confirmed')
-      await announce(backend, { id, type: 'confirmed', matchId });
-  } else if (senderId !== SYSTEM_SENDER) {
+  if (event === 'confirmed') {
+    await announce(backend, { id, type: 'confirmed', matchId });
+  } else if (event === 'cancelled') {
+    await announce(backend, { id: `${matchId}_cancelled`, type: 'cancelled', matchId }, senderId);
+  } else if (messageId === OPENING_PROPOSAL_ID) {
+    await announce(backend, { id: `${matchId}_matched`, type: 'matched', matchId });
+  } else {
     await announce(backend, { id, type: 'message', matchId, messageId }, senderId);
   }
 }

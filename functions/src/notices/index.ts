@@ -1,11 +1,10 @@
 import { onWrite, type Feature } from '@/functions/src/platform/feature';
 
-import { announceBatch, announceMatch, announceMessage } from './announce';
+import { announceBatch, announceMessage } from './announce';
 import { retryEmails } from './emails';
 
 export const notices = {
   triggers: {
-    announceMatch: onWrite('matches/{matchId}', announceMatch),
     announceMessage: onWrite('matches/{matchId}/messages/{messageId}', announceMessage),
     announceBatch: onWrite('matchBatches/{batchId}', announceBatch),
   },

@@ -27,7 +27,7 @@ test.each([
   expect(await statesAfterSweep([match], time)).toEqual([state]);
 });
 
-test('one sweep ends more matches than fit a page', async () => {
+test('one sweep ends all the matches of a busy lunchtime', async () => {
   const matches = range(501).map((index) => ({ ...confirmed, id: `match-${index}` }));
 
   expect(new Set(await statesAfterSweep(matches, '13:00'))).toEqual(new Set(['done']));

@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from '@/core/time/durations';
 import { mailTo } from '@/dev/mailbox/client';
 import { LOOPBACK, ports } from '@/dev/ports';
 import { MONDAY_MORNING } from '@/dev/testing/fixtures';
-import { announceBatch, announceMatch, announceMessage } from '@/functions/src/notices/announce';
+import { announceBatch, announceMessage } from '@/functions/src/notices/announce';
 import { createSmtpMailer } from '@/functions/src/platform/mailer';
 
 const FRIDAY = { date: '2027-01-15' };
@@ -63,9 +63,10 @@ test('a confirmed plan gives its time and place', async () => {
 });
 
 test('a cancellation goes to everybody but the canceller', async () => {
-  const after = { ...match, state: 'cancelled', cancelledBy: lee.id };
+  await server.call(lee, 'cancelMatch', { matchId: match.id });
+  const line = await server.read(`matches/${match.id}/messages/cancelled`);
 
-  await announceMatch(server.backend, { before: match, after });
+  await announceMessage(server.backend, { after: line });
 
   expect(server.mailer.sent).toMatchObject([
     { to: kim.email, subject: 'Cancelled: Lunch with Lee · Fri 15 Jan' },
