@@ -3,8 +3,15 @@ import { useState } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 
-/** Goes back past a `LeaveGuard`, for when the form has just been saved. */
-export const LEAVE_SAVED = { type: 'GO_BACK', payload: { isSaved: true } };
+const LEAVE_SAVED = { type: 'GO_BACK', payload: { isSaved: true } };
+
+/** Goes back past a `LeaveGuard` after a save, unless the member has moved on while it ran. */
+export function useLeaveSaved(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.dispatch(LEAVE_SAVED);
+  };
+}
 
 /** Asks before a form is left unsaved, be it by the header, a swipe or Android's back button. */
 export function LeaveGuard({ hasChanges }: { hasChanges: boolean }) {

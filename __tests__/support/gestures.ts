@@ -8,6 +8,10 @@ export async function tap(name: string | RegExp) {
   await fireEvent.press(controls.at(-1));
 }
 
+export async function tapEach(...names: (string | RegExp)[]) {
+  for (const name of names) await tap(name);
+}
+
 export async function type(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 
@@ -15,7 +16,10 @@ type Props = { onClose: () => void; children: ReactNode };
  */
 export function OverlayWindow({ onClose, children }: Props) {
   const colors = useColors();
+  const isFocused = useIsFocused();
   if (use(InWindowContext)) return children;
+  // A tap on a notification opens a chat over this screen, and a modal would stay over both.
+  if (!isFocused) return null;
 
   return (
     <Modal

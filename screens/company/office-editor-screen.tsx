@@ -1,13 +1,13 @@
 import { Field } from '@/components/ui/field';
 import { useCompany } from '@/domains/company/useCompany';
 import { useOfficeForm } from '@/domains/company/useOfficeForm';
-import { LEAVE_SAVED, LeaveGuard } from '@/navigation/leave-guard';
+import { LeaveGuard, useLeaveSaved } from '@/navigation/leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 import { PositionPicker } from '@/screens/location/position-picker';
 
-export function OfficeEditorScreen({ navigation, route }: ScreenProps<'OfficeEditor'>) {
+export function OfficeEditorScreen({ route }: ScreenProps<'OfficeEditor'>) {
   const office = useCompany().data?.offices.find(({ id }) => id === route.params?.officeId);
-  const form = useOfficeForm(office, () => navigation.dispatch(LEAVE_SAVED));
+  const form = useOfficeForm(office, useLeaveSaved());
 
   return (
     <>

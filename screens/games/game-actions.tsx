@@ -10,9 +10,9 @@ import { useStartRound } from '@/domains/games/useRound';
 export function GameActions({ match }: { match: Match }) {
   const navigation = useNavigation();
   const matchId = match.id;
-  const round = useStartRound(matchId, (roundId) =>
-    navigation.navigate('Balance', { matchId, roundId }),
-  );
+  const round = useStartRound(matchId, (roundId) => {
+    if (navigation.isFocused()) navigation.navigate('Balance', { matchId, roundId });
+  });
 
   if (whyNoGames(match)) return null;
   return (

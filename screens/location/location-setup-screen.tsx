@@ -19,7 +19,9 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
   const [firstFix, setFirstFix] = useState<Position>();
   const locate = useLocate({
     onFound: setFirstFix,
-    onMiss: ({ problem, near }) => navigation.navigate('SpotPicker', { problem, start: near }),
+    onMiss({ problem, near }) {
+      if (navigation.isFocused()) navigation.navigate('SpotPicker', { problem, start: near });
+    },
   });
 
   if (firstFix) return <FirstFix position={firstFix} />;

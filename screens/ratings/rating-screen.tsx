@@ -21,7 +21,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
 
   // In an effect, so that the form's leave guard has let go by then.
   useEffect(() => {
-    if (form.isSaved) navigation.popTo('Tabs', { screen: 'Home' });
+    if (form.isSaved && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Home' });
   }, [form.isSaved, navigation]);
 
   function closedWith(title: string, message: string) {

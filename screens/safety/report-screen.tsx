@@ -7,14 +7,14 @@ import { Screen } from '@/components/ui/screen';
 import { useMatch } from '@/domains/matches/useMatches';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useReportForm } from '@/domains/safety/useReportForm';
-import { LEAVE_SAVED, LeaveGuard } from '@/navigation/leave-guard';
+import { LeaveGuard, useLeaveSaved } from '@/navigation/leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function ReportScreen({ navigation, route: { params } }: ScreenProps<'Report'>) {
+export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const { data: match } = useMatch(params.matchId);
   const name = match?.cards[params.userId]?.displayName ?? 'this member';
   const isBlocked = useBlockedIds().includes(params.userId);
-  const form = useReportForm(params, () => navigation.dispatch(LEAVE_SAVED));
+  const form = useReportForm(params, useLeaveSaved());
 
   return (
     <Screen footer={<Button label="Send report" pending={form.isSending} onPress={form.submit} />}>

@@ -9,15 +9,14 @@ import { Section } from '@/components/ui/section';
 import { useSpot } from '@/domains/location/useSpot';
 import { useMember } from '@/domains/session/member';
 import { useSavePreferences } from '@/domains/settings/useSavePreferences';
-import { LEAVE_SAVED, LeaveGuard } from '@/navigation/leave-guard';
-import type { ScreenProps } from '@/navigation/routes';
+import { LeaveGuard, useLeaveSaved } from '@/navigation/leave-guard';
 
-export function SlotDefaultsScreen({ navigation }: ScreenProps<'SlotDefaults'>) {
+export function SlotDefaultsScreen() {
   const member = useMember();
   const { position } = useSpot();
   const [defaultRadiusM, setRadiusM] = useState(member.defaultRadiusM);
   const [defaultTarget, setTarget] = useState(member.defaultTarget);
-  const save = useSavePreferences(() => navigation.dispatch(LEAVE_SAVED));
+  const save = useSavePreferences(useLeaveSaved());
 
   return (
     <Screen

@@ -8,14 +8,13 @@ import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { describeAway, describePlans } from '@/core/slots/wording';
 import { useAwayForm } from '@/domains/slots/useAwayForm';
-import { LEAVE_SAVED, LeaveGuard } from '@/navigation/leave-guard';
-import type { ScreenProps } from '@/navigation/routes';
+import { LeaveGuard, useLeaveSaved } from '@/navigation/leave-guard';
 
 import { CancellationWarning } from './cancellation-warning';
 
-export function AwayScreen({ navigation }: ScreenProps<'Away'>) {
+export function AwayScreen() {
   const [isConfirming, setConfirming] = useState(false);
-  const form = useAwayForm(() => navigation.dispatch(LEAVE_SAVED));
+  const form = useAwayForm(useLeaveSaved());
   const { away, cancelledMatches, isSaving } = form;
   const plans = describePlans(cancelledMatches, form.clearedSlots);
   const effect = plans ? `This clears ${plans}.` : 'You have nothing planned then.';

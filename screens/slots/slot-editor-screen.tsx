@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { useSlot } from '@/domains/slots/useSlots';
-import { LEAVE_SAVED } from '@/navigation/leave-guard';
+import { useLeaveSaved } from '@/navigation/leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { EditForm } from './edit-form';
@@ -12,7 +12,7 @@ import { SLOT_IS_GONE } from './slotIsGone';
 export function SlotEditorScreen({ navigation, route }: ScreenProps<'SlotEditor'>) {
   const { editId, copyId } = route.params ?? {};
   const slot = useSlot(editId ?? copyId);
-  const leave = () => navigation.dispatch(LEAVE_SAVED);
+  const leave = useLeaveSaved();
 
   useLayoutEffect(() => {
     if (editId) navigation.setOptions({ title: 'Edit slot' });

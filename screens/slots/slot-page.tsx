@@ -16,6 +16,7 @@ import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useMatches } from '@/domains/matches/useMatches';
 import { useSeries } from '@/domains/slots/useSlots';
+import { useLeaveSaved } from '@/navigation/leave-guard';
 import type { Routes, ScreenProps } from '@/navigation/routes';
 import { MatchItem } from '@/screens/chat/match-item';
 
@@ -36,6 +37,7 @@ export function SlotPage({ slot, navigation }: Props) {
   const { repeat } = useSeries(slot);
   const match = useMatches().data?.find(({ id }) => id === slot.matchId);
   const [dialog, setDialog] = useState<'delete' | 'cancel' | null>(null);
+  const leave = useLeaveSaved();
   const closeDialog = () => setDialog(null);
   // The editor takes this page's place, so that saving returns to Home.
   const openEditor = (params: Routes['SlotEditor']) => navigation.replace('SlotEditor', params);
@@ -82,7 +84,7 @@ export function SlotPage({ slot, navigation }: Props) {
       {ending && <Banner tone="muted" message={ending} />}
       <SlotDetails slot={slot} repeat={repeat} />
       {dialog === 'delete' && (
-        <DeleteSlotDialog slot={slot} onDeleted={() => navigation.goBack()} onClose={closeDialog} />
+        <DeleteSlotDialog slot={slot} onDeleted={leave} onClose={closeDialog} />
       )}
       {dialog === 'cancel' && match && (
         <CancelMatchDialog

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Dialog } from '../dialog';
@@ -8,7 +9,7 @@ const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
 
 test('Android’s back button closes a sheet', async () => {
   const onClose = jest.fn();
-  await render(<Sheet title="Options" onClose={onClose} />);
+  await render(<Sheet title="Options" onClose={onClose} />, { wrapper: NavigationContainer });
 
   await fireEvent(modals()[0], 'requestClose');
 
@@ -16,7 +17,12 @@ test('Android’s back button closes a sheet', async () => {
 });
 
 test('a dialog takes over the modal of the sheet that led to it', async () => {
-  await render(<Sheet title="Options" />, { wrapper: OverlayWindow });
+  const wrapper = ({ children }) => (
+    <NavigationContainer>
+      <OverlayWindow>{children}</OverlayWindow>
+    </NavigationContainer>
+  );
+  await render(<Sheet title="Options" />, { wrapper });
   const [sheetModal] = modals();
 
   await screen.rerender(<Dialog title="Sure?" confirm={{ label: 'Yes' }} closeLabel="No" />);

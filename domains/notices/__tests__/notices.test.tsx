@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { expectToSee, tap } from '@/__tests__/support/gestures';
+import { expectToSee, tap, tapEach } from '@/__tests__/support/gestures';
 import { openApp, stage } from '@/__tests__/support/phone';
 import { FakeNotifier } from '@/dev/fakeNotifier';
 import { FakePush } from '@/dev/fakePush';
@@ -91,6 +91,17 @@ test('a tap that starts the app opens the chat, with Home behind it', async () =
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   await tap('Back');
   await expectToSee('New slot');
+});
+
+test('a sheet that was open does not cover the chat that a tap opens', async () => {
+  const match = await stage.addMatch([kim, lee]);
+  await open();
+  await tapEach('New slot', /^Start time/);
+
+  await act(() => notifier.tap({ screen: 'Chat', matchId: match.id }));
+
+  await screen.findByLabelText('Message');
+  expect(screen.queryByText(/^Set to/, { includeHiddenElements: true })).toBeNull();
 });
 
 test('a tap on a summary opens Matches', async () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
+import { expectGone, expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
 import { openApp, restartApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
 import { addListed } from '@/dev/testing/directory';
 import { reportError } from '@/domains/diagnostics/reportError';
@@ -55,7 +55,7 @@ test('signing out warns of an unsent message', async () => {
   await setAirplaneMode(true);
   await tap('Send');
 
-  for (const control of ['Back', 'Settings', 'Sign out']) await tap(control);
+  await tapEach('Back', 'Settings', 'Sign out');
 
   await expectToSee(/1 message has not been sent yet/);
 });
@@ -64,9 +64,7 @@ test('a report can block too, which ends the match', async () => {
   const { lee, match } = await openChatWithLee();
 
   await tap('Block or report Lee');
-  for (const control of [/Tell Noonish/, 'Didn’t show up', 'Also block them', 'Send report']) {
-    await tap(control);
-  }
+  await tapEach(/Tell Noonish/, 'Didn’t show up', 'Also block them', 'Send report');
 
   await expectStored(`matches/${match.id}`, { state: 'cancelled' });
   expect(await stage.list('reports')).toContainEqual(
@@ -76,12 +74,10 @@ test('a report can block too, which ends the match', async () => {
 
 test('a block made in a chat is lifted in Settings', async () => {
   await openChatWithLee();
-  for (const control of ['Block or report Lee', /Never be matched/, 'Block']) await tap(control);
+  await tapEach('Block or report Lee', /Never be matched/, 'Block');
   await expectToSee('Lee is blocked.');
 
-  for (const control of ['Back', 'Settings', /Blocked users/, 'Unblock Lee', 'Unblock']) {
-    await tap(control);
-  }
+  await tapEach('Back', 'Settings', /Blocked users/, 'Unblock Lee', 'Unblock');
 
   await expectToSee('Lee is unblocked.');
   await expectToSee('Nobody is blocked');

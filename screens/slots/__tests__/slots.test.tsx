@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectGone, expectToSee, tap } from '@/__tests__/support/gestures';
+import { expectGone, expectToSee, tap, tapEach } from '@/__tests__/support/gestures';
 import {
   openApp,
   restartApp,
@@ -15,10 +15,6 @@ import { aPost, SEOUL } from '@/dev/testing/slots';
 
 const post = (member, fields?, settings?) =>
   stage.call(member, 'postSlots', aPost(fields, settings));
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 /** Opens Home for a member who has posted lunch on Mondays. */
 async function openWithMondays({ member = {}, fields = {}, standIns = {} } = {}) {
@@ -78,6 +74,18 @@ describe('the editor', () => {
     await tap('Retry');
 
     await expectToSee('You have 2 open slots.');
+  });
+
+  test('closes no other screen when its save ends after the member has left', async () => {
+    await openApp(await stage.addMember());
+    await tapEach('New slot', 'Monday');
+
+    await withRepliesHeld(() =>
+      tapEach('Post 2 slots', 'Back', 'Discard', 'Settings', /Slot defaults/),
+    );
+
+    await expectToSee('2 slots posted');
+    expect(screen.getByText('Your usual')).toBeOnTheScreen();
   });
 
   test('remembers "Wait for someone new"', async () => {
