@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { Company } from '@/core/model/company';
@@ -8,6 +7,7 @@ import type { User } from '@/core/model/user';
 import { createMatch } from '@/functions/src/matches/createMatch';
 import { companiesIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
+import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 import { domainsIn } from '@/functions/src/signIn/companies';
 
 import { aCompany, aMatch, aSlot, aUser } from './fixtures';
@@ -16,11 +16,9 @@ export async function storeAll<Doc extends { id: string }>(
   collection: CollectionReference<Doc>,
   docs: Doc[],
 ): Promise<void> {
-  for (const part of chunk(docs, 500)) {
-    const batch = collection.firestore.batch();
-    part.forEach((doc) => batch.set(collection.doc(doc.id), doc));
-    await batch.commit();
-  }
+  await writeInBatches(collection.firestore, docs, (batch, doc) =>
+    batch.set(collection.doc(doc.id), doc),
+  );
 }
 
 /** Puts fixtures straight into Firestore, and reads back what is there. */

@@ -8,20 +8,15 @@ import { attemptEach } from '@/functions/src/platform/attemptEach';
 import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, required } from '@/functions/src/platform/documents';
 import { domainsIn, findOrCreateCompany } from '@/functions/src/signIn/companies';
-import { requireWorkAddress } from '@/functions/src/signIn/workAddress';
+import { workDomainOf } from '@/functions/src/signIn/workAddress';
 
 /** The domain as sign-in would read it from an address. */
 export function parseDomain(text: string): string {
   const address = addressSchema.safeParse(`name@${domainOf(text.trim())}`);
   if (!address.success) throw new Refusal('invalid-argument', `"${text}" is not a domain.`);
-  try {
-    return domainOf(requireWorkAddress(address.data));
-  } catch {
-    throw new Refusal(
-      'invalid-argument',
-      `Nobody can sign in at ${text}: it is not a work domain.`,
-    );
-  }
+  const domain = workDomainOf(address.data);
+  if (domain) return domain;
+  throw new Refusal('invalid-argument', `Nobody can sign in at ${text}: it is not a work domain.`);
 }
 
 export async function findCompany(db: Firestore, domain: string): Promise<Company> {

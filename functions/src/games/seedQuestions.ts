@@ -1,5 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { writeInBatches } from '@/functions/src/platform/writeInBatches';
+
 import { questionsIn } from './collections';
 import { QUESTIONS } from './questions';
 
@@ -9,8 +11,8 @@ export async function seedQuestions(db: Firestore): Promise<number> {
   const storedIds = new Set(stored.docs.map(({ id }) => id));
   const missing = QUESTIONS.filter(({ id }) => !storedIds.has(id));
 
-  const batch = db.batch();
-  missing.forEach((question) => batch.set(questionsIn(db).doc(question.id), question));
-  await batch.commit();
+  await writeInBatches(db, missing, (batch, question) =>
+    batch.set(questionsIn(db).doc(question.id), question),
+  );
   return missing.length;
 }

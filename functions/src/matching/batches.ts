@@ -1,5 +1,3 @@
-import { once } from 'es-toolkit';
-
 import { DAY, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
@@ -39,18 +37,15 @@ export async function inOneRun(
 ): Promise<void> {
   const batch = matchBatchesIn(db).doc();
   const deadline = now() + timeBudget;
-  let isBatchOpen = false;
-  const openBatch = once(async () => {
-    await batch.set(newBatch(batch.id, deadline));
-    isBatchOpen = true;
-    return batch.id;
-  });
+  let opening: Promise<string> | undefined;
+  const openBatch = () =>
+    (opening ??= batch.set(newBatch(batch.id, deadline)).then(() => batch.id));
   const run: Run = { deadline, openBatch, failures: [] };
 
   try {
     await work(run);
   } finally {
-    if (isBatchOpen) await batch.update({ closesAt: null });
+    if (opening) await batch.update({ closesAt: null });
   }
   if (run.failures.length > 0) throw new AggregateError(run.failures, 'Some bookings failed.');
 }

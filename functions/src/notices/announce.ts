@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
 import { OPENING_PROPOSAL_ID } from '@/core/model/match';
-import { SYSTEM_SENDER } from '@/core/model/message';
 import type { User } from '@/core/model/user';
 import type { MatchPayload } from '@/core/notices/rules';
 import type { StoredMessage } from '@/functions/src/chat/messages';

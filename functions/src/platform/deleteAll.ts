@@ -1,13 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 
-const PAGE_SIZE = 250;
+import { writeInBatches, WRITES_A_BATCH } from './writeInBatches';
 
 export async function deleteAll<Doc>(query: Query<Doc>): Promise<void> {
-  const { docs } = await query.select().limit(PAGE_SIZE).get();
-  if (docs.length === 0) return;
-
-  const batch = query.firestore.batch();
-  docs.forEach(({ ref }) => batch.delete(ref));
-  await batch.commit();
-  if (docs.length === PAGE_SIZE) await deleteAll(query);
+  const { docs } = await query.select().limit(WRITES_A_BATCH).get();
+  await writeInBatches(query.firestore, docs, (batch, { ref }) => batch.delete(ref));
+  if (docs.length === WRITES_A_BATCH) await deleteAll(query);
 }

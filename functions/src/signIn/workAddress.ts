@@ -40,9 +40,14 @@ function isPersonal(domain: string): boolean {
   return listed.has(domain) || mailChecker.blacklist().has(domain) || isPersonal(parent);
 }
 
-/** The address with its domain in ASCII, so that both spellings of `bücher.de` are one company. */
-export function requireWorkAddress(address: string): string {
+/** In ASCII, so that both spellings of `bücher.de` are one company. A personal address has none. */
+export function workDomainOf(address: string): string | null {
   const domain = domainToASCII(domainOf(address));
-  if (!domain || isPersonal(domain)) throw new Refusal('invalid-argument', 'Use your work email.');
+  return domain && !isPersonal(domain) ? domain : null;
+}
+
+export function requireWorkAddress(address: string): string {
+  const domain = workDomainOf(address);
+  if (!domain) throw new Refusal('invalid-argument', 'Use your work email.');
   return address.replace(/@.*/, `@${domain}`);
 }

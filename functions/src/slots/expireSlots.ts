@@ -7,6 +7,7 @@ import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
+import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 
 const SLOTS_A_SWEEP = 5000;
 const SLOTS_A_COMMIT = 100;
@@ -39,10 +40,5 @@ export async function expireSlots(backend: Backend): Promise<void> {
 export async function eraseOldSlots({ db, now }: Backend): Promise<void> {
   const old = slotsIn(db).where('endsAt', '<=', now() - KEPT_FOR);
   const { docs } = await old.limit(SLOTS_A_SWEEP).get();
-
-  await attemptEach(chunk(docs, SLOTS_A_COMMIT), (some) => {
-    const batch = db.batch();
-    for (const { ref } of some) batch.delete(ref);
-    return batch.commit();
-  });
+  await writeInBatches(db, docs, (batch, { ref }) => batch.delete(ref));
 }
