@@ -11,7 +11,7 @@ const LAYERS = {
   navigation: ['screens', 'components', 'domains', 'constants', 'core'],
   screens: ['navigation', 'components', 'domains', 'constants', 'core'],
   components: ['constants', 'core', 'assets'],
-  domains: ['services', 'storage', 'core', 'assets'],
+  domains: ['services', 'storage', 'constants', 'core', 'assets'],
   services: ['storage', 'core'],
   storage: ['core'],
   constants: [],

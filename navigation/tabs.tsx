@@ -5,7 +5,7 @@ import { BrandHeader } from '@/components/ui/header';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useColors } from '@/constants/theme';
 import { typography } from '@/constants/tokens';
-import { useUnreadCount } from '@/domains/chat/useUnreadCount';
+import { useUnreadIds } from '@/domains/chat/useUnreadIds';
 import { MatchesScreen } from '@/screens/chat/matches-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
@@ -25,7 +25,7 @@ const ICONS: Record<keyof TabRoutes, { active: IconName; idle: IconName }> = {
 export function Tabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const unread = useUnreadCount();
+  const unread = useUnreadIds().length;
   const badge = { tabBarBadge: unread, tabBarAccessibilityLabel: `Matches, ${unread} unread` };
 
   return (

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPRING, TOUCH_TARGET } from '@/constants/tokens';
 import { MAX_STARS } from '@/core/ratings/ratingSchema';
-import { describeStars } from '@/core/ratings/rules';
+import { countOf } from '@/core/text/countOf';
 
 const VERDICTS = ['Tap a star', 'Bad', 'Not great', 'Fine', 'Good', 'Loved it'];
 const RIPPLE_MS = 35;
@@ -34,7 +34,7 @@ export function StarPicker({ stars, onChange }: Props) {
           <Touchable
             key={number}
             role="radio"
-            aria-label={describeStars(number)}
+            aria-label={countOf(number, 'star')}
             aria-checked={number === stars}
             onPress={() => onChange(number)}
             style={styles.star}

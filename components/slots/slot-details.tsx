@@ -1,7 +1,8 @@
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { describeRadius } from '@/core/map/radius';
 import type { Repeat, Slot } from '@/core/model/slot';
-import { countOf, describeRepeat } from '@/core/slots/wording';
+import { describeRepeat } from '@/core/slots/wording';
+import { countOf } from '@/core/text/countOf';
 
 import { TARGETS, WAIT_FOR_NEW } from './choices';
 

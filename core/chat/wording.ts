@@ -1,7 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 
 import { partnersOf, personIn, stateAt, type Match } from '@/core/model/match';
 import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
+import { listWords } from '@/core/text/listWords';
 import { tidyLine } from '@/core/text/tidy';
 import type { Instant } from '@/core/time/types';
 
@@ -16,10 +17,18 @@ export function describeState(match: Match, now: Instant) {
   return STATES[stateAt(match, now)];
 }
 
+/** Whoever did something in a chat, which to themselves is "You". */
+export function senderName(match: Match, senderId: string, userId: string): string {
+  return senderId === userId ? 'You' : personIn(match, senderId).displayName;
+}
+
+/** As "Kim, Lee and Oli". */
+export function namesOf(match: Match, userIds: string[]): string {
+  return listWords(userIds.map((id) => personIn(match, id).displayName));
+}
+
 export function partnerNames(match: Match, userId: string): string {
-  return partnersOf(match, userId)
-    .map(({ displayName }) => displayName)
-    .join(', ');
+  return namesOf(match, without(match.memberIds, userId));
 }
 
 /** A partner's team, with their company if it isn't the reader's. A former member has none. */
@@ -40,8 +49,7 @@ export function partnerTeams(match: Match, userId: string): string {
 /** A stored line holds no name, so the canceller's is added here. */
 export function describeEvent(match: Match, line: MessageOf<'system'>, userId: string): string {
   if (line.payload.event !== 'cancelled') return line.body;
-  const who = line.senderId === userId ? 'You' : personIn(match, line.senderId).displayName;
-  return `${who} cancelled the match`;
+  return `${senderName(match, line.senderId, userId)} cancelled the match`;
 }
 
 /** The chat's last message on one line. */

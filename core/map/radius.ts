@@ -4,6 +4,7 @@ import { boundsAround, contains, intersects } from '@/core/geo/bounds';
 import { distanceM, type Position } from '@/core/geo/position';
 import { describeDistance, walkingMinutes } from '@/core/geo/wording';
 import { RADIUS_M } from '@/core/model/slot';
+import { countOf } from '@/core/text/countOf';
 
 import type { Region } from './region';
 
@@ -49,6 +50,6 @@ export function describePlacesToEat(regions: Region[], center: Position, radiusM
 
   if (count === 0)
     return isAllMapped ? 'No places to eat on the map here' : 'Places to eat aren’t mapped here';
-  const places = count === 1 ? '1 place' : `${count.toLocaleString('en')} places`;
+  const places = countOf(count, 'place');
   return isAllMapped ? `${places} to eat inside` : `At least ${places} to eat inside`;
 }

@@ -4,6 +4,7 @@ import { personIn, type Match } from '@/core/model/match';
 import type { Message } from '@/core/model/message';
 import type { PushPayload } from '@/core/model/push';
 import { describeMeal, describeWhen, type Reader } from '@/core/plans/wording';
+import { countOf } from '@/core/text/countOf';
 import { listWords } from '@/core/text/listWords';
 
 import type { Banner } from './banner';
@@ -72,7 +73,7 @@ function bannerOfSeveral(news: News[]): Banner {
   const counts: Partial<Record<News['type'], number>> = countBy(news, ({ type }) => type);
   const parts = COUNTED.flatMap(([type, one, several]) => {
     const count = counts[type];
-    return count ? `${count} ${count === 1 ? one : several}` : [];
+    return count ? countOf(count, one, several) : [];
   });
   return {
     id: 'summary',

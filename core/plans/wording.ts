@@ -1,7 +1,7 @@
-import { difference, upperFirst, without } from 'es-toolkit';
+import { difference, upperFirst } from 'es-toolkit';
 
-import { personIn, type Match } from '@/core/model/match';
-import { listWords } from '@/core/text/listWords';
+import { namesOf, partnerNames } from '@/core/chat/wording';
+import type { Match } from '@/core/model/match';
 import { formatDay, formatTime, formatWindow } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 
@@ -17,13 +17,9 @@ const SETTLED = {
   cancelled: 'The match was cancelled',
 };
 
-function namesOf(match: Match, userIds: string[]): string {
-  return listWords(userIds.map((id) => personIn(match, id).displayName));
-}
-
 /** As "Lunch with Kim and Lee". */
 export function describeMeal(match: Match, userId: string): string {
-  return `${upperFirst(match.kind)} with ${namesOf(match, without(match.memberIds, userId))}`;
+  return `${upperFirst(match.kind)} with ${partnerNames(match, userId)}`;
 }
 
 /** As "Tomorrow · 12:15", or with the shared window while no time is agreed. */

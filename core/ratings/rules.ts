@@ -37,7 +37,3 @@ export function matchesToRate(matches: Match[], ratings: Rating[], now: Instant)
     .filter(({ meetsAt }) => now - meetsAt < ASKED_FOR)
     .sort((a, b) => b.meetsAt - a.meetsAt);
 }
-
-export function describeStars(stars: number): string {
-  return stars === 1 ? '1 star' : `${stars} stars`;
-}

@@ -2,6 +2,7 @@ import { formatDuration } from 'date-fns';
 import { upperFirst } from 'es-toolkit';
 
 import { WEEKDAYS, type Repeat, type SlotSettings } from '@/core/model/slot';
+import { countOf } from '@/core/text/countOf';
 import { listWords } from '@/core/text/listWords';
 import { formatDate } from '@/core/time/format';
 import type { CalendarDate } from '@/core/time/types';
@@ -42,10 +43,6 @@ export function describeAway({ from, to }: Away): string {
 export function describeBan(endsOn: CalendarDate): string {
   const cause = `After ${BAN.cancellations} cancellations in ${BAN.withinDays} days`;
   return `${cause}, new slots and repeats are paused. You can post again on ${formatDate(endsOn)}.`;
-}
-
-export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 }
 
 /** As `1 match and 3 open slots`, without what there is none of. */

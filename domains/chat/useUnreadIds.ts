@@ -19,7 +19,3 @@ export function useUnreadIds(): string[] {
   const reader = { userId, marks, blockedIds };
   return matches.filter((match) => isUnread(match, reader, now)).map(({ id }) => id);
 }
-
-export function useUnreadCount(): number {
-  return useUnreadIds().length;
-}

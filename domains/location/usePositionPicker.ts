@@ -1,15 +1,16 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { regions } from '@/assets/maps';
+import { centerOf } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
 import type { LocationProblem } from '@/core/location/fix';
-import { mapRegions } from '@/domains/map/regions';
 
 import { findPlaces } from './places';
 import { useLocate } from './useLocate';
 
 const GREENWICH = { lat: 51.4779, lng: 0 };
-const DEFAULT_START = mapRegions[0]?.center ?? GREENWICH;
+const DEFAULT_START = regions[0] ? centerOf(regions[0].bounds) : GREENWICH;
 
 export function usePositionPicker(start = DEFAULT_START, firstProblem?: LocationProblem) {
   const [chosen, setChosen] = useState<Position>();

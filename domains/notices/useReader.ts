@@ -1,6 +1,6 @@
-import { useCalendars } from 'expo-localization';
 import { useCallback } from 'react';
 
+import { useIs24Hour } from '@/constants/clock';
 import type { Reader } from '@/core/plans/wording';
 import { useServices } from '@/domains/app/services';
 import { useAccount } from '@/domains/session/account';
@@ -9,6 +9,6 @@ import { useAccount } from '@/domains/session/account';
 export function useReader(): () => Reader {
   const { now } = useServices();
   const { userId } = useAccount();
-  const is24Hour = useCalendars()[0].uses24hourClock ?? true;
+  const is24Hour = useIs24Hour();
   return useCallback(() => ({ userId, is24Hour, now: now() }), [is24Hour, now, userId]);
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Scope } from '@/core/calls/slots';
 import type { Slot, SlotSettings } from '@/core/model/slot';
 import { settingsOf } from '@/core/slots/draft';
-import { countOf } from '@/core/slots/wording';
+import { countOf } from '@/core/text/countOf';
 import type { CalendarDate } from '@/core/time/types';
 import { showSuccess } from '@/domains/feedback/toasts';
 import { useCall } from '@/domains/feedback/useCall';

@@ -5,7 +5,7 @@ import type { Slot, SlotSettings } from '@/core/model/slot';
 import { isAwayOn } from '@/core/slots/away';
 import { datesAhead, weekdayOf } from '@/core/slots/dates';
 import { defaultSettings, settingsOf } from '@/core/slots/draft';
-import { countOf } from '@/core/slots/wording';
+import { countOf } from '@/core/text/countOf';
 import type { CalendarDate } from '@/core/time/types';
 import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';

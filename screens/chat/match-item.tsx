@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MatchRow } from '@/components/chat/match-row';
 import type { Match } from '@/core/model/match';
 import { useNow } from '@/domains/app/useNow';
-import { useUnreadIds } from '@/domains/chat/useUnreadCount';
+import { useUnreadIds } from '@/domains/chat/useUnreadIds';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useAccount } from '@/domains/session/account';
 

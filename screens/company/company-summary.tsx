@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Heading } from '@/components/ui/heading';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
-import { countOf } from '@/core/slots/wording';
+import { countOf } from '@/core/text/countOf';
 import { useCompany } from '@/domains/company/useCompany';
 
 export function CompanySummary({ memberCount }: { memberCount: number | undefined }) {

@@ -13,7 +13,7 @@ export function OfficesScreen({ navigation }: ScreenProps<'Offices'>) {
   const edit = (officeId?: string) => navigation.navigate('OfficeEditor', { officeId });
 
   return (
-    <Screen footer={<Button label="Add an office" icon="add" onPress={edit} />}>
+    <Screen footer={<Button label="Add an office" icon="add" onPress={() => edit()} />}>
       <Loaded from={useCompany()}>
         {(company) =>
           company?.offices.length ? (

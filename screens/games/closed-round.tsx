@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Screen } from '@/components/ui/screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { namesOf } from '@/core/chat/wording';
 import { describeSplit } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
-import { personIn, type Match } from '@/core/model/match';
-import { listWords } from '@/core/text/listWords';
+import type { Match } from '@/core/model/match';
 import { useStartRound } from '@/domains/games/useRound';
 
 type Props = { match: Match; round: BalanceRound; onNext: (roundId: string) => void };
@@ -20,9 +20,7 @@ export function ClosedRound({ match, round, onNext }: Props) {
   const navigation = useNavigation();
   const next = useStartRound(match.id, onNext);
   const verdict = describeSplit(round.answers);
-  const tooLate = difference(round.playerIds, round.answeredIds).map(
-    (userId) => personIn(match, userId).displayName,
-  );
+  const tooLate = difference(round.playerIds, round.answeredIds);
   useAnnouncement(`The split is in. ${verdict}.`);
 
   return (
@@ -44,7 +42,7 @@ export function ClosedRound({ match, round, onNext }: Props) {
         title={verdict}
         message={
           tooLate.length > 0
-            ? `Time ran out for ${listWords(tooLate)}.`
+            ? `Time ran out for ${namesOf(match, tooLate)}.`
             : 'Now you have something to talk about.'
         }
       />

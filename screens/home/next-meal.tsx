@@ -8,7 +8,7 @@ import { useTimeFormat } from '@/components/ui/useTimeFormat';
 import { nextStep, type NextStep } from '@/core/matches/nextStep';
 import type { Match } from '@/core/model/match';
 import { useNow } from '@/domains/app/useNow';
-import { useUnreadIds } from '@/domains/chat/useUnreadCount';
+import { useUnreadIds } from '@/domains/chat/useUnreadIds';
 import { useDirections } from '@/domains/plans/useDirections';
 import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';

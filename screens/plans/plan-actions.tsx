@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { isUpcoming, type Match } from '@/core/model/match';
 import { useNow } from '@/domains/app/useNow';
 
-import { TimeSheet } from './time-sheet';
+import { ProposeTimeSheet } from './propose-time-sheet';
 
 export function PlanActions({ match }: { match: Match }) {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ export function PlanActions({ match }: { match: Match }) {
         onPress={() => navigation.navigate('VenueSearch', { matchId: match.id })}
       />
       <Chip label="Propose a time" icon="time" onPress={() => setChoosingTime(true)} />
-      {isChoosingTime && <TimeSheet match={match} onClose={() => setChoosingTime(false)} />}
+      {isChoosingTime && <ProposeTimeSheet match={match} onClose={() => setChoosingTime(false)} />}
     </>
   );
 }

@@ -11,7 +11,7 @@ import type { Instant } from '@/core/time/types';
 import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';
 
-import { TimeSheet } from './time-sheet';
+import { ProposeTimeSheet } from './propose-time-sheet';
 
 type Props = { match: Match; now: Instant };
 
@@ -71,7 +71,7 @@ export function TimeStep({ match, now }: Props) {
           onPress: () => setChoosing(true),
         }}
       />
-      {isChoosing && <TimeSheet match={match} onClose={() => setChoosing(false)} />}
+      {isChoosing && <ProposeTimeSheet match={match} onClose={() => setChoosing(false)} />}
     </>
   );
 }

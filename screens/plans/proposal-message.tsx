@@ -7,6 +7,7 @@ import { IconBadge } from '@/components/ui/icon-badge';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
+import { senderName } from '@/core/chat/wording';
 import type { Position } from '@/core/geo/position';
 import { personIn, type Match } from '@/core/model/match';
 import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
@@ -23,7 +24,7 @@ type CardProps = Props & { title: string; standing: Standing; position?: Positio
 
 function captionOf({ match, message: { senderId, type } }: Props, userId: string): string {
   if (senderId === SYSTEM_SENDER) return 'The first time when everyone is free';
-  const sender = senderId === userId ? 'You' : personIn(match, senderId).displayName;
+  const sender = senderName(match, senderId, userId);
   return type === 'time' ? `${sender} proposed a time` : `${sender} suggested a place`;
 }
 

@@ -15,7 +15,7 @@ import type { ClockTime } from '@/core/time/types';
 import { useNow } from '@/domains/app/useNow';
 import { useProposeTime } from '@/domains/plans/useProposals';
 
-export function TimeSheet({ match, onClose }: { match: Match; onClose: () => void }) {
+export function ProposeTimeSheet({ match, onClose }: { match: Match; onClose: () => void }) {
   const now = useNow();
   const format = useTimeFormat();
   const propose = useProposeTime(match.id, onClose);

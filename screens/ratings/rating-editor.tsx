@@ -9,10 +9,10 @@ import { Column, Row } from '@/components/ui/layout';
 import { RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { partnerNames } from '@/core/chat/wording';
 import { partnersOf, type Match } from '@/core/model/match';
 import { MAX_NOTE_LENGTH, noteLength } from '@/core/ratings/ratingSchema';
 import { isLow } from '@/core/ratings/rules';
-import { listWords } from '@/core/text/listWords';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import type { RatingForm } from '@/domains/ratings/useRatingForm';
@@ -20,7 +20,8 @@ import { useAccount } from '@/domains/session/account';
 import { LeaveGuard } from '@/navigation/leave-guard';
 
 export function RatingEditor({ match, form }: { match: Match; form: RatingForm }) {
-  const partners = partnersOf(match, useAccount().userId);
+  const { userId } = useAccount();
+  const partners = partnersOf(match, userId);
   const day = formatDay(match.date, useNow());
   const typed = noteLength(form.note);
 
@@ -44,7 +45,7 @@ export function RatingEditor({ match, form }: { match: Match; form: RatingForm }
         <Row gap="md">
           <AvatarStack people={partners} />
           <Column fill>
-            <Text variant="label">{listWords(partners.map(({ displayName }) => displayName))}</Text>
+            <Text variant="label">{partnerNames(match, userId)}</Text>
             {match.venueName && (
               <Text variant="small" tone="muted">
                 {match.venueName}

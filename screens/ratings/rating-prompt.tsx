@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, RowGroup } from '@/components/ui/rows';
-import { partnersOf, type Match } from '@/core/model/match';
+import { partnerNames } from '@/core/chat/wording';
+import type { Match } from '@/core/model/match';
 import { whyNotRatable } from '@/core/ratings/rules';
-import { listWords } from '@/core/text/listWords';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
@@ -12,7 +12,7 @@ import { useAccount } from '@/domains/session/account';
 function PromptUnlessRated({ match }: { match: Match }) {
   const navigation = useNavigation();
   const now = useNow();
-  const names = partnersOf(match, useAccount().userId).map(({ displayName }) => displayName);
+  const names = partnerNames(match, useAccount().userId);
 
   if (useOwnRating(match.id).data !== null) return null;
   return (
@@ -21,7 +21,7 @@ function PromptUnlessRated({ match }: { match: Match }) {
         icon="star"
         tone={match.kind}
         label={`How was ${match.kind}?`}
-        detail={`${formatDay(match.date, now)}, with ${listWords(names)}`}
+        detail={`${formatDay(match.date, now)}, with ${names}`}
         onPress={() => navigation.navigate('Rating', { matchId: match.id })}
       />
     </RowGroup>

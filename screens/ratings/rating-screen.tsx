@@ -4,7 +4,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { Screen } from '@/components/ui/screen';
 import type { Match } from '@/core/model/match';
-import { describeStars, whyNotRatable } from '@/core/ratings/rules';
+import { whyNotRatable } from '@/core/ratings/rules';
+import { countOf } from '@/core/text/countOf';
 import { useNow } from '@/domains/app/useNow';
 import { useMatch } from '@/domains/matches/useMatches';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
@@ -37,7 +38,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
     if (rating && rating.clientId !== form.clientId) {
       return closedWith(
         'Already rated',
-        `You gave this ${match.kind} ${describeStars(rating.stars)}.`,
+        `You gave this ${match.kind} ${countOf(rating.stars, 'star')}.`,
       );
     }
     const obstacle = whyNotRatable(match, now);

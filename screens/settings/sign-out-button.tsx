@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { countOf } from '@/core/text/countOf';
 import { useUnsentCount } from '@/domains/chat/useOutbox';
 import { useSignOut } from '@/domains/session/useSignOut';
 
@@ -9,7 +10,7 @@ function describeSigningOut(unsentCount: number): string {
   if (unsentCount === 0) {
     return 'This phone forgets your account. Your slots and matches carry on, and a new code signs you back in.';
   }
-  const unsent = unsentCount === 1 ? '1 message has' : `${unsentCount} messages have`;
+  const unsent = countOf(unsentCount, 'message has', 'messages have');
   return `${unsent} not been sent yet, and will be lost if you sign out now.`;
 }
 

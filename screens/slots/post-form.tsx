@@ -6,7 +6,8 @@ import { SwitchRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import type { Slot } from '@/core/model/slot';
-import { countOf, describeAway } from '@/core/slots/wording';
+import { describeAway } from '@/core/slots/wording';
+import { countOf } from '@/core/text/countOf';
 import { usePostForm } from '@/domains/slots/usePostForm';
 import { useAway, useBanNotice } from '@/domains/slots/useStanding';
 
