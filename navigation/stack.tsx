@@ -76,13 +76,18 @@ const SCREENS: Record<Flow, ReactNode> = {
     </>
   ),
   profileSetup: (
-    <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={NO_HEADER} />
+    <>
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={NO_HEADER} />
+      {privacy}
+      {deleteAccount}
+    </>
   ),
   locationSetup: (
     <>
       <Stack.Screen name="LocationSetup" component={LocationSetupScreen} options={NO_HEADER} />
       {spotPicker}
       {privacy}
+      {deleteAccount}
     </>
   ),
   main: (

@@ -7,10 +7,10 @@ import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
-import { StepDots } from '@/components/ui/step-dots';
 import type { Position } from '@/core/geo/position';
 import { usePlaceName } from '@/domains/location/places';
 import { useSaveSpot } from '@/domains/location/useSpot';
+import { SetupBar } from '@/screens/session/setup-bar';
 
 /** People often sign up at home, so the first fix becomes the spot only when they say so. */
 export function FirstFix({ position }: { position: Position }) {
@@ -24,7 +24,7 @@ export function FirstFix({ position }: { position: Position }) {
       edges={['top', 'bottom']}
       footer={<Button label="Yes, pin it here" pending={save.isPending} onPress={pin} />}
     >
-      <StepDots step={2} of={2} />
+      <SetupBar step={2} />
       <Heading eyebrow="Your spot" title="Is this where you work?" />
       <Card>
         <PlaceMap position={position} height={200} />

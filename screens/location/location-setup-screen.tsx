@@ -5,11 +5,11 @@ import { RadiusDrawing } from '@/components/location/radius-drawing';
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/heading';
 import { Screen } from '@/components/ui/screen';
-import { StepDots } from '@/components/ui/step-dots';
 import type { Position } from '@/core/geo/position';
 import { useCompany } from '@/domains/company/useCompany';
 import { useLocate } from '@/domains/location/useLocate';
 import type { ScreenProps } from '@/navigation/routes';
+import { SetupBar } from '@/screens/session/setup-bar';
 
 import { FirstFix } from './first-fix';
 import { OfficeRows } from './office-rows';
@@ -45,7 +45,7 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
 
   return (
     <Screen edges={['top', 'bottom']} footer={footer}>
-      <StepDots step={2} of={2} />
+      <SetupBar step={2} />
       <Heading
         eyebrow="Your spot"
         title="Where do you work?"

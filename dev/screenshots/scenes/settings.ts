@@ -48,7 +48,14 @@ export const deletingAccount: Scene = async ({ stage, signIn, type, tap, see, sn
 export const beingLockedOut: Scene = async ({ stage, signIn, see, snap }) => {
   const maya = await stage.addMember(MAYA);
   await signIn(maya);
-  await usersIn(stage.backend.db).doc(maya.id).update({ status: 'removed' });
-  await see('Your access has ended');
-  await snap('locked-out');
+  const titles = {
+    removed: 'Your access has ended',
+    suspended: 'Your account is suspended',
+    deleting: 'Deleting your account',
+  };
+  for (const [status, title] of Object.entries(titles)) {
+    await usersIn(stage.backend.db).doc(maya.id).update('status', status);
+    await see(title);
+    await snap(`locked-out-${status}`);
+  }
 };

@@ -31,4 +31,7 @@ export const settingUpProfile: Scene = async ({ stage, signIn, type, tap, see, s
   await snap('profile-setup-filled');
   await tap('Add your own');
   await snap('profile-own-interest');
+  await tap('Close');
+  await tap('Account options');
+  await snap('profile-account-options');
 };

@@ -22,6 +22,12 @@ async function openChatWithLee() {
   return { kim, lee, match };
 }
 
+async function deleteAccount() {
+  await tapEach(/Delete account/, 'Delete my account');
+  await type('Type delete to confirm', 'Delete ');
+  await tap('Delete for good');
+}
+
 const expectStored = (path, fields) =>
   waitFor(async () => expect(await stage.read(path)).toMatchObject(fields));
 
@@ -90,10 +96,7 @@ test.each(['active', 'removed'])(
     await stage.backend.db.doc(`users/${id}`).update({ status });
     await expectToSee(status === 'active' ? 'Edit profile' : 'Your access has ended');
 
-    await tap('Delete account');
-    await tap('Delete my account');
-    await type('Type delete to confirm', 'Delete ');
-    await tap('Delete for good');
+    await deleteAccount();
 
     await expectToSee('Email me a code');
     await expectToSee('Your account is deleted.');
@@ -101,6 +104,28 @@ test.each(['active', 'removed'])(
     expect(await storedOnPhone()).not.toContain(id);
   },
 );
+
+describe.each([
+  ['has no profile yet', { displayName: '' }],
+  ['has no spot yet', { lat: null, lng: null }],
+])('a newcomer who %s', (_, fields) => {
+  beforeEach(async () => {
+    await openApp(await stage.addMember(fields));
+    await tap('Account options');
+  });
+
+  test('can sign out', async () => {
+    await tap(/Sign out/);
+
+    await expectToSee('Email me a code');
+  });
+
+  test('can delete their account', async () => {
+    await deleteAccount();
+
+    await expectToSee('Your account is deleted.');
+  });
+});
 
 test('an admin finds a member and removes them', async () => {
   const { companyId, backend } = stage;
