@@ -87,10 +87,13 @@ export async function switchPhone(member: User) {
 export const setAirplaneMode = (isOn: boolean) => act(() => isOnline.setState(!isOn));
 
 const realFetch = globalThis.fetch;
-globalThis.fetch = (...request) =>
-  isOnline.getState()
-    ? realFetch(...request)
-    : Promise.reject(new TypeError('Network request failed'));
+globalThis.fetch = async (input, init) => {
+  if (!isOnline.getState()) throw new TypeError('Network request failed');
+  const request = new Request(input, init);
+  // The emulator drops the connections of a phone that has closed, and Node would reuse them.
+  request.headers.set('Connection', 'close');
+  return realFetch(request);
+};
 
 /** A connection that is up but answers nothing, for as long as the work takes. */
 export async function withRepliesHeld(work: () => Promise<void>) {
