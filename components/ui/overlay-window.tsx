@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useColors } from '@/constants/theme';
 
@@ -29,14 +30,17 @@ export function OverlayWindow({ onClose, children }: Props) {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      <InWindowContext value>{children}</InWindowContext>
-      {/* A modal covers the app's own toasts. */}
-      <ToastHost />
+      {/* On Android a modal lies outside the app’s own root for gestures. */}
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <InWindowContext value>{children}</InWindowContext>
+        {/* A modal covers the app's own toasts. */}
+        <ToastHost />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

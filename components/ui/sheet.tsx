@@ -1,40 +1,42 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/constants/theme';
-import { radius, space, SPRING } from '@/constants/tokens';
+import { radius, space } from '@/constants/tokens';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
+import { useSheetMotion } from './useSheetMotion';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
-
-const RISE = 120;
 
 /** Rises from the bottom for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(RISE);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withSpring(0, { ...SPRING, overshootClamping: true })), [offset]);
+  const { motion, drag } = useSheetMotion(onClose);
 
   return (
     <Overlay onClose={onClose} align="flex-end">
-      <Animated.View style={[styles.sheet, rising]}>
-        <View style={styles.handle} />
-        <Row style={styles.header}>
-          <Column fill>
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-          </Column>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
+      <Animated.View style={[styles.sheet, motion]}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <Row style={styles.header}>
+              <Column fill>
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+              </Column>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+          </View>
+        </GestureDetector>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Dialog } from '../dialog';
 import { OverlayWindow } from '../overlay-window';
@@ -14,6 +15,19 @@ test('Android’s back button closes a sheet', async () => {
   await fireEvent(modals()[0], 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['a long drag down closes a sheet', { translationY: 150 }, 1],
+  ['a flick down closes a sheet', { translationY: 30, velocityY: 1500 }, 1],
+  ['a short drag leaves a sheet open', { translationY: 30 }, 0],
+])('%s', async (_, drag, closings) => {
+  const onClose = jest.fn();
+  await render(<Sheet title="Options" onClose={onClose} />, { wrapper: NavigationContainer });
+
+  await act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [drag]));
+
+  expect(onClose).toHaveBeenCalledTimes(closings);
 });
 
 test('a dialog takes over the modal of the sheet that led to it', async () => {
