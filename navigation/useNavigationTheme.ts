@@ -7,11 +7,11 @@ import { SchemeContext } from '@/constants/theme';
 export function useNavigationTheme(): Theme {
   const scheme = use(SchemeContext);
   return useMemo(() => {
-    const { primary, page, text, border } = palettes[scheme];
+    const { primary, page, text, border, danger } = palettes[scheme];
     return {
       ...DefaultTheme,
       dark: scheme === 'dark',
-      colors: { primary, text, border, background: page, card: page, notification: primary },
+      colors: { primary, text, border, background: page, card: page, notification: danger },
     };
   }, [scheme]);
 }

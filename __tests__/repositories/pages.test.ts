@@ -30,7 +30,7 @@ test('paging skips and repeats none of the messages sent within one millisecond'
 
   const messages = await readEveryPage(messagePages({ db: dbOf(kim) }, match.id));
 
-  expect(messages.map(({ body }) => body).reverse()).toEqual(['Proposed a time', ...bodies]);
+  expect(messages.map(({ body }) => body).reverse()).toEqual(['New match. Say hello!', ...bodies]);
 });
 
 test('paging skips and repeats none of the matches of one date', async () => {

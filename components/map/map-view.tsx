@@ -22,11 +22,13 @@ const NUDGES = [
   { name: 'west', label: 'Move the pin west', x: 40, y: 0 },
 ];
 
-const ZOOM_CORNER = { width: 64, height: 136 };
+/** Buttons float in both bottom corners. */
+const CORNER = { width: 64, height: 136 };
 
-const isCovered: Cover = (point, size) =>
-  isUnderPin(point, size) ||
-  (size.width - point.x < ZOOM_CORNER.width && size.height - point.y < ZOOM_CORNER.height);
+const isUnderButtons: Cover = ({ x, y }, { width, height }) =>
+  Math.min(x, width - x) < CORNER.width && height - y < CORNER.height;
+
+const isCovered: Cover = (point, size) => isUnderPin(point, size) || isUnderButtons(point, size);
 
 function DraggableMap({ camera, size }: { camera: MapCamera; size: Size }) {
   const gestures = useMapGestures(camera, size);

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-
 import { Button, type Action } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { IconBadge } from '@/components/ui/icon-badge';
-import { Column, Row } from '@/components/ui/layout';
+import { Row, Words } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palette';
 
@@ -21,17 +19,14 @@ export function StepRow({ icon, tone, label, detail, action }: Props) {
     <Row gap="md">
       <IconBadge icon={icon} tone={tone} size={36} />
       <Row fill wrap>
-        <Column style={styles.words}>
+        <Words>
           <Text variant="calloutStrong">{label}</Text>
           <Text variant="small" tone="muted">
             {detail}
           </Text>
-        </Column>
+        </Words>
         {action && <Button {...action} variant="tinted" compact />}
       </Row>
     </Row>
   );
 }
-
-// Long words push the button onto a line of its own.
-const styles = StyleSheet.create({ words: { flexGrow: 1, maxWidth: '100%' } });

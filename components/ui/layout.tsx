@@ -16,8 +16,14 @@ export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: bool
   return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
+/** The words of a row that wraps. Before they get too narrow to read, what follows moves beneath. */
+export function Words(props: ViewProps) {
+  return <View style={styles.words} {...props} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
 });

@@ -8,7 +8,7 @@ import { space } from '@/constants/tokens';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { IconBadge } from './icon-badge';
-import { Column, Row } from './layout';
+import { Row, Words } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -26,29 +26,30 @@ export function RowGroup({ children }: { children: ReactNode }) {
   );
 }
 
-/** A row that only tells. Its children stand at its end. */
-export function InfoRow({
-  label,
-  detail,
-  icon,
-  tone,
-  children,
-}: RowProps & { children?: ReactNode }) {
+type ListRowProps = Pick<RowProps, 'label' | 'detail'> & { lead: ReactNode; children?: ReactNode };
+
+/** Its children stand at its end. */
+export function ListRow({ lead, label, detail, children }: ListRowProps) {
   const styles = useStyles();
   return (
-    <Row gap="md" style={styles.row}>
-      {icon && <IconBadge icon={icon} tone={tone} size={36} />}
-      <Column fill>
+    <Row gap="md" wrap style={styles.row}>
+      {lead}
+      <Words>
         <Text variant="calloutStrong">{label}</Text>
         {detail && (
           <Text variant="small" tone="muted">
             {detail}
           </Text>
         )}
-      </Column>
+      </Words>
       {children}
     </Row>
   );
+}
+
+/** A row that only tells. */
+export function InfoRow({ icon, tone, ...row }: RowProps & { children?: ReactNode }) {
+  return <ListRow lead={icon && <IconBadge icon={icon} tone={tone} size={36} />} {...row} />;
 }
 
 export function LinkRow({ onPress, ...row }: RowProps & { onPress: () => void }) {
@@ -91,6 +92,11 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
 const useStyles = themedStyles((colors) => ({
   group: { gap: 0, paddingVertical: 0 },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  row: { minHeight: 56, paddingVertical: space.md },
+  row: {
+    minHeight: 56,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: space.md,
+  },
   untouchable: { pointerEvents: 'none' },
 }));

@@ -13,6 +13,8 @@ type Props = TextProps & {
 // A headline is large already. At twice the size its words would break in the middle.
 const HEADLINE_MAX_SCALE = 1.25;
 
+const WITHIN_PARENT = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 export function Text({ variant = 'body', tone = 'text', centered, style, ...props }: Props) {
   const colors = useColors();
   return (
@@ -20,7 +22,8 @@ export function Text({ variant = 'body', tone = 'text', centered, style, ...prop
       maxFontSizeMultiplier={variant === 'display' ? HEADLINE_MAX_SCALE : 2}
       style={[
         typography[variant],
-        { color: colors[tone], flexShrink: 1 },
+        WITHIN_PARENT,
+        { color: colors[tone] },
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -14,7 +14,7 @@ function OfficeRow({ office }: { office: Office }) {
   return (
     <InfoRow icon="business" label={office.name}>
       {isPinned ? (
-        <Pill label="Pinned" tone="success" icon="checkmark" />
+        <Pill label="Pinned" tone="success" />
       ) : (
         <Button
           label="Pin"

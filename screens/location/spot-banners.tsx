@@ -14,7 +14,7 @@ import { useAcceptMove, useSpotPrompt } from '@/domains/location/useSpotPrompt';
 import { ProblemBanner } from './problem-banner';
 
 function usePinAction(label: string, position: Position) {
-  const { run, isPending } = useSaveSpot(() => showSuccess('Spot pinned.'));
+  const { run, isPending } = useSaveSpot(() => showSuccess('Spot pinned'));
   return { label, pending: isPending, onPress: () => run({ position, source: 'manual' }) };
 }
 
@@ -36,7 +36,7 @@ function StaleBanner({ days }: { days: number }) {
   const navigation = useNavigation();
   const spot = useSpot();
   const { title } = usePlaceName(spot.position);
-  const confirm = useSaveSpot(() => showSuccess('Spot confirmed.'));
+  const confirm = useSaveSpot(() => showSuccess('Spot confirmed'));
 
   return (
     <Banner

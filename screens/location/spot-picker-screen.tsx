@@ -13,7 +13,7 @@ export function SpotPickerScreen({ route }: ScreenProps<'SpotPicker'>) {
   const offices = useCompany().data?.offices;
   const leave = useLeaveSaved();
   const save = useSaveSpot(() => {
-    showSuccess('Spot pinned.');
+    showSuccess('Spot pinned');
     // The first spot ends set-up, which closes this screen by itself.
     if (spot) leave();
   });

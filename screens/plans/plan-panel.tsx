@@ -11,16 +11,17 @@ import { useNow } from '@/domains/app/useNow';
 import { PlaceCard } from './place-card';
 import { PlaceStep, TimeStep } from './plan-steps';
 
-// The chat keeps its room: with large text the panel starts folded, and what doesn't fit scrolls.
-const LARGE_TEXT_SCALE = 1.3;
-const MAX_SHARE_OF_SCREEN = 0.36;
+// The chat keeps its room: the panel starts folded on a screen that is short for its text size,
+// and what doesn't fit scrolls.
+const MIN_HEIGHT_TO_OPEN = 640;
+const MAX_SHARE_OF_SCREEN = 0.42;
 
 /** The plan, pinned above the chat. It is one line while `folded`, and once the meal is over. */
 export function PlanPanel({ match, folded }: { match: Match; folded: boolean }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const now = useNow();
-  const [wantsOpen, setWantsOpen] = useState(fontScale < LARGE_TEXT_SCALE);
+  const [wantsOpen, setWantsOpen] = useState(height / fontScale >= MIN_HEIGHT_TO_OPEN);
   const isOpen = wantsOpen && !folded;
   const isConfirmed = stateAt(match, now) === 'confirmed';
 
@@ -37,16 +38,12 @@ export function PlanPanel({ match, folded }: { match: Match; folded: boolean }) 
     );
   }
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { maxHeight: height * MAX_SHARE_OF_SCREEN }]}>
       <Touchable aria-expanded={isOpen} onPress={toggle}>
         <PlanSummary match={match} now={now} details={isOpen ? 'open' : 'folded'} />
       </Touchable>
       {isOpen && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={{ maxHeight: height * MAX_SHARE_OF_SCREEN }}
-          contentContainerStyle={styles.details}
-        >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
           <TimeStep match={match} now={now} />
           <PlaceStep match={match} now={now} />
           {isConfirmed && <PlaceCard match={match} />}

@@ -84,7 +84,7 @@ test('outside every region there are distance rings and no streets', async () =>
     <MapDrawing camera={cameraAt(MID_ATLANTIC, 1.5)} size={PHONE} isCovered={isUnderPin} />,
   );
 
-  expect(new Set(namesOnMap())).toEqual(new Set(['100 m', '200 m']));
+  expect(new Set(namesOnMap())).toEqual(new Set(['100\u00a0m', '200\u00a0m']));
   expect(drawn('Path').filter(({ props }) => props.d)).toEqual([]);
 });
 
@@ -212,7 +212,7 @@ describe('the radius control', () => {
     await showControl(300);
 
     expect(slider()).toHaveAccessibilityValue({
-      text: /^300 m · about 4 min on foot\. \d+ places to eat inside$/,
+      text: /^300\sm · about 4 min on foot\. \d+ places to eat inside$/,
     });
   });
 

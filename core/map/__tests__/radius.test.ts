@@ -25,9 +25,9 @@ test('the ring grows with each step and still fits the map', () => {
 });
 
 test.each([
-  [500, '500 m · about 6 min on foot'],
-  [1250, '1.25 km · about 16 min on foot'],
-  [3000, '3 km · about 38 min on foot'],
+  [500, '500\u00a0m · about 6 min on foot'],
+  [1250, '1.25\u00a0km · about 16 min on foot'],
+  [3000, '3\u00a0km · about 38 min on foot'],
 ])('%i m reads "%s"', (radiusM, text) => {
   expect(describeRadius(radiusM)).toBe(text);
 });

@@ -34,8 +34,8 @@ test.each([
 });
 
 test.each([
-  ['Widen to 800 m', at(700), { radiusM: 1000 }],
-  ['Widen to 1.2 km', at(1000), { radiusM: 3000 }],
+  ['Widen to 800\u00a0m', at(700), { radiusM: 1000 }],
+  ['Widen to 1.2\u00a0km', at(1000), { radiusM: 3000 }],
   ['Start 15 minutes earlier', {}, { startTime: '11:00', endTime: '12:15' }],
   ['End 30 minutes later', {}, { startTime: '13:00', endTime: '14:00' }],
   ['Open to other companies', { companyId: 'globex' }, { target: 'open' }],

@@ -32,7 +32,7 @@ export const agreeingOnAPlan: Scene = async (tools) => {
   await snap('plan-new');
   await tap(/^Accept 11:30/);
   await partnersAccept('timeProposal');
-  await tap(/ m · /);
+  await tap(/\sm · /);
   await see('You suggested a place');
   await snap('plan-waiting');
   await partnersAccept('placeProposal');
@@ -53,7 +53,7 @@ export const searchingForAPlace: Scene = async (tools) => {
   await see(/Distances are/);
   await snap('venues');
   await type('Search or type a place', 'sushi');
-  await see(/ m · .*Sushi/);
+  await see(/\sm · .*Sushi/);
   await page.getByText('Searching…').waitFor({ state: 'detached' });
   await snap('venues-found');
   await type('Search or type a place', 'The fourth-floor terrace');

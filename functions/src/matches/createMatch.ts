@@ -13,7 +13,7 @@ export function createMatch(tx: Transaction, db: Firestore, match: Match): void 
     matchId: match.id,
     senderId: SYSTEM_SENDER,
     type: 'time',
-    body: 'Proposed a time',
+    body: 'New match. Say hello!',
     payload: { time: match.timeProposal.choice },
   });
 }
