@@ -1,0 +1,135 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
+import { openApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
+import { HELSINKI } from '@/dev/testing/fixtures';
+import { confirmedAt, KITCHEN, NOKKA } from '@/dev/testing/plans';
+import { addVenues } from '@/dev/testing/venues';
+
+// All screen tests share one list of venues, so these are in a town of their own.
+const TURKU = { lat: 60.45, lng: 22.27 };
+
+let kim, lee, match;
+
+const setScreen = (changes) =>
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...changes } });
+
+beforeEach(async () => {
+  setScreen({});
+  [kim, lee] = [await stage.addMember(), await stage.addMember({ displayName: 'Lee' })];
+  match = await stage.addMatch([kim, lee], {}, { midpoint: TURKU });
+  await addVenues(stage.backend.db, [
+    { id: 'kaskis', name: 'Kaskis', ...TURKU },
+    { id: 'paaposti', name: 'Pääposti', category: 'cafe', ...TURKU },
+  ]);
+});
+
+async function openChat(standIns = {}) {
+  await openApp(kim, standIns);
+  await tap(/^Matches/);
+  await tap(/Lee/);
+}
+
+const readMatch = () => stage.read(`matches/${match.id}`);
+const confirm = (place) =>
+  stage.backend.db.doc(`matches/${match.id}`).set(confirmedAt(place, match));
+const leeSuggests = (place) =>
+  stage.call(lee, 'proposePlace', { matchId: match.id, proposalId: 'lees-place', place });
+
+test('another time is proposed from the sheet', async () => {
+  await openChat();
+
+  await tap('Propose a time');
+  await tap(/^12:30/);
+  await tap(/^Propose 12:30/);
+
+  await expectToSee('You proposed a time');
+  expect((await readMatch()).timeProposal.choice).toBe('12:30');
+});
+
+test('a venue that search finds is proposed in the chat', async () => {
+  await openChat();
+
+  await tap('Suggest a place');
+  await type('Search or type a place', 'PAAPOSTI');
+  await tap(/Pääposti.*Café/);
+
+  await expectToSee('You suggested a place');
+  expect((await readMatch()).placeProposal.choice.venueId).toBe('paaposti');
+});
+
+test('whoever opens the chat first does their part in two taps', async () => {
+  await openChat();
+
+  await tap(/^Accept.*12:00/);
+  await tap(/Kaskis/);
+
+  await waitFor(async () =>
+    expect(await readMatch()).toMatchObject({
+      timeProposal: { acceptedBy: [kim.id] },
+      placeProposal: { acceptedBy: [kim.id], choice: { name: 'Kaskis' } },
+    }),
+  );
+});
+
+test('free text is the way on when search fails', async () => {
+  await openChat();
+  await tap('Suggest a place');
+  await setAirplaneMode(true);
+  await type('Search or type a place', ' The  roof ');
+  await expectToSee(/Search isn’t working/);
+  await setAirplaneMode(false);
+
+  await tap('Suggest it as typed');
+
+  await expectToSee('You suggested a place');
+  expect((await readMatch()).placeProposal.choice.name).toBe('The roof');
+});
+
+test('a confirmed plan shows until its replacement is accepted', async () => {
+  await confirm(NOKKA);
+  await leeSuggests({ name: KITCHEN.name });
+  await openChat();
+  await screen.findByRole('heading', { name: 'Nokka' });
+
+  await tap(`Accept ${KITCHEN.name}`);
+
+  expect(await screen.findByRole('heading', { name: KITCHEN.name })).toBeOnTheScreen();
+  await expectGone('Directions');
+});
+
+test.each([
+  ['with large text', { fontScale: 2 }],
+  ['on a short screen', { height: 568 }],
+])('%s the plan starts as one line, and a tap opens it', async (_, changes) => {
+  setScreen(changes);
+  await confirm(NOKKA);
+  await openChat();
+
+  await tap(/ · Nokka/);
+
+  await expectToSee('Add to calendar');
+});
+
+test('Directions hands the pin to the maps app', async () => {
+  const openDirections = jest.fn();
+  await confirm(NOKKA);
+  await openChat({ openDirections });
+
+  await tap('Directions');
+
+  await waitFor(() => expect(openDirections).toHaveBeenCalledWith(HELSINKI, 'Nokka'));
+});
+
+test('Add to calendar hands the plan to the calendar', async () => {
+  const addToCalendar = jest.fn();
+  await confirm(NOKKA);
+  await openChat({ addToCalendar });
+
+  await tap('Add to calendar');
+
+  const { startsAt, endsAt } = match.window;
+  const event = { title: 'Lunch with Lee', location: 'Nokka', startsAt, endsAt };
+  await waitFor(() => expect(addToCalendar).toHaveBeenCalledWith(event));
+});
