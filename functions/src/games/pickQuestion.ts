@@ -1,9 +1,9 @@
-import { sample } from 'es-toolkit';
-import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { sample, sampleSize } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { BalanceQuestion } from '@/core/model/games';
 import { Refusal } from '@/core/refusal';
-import { dataOf } from '@/functions/src/platform/documents';
+import { dataOf, readAll } from '@/functions/src/platform/documents';
 
 import { questionsIn } from './collections';
 import { QUESTIONS } from './questions';
@@ -12,10 +12,10 @@ const HANDFUL = 3;
 
 const activeQuestions = (db: Firestore) => questionsIn(db).where('active', '==', true);
 
-/** A few questions from a random place, which usually saves reading them all. */
+/** A few questions at random, which usually saves reading them all. */
 export async function readHandful(db: Firestore): Promise<BalanceQuestion[]> {
-  const byId = activeQuestions(db).orderBy(FieldPath.documentId());
-  return dataOf(await byId.startAt(sample(QUESTIONS).id).limit(HANDFUL).get());
+  const refs = sampleSize(QUESTIONS, HANDFUL).map(({ id }) => questionsIn(db).doc(id));
+  return (await readAll(db, refs)).filter(({ active }) => active);
 }
 
 export async function pickQuestion(
