@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -17,10 +17,10 @@ type Props = { onClose: () => void; children: ReactNode };
  */
 export function OverlayWindow({ onClose, children }: Props) {
   const colors = useColors();
-  const isFocused = useIsFocused();
-  if (use(InWindowContext)) return children;
+  const navigation = useNavigation();
   // A tap on a notification opens a chat over this screen, and a modal would stay over both.
-  if (!isFocused) return null;
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+  if (use(InWindowContext)) return children;
 
   return (
     <Modal

@@ -104,6 +104,17 @@ test('a sheet that was open does not cover the chat that a tap opens', async () 
   expect(screen.queryByText(/^Set to/, { includeHiddenElements: true })).toBeNull();
 });
 
+test('a tap on a summary asks about a changed form, also one beneath another screen', async () => {
+  await open();
+  await tapEach('New slot', 'Monday', /Your spot/);
+
+  await act(() => notifier.tap({ screen: 'Matches' }));
+
+  expect(
+    screen.getByText('Discard your changes?', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
 test('a tap on a summary opens Matches', async () => {
   await open();
   await expectToSee('New slot');
