@@ -17,6 +17,8 @@ export function countUnsent(entries: OutboxEntry[]): number {
 /** The member's own messages, from the tap on Send until they come back with their chat. */
 export function createOutbox(stored: StoredValue<OutboxEntry[]>) {
   const { store, update, restore } = createOutboxStore(stored);
+  const forget = (ids: string[]) =>
+    update((entries) => entries.filter(({ id }) => !ids.includes(id)));
 
   return {
     store,
@@ -38,13 +40,19 @@ export function createOutbox(stored: StoredValue<OutboxEntry[]>) {
     setStatus: (id: string, status: SendStatus) =>
       update((entries) => entries.map((entry) => (entry.id === id ? { ...entry, status } : entry))),
 
-    discard: (id: string) => update((entries) => entries.filter((entry) => entry.id !== id)),
+    discard: (id: string) => forget([id]),
 
-    /** For when the server has shown a chat, which then holds all that was sent to it. */
-    forgetSent: (matchId: string) =>
-      update((entries) =>
-        entries.filter((entry) => entry.matchId !== matchId || entry.status !== 'sent'),
-      ),
+    /**
+     * For when a chat starts listening. The result takes the ids of each reading from the server.
+     * Any reading covers what was sent before, but one can lag behind a message sent since.
+     */
+    handOverTo(matchId: string) {
+      const sentBefore = store
+        .getState()
+        .filter((entry) => entry.matchId === matchId && entry.status === 'sent')
+        .map(({ id }) => id);
+      return (shownIds: string[]) => forget([...sentBefore, ...shownIds]);
+    },
   };
 }
 

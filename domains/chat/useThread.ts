@@ -18,11 +18,13 @@ function useMessagePages(matchId: string): Pages<Message> {
   const { outbox } = useOutbox();
   const { latest, readAfter } = messagePages(useServices().firebase, matchId);
 
-  const watch: typeof latest.watch = (onReading, onError) =>
-    latest.watch((reading) => {
+  const watch: typeof latest.watch = (onReading, onError) => {
+    const handOver = outbox.handOverTo(matchId);
+    return latest.watch((reading) => {
       onReading(reading);
-      if (reading.isCurrent) outbox.forgetSent(matchId).catch(reportError);
+      if (reading.isCurrent) handOver(reading.data.items.map(({ id }) => id)).catch(reportError);
     }, onError);
+  };
 
   return { latest: { ...latest, watch }, readAfter };
 }

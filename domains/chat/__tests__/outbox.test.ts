@@ -92,9 +92,22 @@ test('a chat takes over only its own sent messages', async () => {
   await outbox.add(message('c', { matchId: 'coffee' }));
   await outbox.setStatus('a', 'sent');
   await outbox.setStatus('c', 'sent');
-  await outbox.forgetSent('lunch');
+  await outbox.handOverTo('lunch')([]);
 
   expect(entries()).toEqual(['b sending', 'c sent']);
+});
+
+test.each([
+  ['stays while the chat lags behind', [], ['a sent']],
+  ['goes once the chat shows it', ['a'], []],
+])('a message sent from an open chat %s', async (_, shownIds, left) => {
+  const handOver = outbox.handOverTo('lunch');
+  await add('a');
+  await goOnline();
+
+  await handOver(shownIds);
+
+  expect(entries()).toEqual(left);
 });
 
 test('age drops a sent message, and never an unsent one', async () => {
