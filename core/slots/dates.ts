@@ -1,5 +1,4 @@
 import {
-  differenceInCalendarDays,
   eachWeekOfInterval,
   endOfMonth,
   formatISO,
@@ -44,13 +43,14 @@ export function datesAhead(
     .filter((date) => weekdays.includes(weekdayOf(date)));
 }
 
-/** The first and the last of some dates, and the other workdays between those two. */
-export function spanOf(dates: CalendarDate[]) {
+/** The first and the last of some dates, and the earliest of the other workdays between them. */
+export function spanOf(dates: CalendarDate[], maxSkipped: number) {
   const first = dates.reduce((a, b) => (a < b ? a : b));
   const last = dates.reduce((a, b) => (a > b ? a : b));
-  const skipped = range(differenceInCalendarDays(parseISO(last), parseISO(first)))
-    .map((days) => daysAfter(first, days))
-    .filter((date) => !dates.includes(date) && WEEKDAYS.includes(weekdayOf(date)));
+  const skipped: CalendarDate[] = [];
+  for (let date = first; date < last && skipped.length < maxSkipped; date = daysAfter(date, 1)) {
+    if (!dates.includes(date) && WEEKDAYS.includes(weekdayOf(date))) skipped.push(date);
+  }
   return { first, last, skipped };
 }
 

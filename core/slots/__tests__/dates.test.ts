@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import * as fc from 'fast-check';
 
 import { WEEKDAYS } from '@/core/model/slot';
-import { clockAtOffset, datesAhead, workWeeksOf } from '@/core/slots/dates';
+import { clockAtOffset, datesAhead, spanOf, workWeeksOf } from '@/core/slots/dates';
 import { nextRenewalAt, slotsAhead } from '@/core/slots/placement';
 import { DAY } from '@/core/time/durations';
 import { quarterHours } from '@/core/time/wallClock';
@@ -83,6 +83,18 @@ test.each([
   ['2027-01-10T22:00Z', '2027-01-11T22:00Z'],
 ])('at %s, a repeat in Seoul is next renewed at %s', (now, renewal) => {
   expect(iso(nextRenewalAt(aUser(SEOUL), Date.parse(now)))).toBe(renewal);
+});
+
+test('a span skips the workdays between its dates, and not the weekend', () => {
+  expect(spanOf(['2027-01-20', '2027-01-14', '2027-01-18'], 10)).toEqual({
+    first: '2027-01-14',
+    last: '2027-01-20',
+    skipped: ['2027-01-15', '2027-01-19'],
+  });
+});
+
+test('a span of millennia lists no more days than were asked for', () => {
+  expect(spanOf([MONDAY, '9999-12-31'], 2).skipped).toEqual(['2027-01-12', '2027-01-13']);
 });
 
 test('a month that starts on a Saturday has no empty first week', () => {

@@ -13,10 +13,10 @@ const MAX_NOT_IN = 10;
 
 /** As one range with holes, because `in` runs the query once for each date. */
 function onDates(slots: Query<Slot>, dates: CalendarDate[]): Query<Slot> {
-  const { first, last, skipped } = spanOf(dates);
+  const { first, last, skipped } = spanOf(dates, MAX_NOT_IN);
   const between = slots.where('date', '>=', first).where('date', '<=', last);
   if (skipped.length === 0) return between;
-  return between.where('date', 'not-in', skipped.slice(0, MAX_NOT_IN));
+  return between.where('date', 'not-in', skipped);
 }
 
 function queriesOf(db: Firestore, { companyId, kind, groupSize, box, dates }: Area) {
