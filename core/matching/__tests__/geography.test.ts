@@ -82,6 +82,12 @@ test('a search within a wider one takes no more queries', () => {
   expect(searchAreas([wide, { ...slot, ...metresNorth(900) }])).toEqual(searchAreas([wide]));
 });
 
+test('reads the row of cells that geofire’s own ranges skip at some radii', () => {
+  const own = { ...slot, lat: -5.38335, lng: 100, radiusM: 2411 };
+
+  expect(rangesReading(metresNorth(2411, own), [own])).toHaveLength(1);
+});
+
 test('searches that a third one bridges become one area', () => {
   const searches = [0, 1600, 800].map((metres) => ({ ...slot, ...metresNorth(metres) }));
 

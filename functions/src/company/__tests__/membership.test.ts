@@ -105,9 +105,9 @@ test('a second restore leaves what the member has posted since the first', async
   expect(await server.list('slots')).toEqual([slot]);
 });
 
-test('a suspension ends the upcoming matches', async () => {
+test.each(['suspended', 'removed'])('becoming %s ends the upcoming matches', async (status) => {
   await server.addMatch([lee, admin]);
-  const deliver = await write({ status: 'suspended' });
+  const deliver = await write({ status });
 
   await deliver();
 

@@ -137,9 +137,11 @@ describe('a glimpse from before the save', () => {
   });
 
   test('is enough to book the slot that it shows', async () => {
-    await matchSlots(server.backend, [own], [other]);
+    const hiddenFromQueries = await server.addSlot(await server.addMember(), { geohash: '' });
 
-    expect((await matchOf(own)).slotIds).toContain(other.id);
+    await matchSlots(server.backend, [own], [hiddenFromQueries]);
+
+    expect((await matchOf(own)).slotIds).toContain(hiddenFromQueries.id);
   });
 
   test('hides no slot that came after it', async () => {
