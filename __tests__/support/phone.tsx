@@ -37,12 +37,22 @@ const connectivity = {
   },
 };
 
-/** Starts the real app on the emulators. Without a member it finds whoever was signed in. */
-export async function openApp(member?: User, standIns: Partial<Services> = {}) {
-  const firebase = connectToEmulators({
+const connect = () =>
+  connectToEmulators({
     persistence: getReactNativePersistence(AsyncStorage),
     firestore: OVER_FETCH,
   });
+
+/** Leaves a member's session on the phone, without opening the app. */
+export async function signIn(member: User) {
+  const firebase = connect();
+  await startSession(firebase, await backend.auth.createCustomToken(member.id));
+  await deleteApp(firebase.auth.app);
+}
+
+/** Starts the real app on the emulators. Without a member it finds whoever was signed in. */
+export async function openApp(member?: User, standIns: Partial<Services> = {}) {
+  const firebase = connect();
   if (member) await startSession(firebase, await backend.auth.createCustomToken(member.id));
   if (!isOnline.getState()) await disableNetwork(firebase.db);
 
@@ -83,6 +93,14 @@ export async function switchPhone(member: User) {
   return openApp(member);
 }
 
+/** Moves the date alone, as the emulators' clients need real timers. */
+export function setPhoneClock(now: number) {
+  const timers = ['Timeout', 'Interval', 'Immediate'].flatMap((t) => [`set${t}`, `clear${t}`]);
+  const frames = ['requestAnimationFrame', 'cancelAnimationFrame'];
+  const doNotFake = [...timers, ...frames, 'nextTick', 'queueMicrotask', 'hrtime', 'performance'];
+  jest.useFakeTimers({ now, advanceTimers: true, doNotFake });
+}
+
 /** Calls and sign-in go through `fetch`. The app itself takes Firestore offline. */
 export const setAirplaneMode = (isOn: boolean) => act(() => isOnline.setState(!isOn));
 
@@ -111,6 +129,9 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(closeApp);
+afterEach(async () => {
+  await closeApp();
+  jest.useRealTimers();
+});
 
 afterAll(() => backend.db.terminate());
