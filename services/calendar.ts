@@ -2,7 +2,7 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import type { CalendarEvent } from '@/core/plans/calendarEvent';
+import type { CalendarEvent } from '@/core/matches/calendarEvent';
 import { Refusal } from '@/core/refusal';
 
 /** Opens the system's own event form, filled in. The member saves it there. */

@@ -24,7 +24,7 @@ export type Locator = {
   openSettings: (problem: LocationProblem) => Promise<void>;
 };
 
-const PATIENCE = 15 * SECOND;
+const REQUEST_TIMEOUT_MS = 15 * SECOND;
 
 /** How both systems say that they have no position to give. */
 const noPosition = z.object({ code: z.string().regex(/^ERR_(CURRENT_)?LOCATION_/) });
@@ -44,7 +44,10 @@ export const locator: Locator = {
   async readFix() {
     const options = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
     try {
-      const { coords } = await withTimeout(() => getCurrentPositionAsync(options), PATIENCE);
+      const { coords } = await withTimeout(
+        () => getCurrentPositionAsync(options),
+        REQUEST_TIMEOUT_MS,
+      );
       const position = { lat: coords.latitude, lng: coords.longitude };
       return { position, accuracyM: coords.accuracy };
     } catch (error) {

@@ -8,7 +8,7 @@ import { dbOf, kim, lee } from '@/__tests__/support/rules';
 import { server } from '@/__tests__/support/server';
 import { textMessageId } from '@/core/model/message';
 import { createMemoryStorage } from '@/dev/testing/memoryStorage';
-import { createCourier } from '@/domains/chat/courier';
+import { createOutboxSender } from '@/domains/chat/outboxSender';
 import { createOutbox } from '@/domains/chat/outbox';
 import { messagesIn } from '@/functions/src/chat/messages';
 import { dataOf } from '@/functions/src/platform/documents';
@@ -46,7 +46,7 @@ const FAULTS = {
   },
 };
 
-/** Kim's phone: the real outbox, courier and SDK, of which only the storage outlives a restart. */
+/** Kim's phone: the real outbox, sender and SDK, of which only the storage outlives a restart. */
 function startPhone(faults) {
   const stored = createMemoryStorage().value('outbox');
   let outbox;
@@ -54,7 +54,7 @@ function startPhone(faults) {
   function startApp() {
     const db = dbOf(kim);
     outbox = createOutbox(stored);
-    const courier = createCourier(outbox, { deliver, onError: reconnect });
+    const sender = createOutboxSender(outbox, { deliver, onError: reconnect });
 
     function deliver(message) {
       const send = () => deliverMessage({ db }, message);
@@ -63,19 +63,19 @@ function startPhone(faults) {
     }
 
     async function reconnect() {
-      courier.stop();
+      sender.stop();
       await disableNetwork(db);
       await enableNetwork(db);
-      courier.start();
+      sender.start();
     }
 
     async function restart() {
-      courier.stop();
+      sender.stop();
       await disableNetwork(db);
       startApp();
     }
 
-    outbox.restore().then(courier.start);
+    outbox.restore().then(sender.start);
   }
 
   startApp();

@@ -3,7 +3,7 @@ import { upperFirst } from 'es-toolkit';
 import { describeDistance } from '@/core/geo/wording';
 import { personIn, type Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
-import { describeMeal } from '@/core/plans/wording';
+import { describeMeal } from '@/core/matches/wording';
 
 export function greetingAt(hour: number): string {
   if (hour >= 18) return 'Good evening';

@@ -7,7 +7,7 @@ import type { ClockTime, Instant } from '@/core/time/types';
 import { hasPassed, instantIn, isAgreed, isSamePlace, timesOnOffer } from './plan';
 
 /** Who proposes or accepts which proposal, and when. */
-export type Move = { userId: string; proposalId: string; now: Instant };
+export type ProposalAction = { userId: string; proposalId: string; now: Instant };
 
 function requireUpcoming(match: Match, now: Instant): void {
   if (match.state === 'cancelled') {
@@ -31,7 +31,10 @@ function acceptedAlsoBy<Choice>(userId: string, proposal: Proposal<Choice>): Pro
   return { ...proposal, acceptedBy: union(proposal.acceptedBy, [userId]) };
 }
 
-function newProposal<Choice>(choice: Choice, { proposalId, userId }: Move): Proposal<Choice> {
+function newProposal<Choice>(
+  choice: Choice,
+  { proposalId, userId }: ProposalAction,
+): Proposal<Choice> {
   return { id: proposalId, choice, acceptedBy: [userId] };
 }
 
@@ -61,27 +64,27 @@ function withPlaceProposal(match: Match, placeProposal: Proposal<Place>): Match 
 }
 
 /** Proposing what is proposed already accepts it, so two people who want the same agree. */
-export function afterProposingTime(match: Match, time: ClockTime, move: Move): Match {
-  requireUpcoming(match, move.now);
-  requireOnOffer(match, time, move.now);
-  const standing = match.timeProposal;
+export function afterProposingTime(match: Match, time: ClockTime, action: ProposalAction): Match {
+  requireUpcoming(match, action.now);
+  requireOnOffer(match, time, action.now);
+  const current = match.timeProposal;
   return withTimeProposal(
     match,
-    standing.choice === time ? acceptedAlsoBy(move.userId, standing) : newProposal(time, move),
+    current.choice === time ? acceptedAlsoBy(action.userId, current) : newProposal(time, action),
   );
 }
 
-export function afterProposingPlace(match: Match, place: Place, move: Move): Match {
-  requireUpcoming(match, move.now);
-  const standing = match.placeProposal;
-  const isStanding = standing && isSamePlace(standing.choice, place);
+export function afterProposingPlace(match: Match, place: Place, action: ProposalAction): Match {
+  requireUpcoming(match, action.now);
+  const current = match.placeProposal;
+  const isCurrent = current && isSamePlace(current.choice, place);
   return withPlaceProposal(
     match,
-    isStanding ? acceptedAlsoBy(move.userId, standing) : newProposal(place, move),
+    isCurrent ? acceptedAlsoBy(action.userId, current) : newProposal(place, action),
   );
 }
 
-export function afterAccepting(match: Match, { userId, proposalId, now }: Move): Match {
+export function afterAccepting(match: Match, { userId, proposalId, now }: ProposalAction): Match {
   requireUpcoming(match, now);
   const { timeProposal, placeProposal } = match;
   if (proposalId === timeProposal.id) {
@@ -94,7 +97,7 @@ export function afterAccepting(match: Match, { userId, proposalId, now }: Move):
   throw new Refusal('failed-precondition', 'A newer proposal has replaced this one.');
 }
 
-/** Whether a move confirmed the plan, or replaced a part of a confirmed one. */
+/** Whether an action confirmed the plan, or replaced a part of a confirmed one. */
 export function hasNewPlan(before: Match, after: Match): boolean {
   const parts = ['meetTime', 'venueId', 'venueName'] as const;
   return after.state === 'confirmed' && parts.some((part) => before[part] !== after[part]);

@@ -2,12 +2,12 @@ import type { Slot } from '@/core/model/slot';
 import { clashingDates } from '@/core/slots/overlap';
 import type { Instant } from '@/core/time/types';
 
-import { guestsFrom } from './guests';
 import type { OpenReason, SlotExplanation } from './hints';
+import { findGroup } from './planner/exhaustiveSearch';
+import { buildGraph } from './planner/graph';
 import type { Candidate, Pool } from './pool';
 import { overlapEnough, pairFits } from './rules';
 import { snapped, snappedView } from './snappedView';
-import { tablesAmong } from './tablesAmong';
 import { variantsOf } from './variants';
 
 type Question = {
@@ -25,7 +25,7 @@ export function explain({ slot, ownSlots, pool, now }: Question): SlotExplanatio
   const partnersOf = (tried: Slot) =>
     others.filter((other) => pairFits({ ...own, slot: snapped(tried) }, other, now));
   const canFill = (tried: Slot, partners: Candidate[]) =>
-    !tablesAmong(guestsFrom(partners, now), tried.groupSize - 1).next().done;
+    findGroup(buildGraph(partners, now), tried.groupSize - 1) !== undefined;
 
   const present = partnersOf(slot);
   const seemsToFit = canFill(slot, present);

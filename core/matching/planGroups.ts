@@ -2,17 +2,17 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Instant } from '@/core/time/types';
 
-import { guestsFrom } from './guests';
+import { buildGraph } from './planner/graph';
+import { planMeal } from './planner/planMeal';
 import { candidatesIn, mealOf, recordMeeting, type Candidate, type Pool } from './pool';
-import { seatGuests } from './seatGuests';
 
-/** The groups to book, by date. Whoever shares a table has met by the time of the next meal. */
+/** The groups to book, by date. The members of a group count as having met at later meals. */
 export function planGroups(pool: Pool, now: Instant): Candidate[][] {
   const byMeal = Object.entries(groupBy(candidatesIn(pool), ({ slot }) => mealOf(slot)));
 
   return sortBy(byMeal, [([meal]) => meal]).flatMap(([, candidates]) => {
-    const tables = seatGuests(guestsFrom(candidates, now));
-    for (const table of tables) recordMeeting(table.map(({ member }) => member));
-    return tables;
+    const groups = planMeal(buildGraph(candidates, now));
+    for (const group of groups) recordMeeting(group.map(({ member }) => member));
+    return groups;
   });
 }

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Match } from '@/core/model/match';
-import { describeMeal } from '@/core/plans/wording';
+import { describeMeal } from '@/core/matches/wording';
 import { tidyLine } from '@/core/text/tidy';
 import { formatDate, formatWindow } from '@/core/time/format';
 

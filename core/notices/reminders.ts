@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { Match } from '@/core/model/match';
-import { describeMeal, describeWhen, type Reader } from '@/core/plans/wording';
+import { describeMeal, describeWhen, type Reader } from '@/core/matches/wording';
 import { MINUTE } from '@/core/time/durations';
 
 import type { Reminder } from './banner';

@@ -3,7 +3,7 @@ import { countBy, uniqBy } from 'es-toolkit';
 import { personIn, type Match } from '@/core/model/match';
 import type { Message } from '@/core/model/message';
 import type { PushPayload } from '@/core/model/push';
-import { describeMeal, describeWhen, type Reader } from '@/core/plans/wording';
+import { describeMeal, describeWhen, type Reader } from '@/core/matches/wording';
 import { countOf } from '@/core/text/countOf';
 import { listWords } from '@/core/text/listWords';
 

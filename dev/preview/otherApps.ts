@@ -1,5 +1,5 @@
 import type { Position } from '@/core/geo/position';
-import type { CalendarEvent } from '@/core/plans/calendarEvent';
+import type { CalendarEvent } from '@/core/matches/calendarEvent';
 import { showSuccess } from '@/domains/feedback/toasts';
 
 function say(message: string) {

@@ -16,8 +16,8 @@ export function aMatchOf(names: string[], slotFields?: Partial<Slot>): Match {
 /** The match once everyone has accepted its proposed time and this place. */
 export function confirmedAt(place: Place, proposed: Match): Match {
   return proposed.memberIds.reduce((match, userId) => {
-    const move = { userId, proposalId: 'agreed-place', now: match.createdAt };
-    const withTime = afterProposingTime(match, match.timeProposal.choice, move);
-    return afterProposingPlace(withTime, place, move);
+    const action = { userId, proposalId: 'agreed-place', now: match.createdAt };
+    const withTime = afterProposingTime(match, match.timeProposal.choice, action);
+    return afterProposingPlace(withTime, place, action);
   }, proposed);
 }

@@ -43,10 +43,10 @@ export function createOutbox(stored: StoredValue<OutboxEntry[]>) {
     discard: (id: string) => forget([id]),
 
     /**
-     * For when a chat starts listening. The result takes the ids of each reading from the server.
-     * Any reading covers what was sent before, but one can lag behind a message sent since.
+     * For when a chat starts listening. The result takes the ids of each snapshot from the server.
+     * Any snapshot covers what was sent before, but one can lag behind a message sent since.
      */
-    handOverTo(matchId: string) {
+    trackDelivered(matchId: string) {
       const sentBefore = store
         .getState()
         .filter((entry) => entry.matchId === matchId && entry.status === 'sent')

@@ -5,19 +5,19 @@ import { perAccount } from '@/domains/session/account';
 import { Unreachable } from '@/services/firebase/requests';
 import { deliverMessage } from '@/services/repositories/messages';
 
-import { createCourier } from './courier';
+import { createOutboxSender } from './outboxSender';
 import { countUnsent, createOutbox } from './outbox';
 
 export const useOutbox = perAccount(({ storage }, { firebase }) => {
   const outbox = createOutbox(storage.value('outbox'));
-  const courier = createCourier(outbox, {
+  const sender = createOutboxSender(outbox, {
     deliver: (message) => deliverMessage(firebase, message),
     onError(error) {
       if (!(error instanceof Unreachable)) reportError(error);
     },
   });
   outbox.restore().catch(reportError);
-  return { outbox, courier };
+  return { outbox, sender };
 });
 
 /** How many messages signing out would lose. */

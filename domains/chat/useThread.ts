@@ -18,11 +18,12 @@ function useMessagePages(matchId: string): Pages<Message> {
   const { outbox } = useOutbox();
   const { latest, readAfter } = messagePages(useServices().firebase, matchId);
 
-  const watch: typeof latest.watch = (onReading, onError) => {
-    const handOver = outbox.handOverTo(matchId);
-    return latest.watch((reading) => {
-      onReading(reading);
-      if (reading.isCurrent) handOver(reading.data.items.map(({ id }) => id)).catch(reportError);
+  const watch: typeof latest.watch = (onData, onError) => {
+    const dropDelivered = outbox.trackDelivered(matchId);
+    return latest.watch((snapshot) => {
+      onData(snapshot);
+      if (snapshot.isCurrent)
+        dropDelivered(snapshot.data.items.map(({ id }) => id)).catch(reportError);
     }, onError);
   };
 

@@ -4,37 +4,37 @@ import { createStore } from 'zustand';
 import type { Remote } from '@/core/remote';
 import { SECOND } from '@/core/time/durations';
 import { reportError, reportUnlessDenied } from '@/domains/diagnostics/reportError';
-import type { Feed, Reading } from '@/services/firebase/feeds';
+import type { Feed, Snapshot } from '@/services/firebase/feeds';
 import type { CacheEntry } from '@/storage/cache';
 
-const PATIENCE = 15 * SECOND;
+const LOAD_TIMEOUT_MS = 15 * SECOND;
 
 /** Holds a feed's data: first from the phone's cache, then from the server while it is in use. */
 export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>) {
   const store = createStore<Remote<Data>>(() => ({ data: undefined, hasFailed: false, retry }));
-  let users = 0;
+  let subscribers = 0;
   let stopWatching: (() => void) | undefined;
 
   function watch() {
     const fail = () => store.setState({ hasFailed: true });
-    const timer = setTimeout(fail, PATIENCE);
-    const letGo = cache.hold();
+    const timer = setTimeout(fail, LOAD_TIMEOUT_MS);
+    const releaseCache = cache.hold();
     let hasHeardFromServer = false;
     let saved: Data | undefined;
 
-    function onReading(reading: Reading<Data>) {
-      hasHeardFromServer ||= reading.isCurrent;
-      // Until then an empty reading means "offline", and must not wipe what the phone has saved.
+    function onData(snapshot: Snapshot<Data>) {
+      hasHeardFromServer ||= snapshot.isCurrent;
+      // Until then an empty snapshot means "offline", and must not wipe what the phone has saved.
       if (!hasHeardFromServer) return;
       clearTimeout(timer);
       // What has not changed keeps its identity, so its rows don't render again.
-      const data = replaceEqualDeep(store.getState().data, reading.data);
+      const data = replaceEqualDeep(store.getState().data, snapshot.data);
       store.setState({ data, hasFailed: false });
       if (data !== saved) cache.write(data).catch(reportError);
       saved = data;
     }
 
-    const unsubscribe = feed.watch(onReading, (error) => {
+    const unsubscribe = feed.watch(onData, (error) => {
       fail();
       reportUnlessDenied(error);
     });
@@ -43,7 +43,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
     return () => {
       clearTimeout(timer);
       unsubscribe();
-      letGo();
+      releaseCache();
     };
   }
 
@@ -54,9 +54,9 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
 
   /** Keeps the feed running until the returned function is called. */
   function retain() {
-    if (++users === 1) stopWatching = watch();
+    if (++subscribers === 1) stopWatching = watch();
     return () => {
-      if (--users === 0) stopWatching?.();
+      if (--subscribers === 0) stopWatching?.();
     };
   }
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useIs24Hour } from '@/constants/clock';
-import type { Reader } from '@/core/plans/wording';
+import type { Reader } from '@/core/matches/wording';
 import { useServices } from '@/domains/app/services';
 import { useAccount } from '@/domains/session/account';
 

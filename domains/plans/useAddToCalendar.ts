@@ -1,5 +1,5 @@
 import type { Match } from '@/core/model/match';
-import { calendarEventOf } from '@/core/plans/calendarEvent';
+import { calendarEventOf } from '@/core/matches/calendarEvent';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 import { useAccount } from '@/domains/session/account';

@@ -12,7 +12,7 @@ import { useMatches } from '@/domains/matches/useMatches';
 
 import { useSlots } from './useSlots';
 import { useSpotClock } from './useSpotClock';
-import { useAway } from './useStanding';
+import { useAway } from './useAvailability';
 
 export function useAwayForm(onSaved: () => void) {
   const now = useNow();

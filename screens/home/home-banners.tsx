@@ -6,7 +6,7 @@ import { describeAway, describeRepeat } from '@/core/slots/wording';
 import { useIsOnline } from '@/domains/app/connection';
 import { useRepeatChange } from '@/domains/slots/useRepeatChange';
 import { useRepeats } from '@/domains/slots/useSlots';
-import { useAway, useBanNotice } from '@/domains/slots/useStanding';
+import { useAway, useBanNotice } from '@/domains/slots/useAvailability';
 import { SpotBanners } from '@/screens/location/spot-banners';
 
 function PausedBanner({ repeat }: { repeat: Repeat }) {

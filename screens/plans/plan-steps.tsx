@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { lookOf } from '@/components/plans/standingLook';
+import { lookOf } from '@/components/plans/proposalLook';
 import { StepRow } from '@/components/plans/step-row';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
 import type { Match } from '@/core/model/match';
-import { canAccept, standingOfPlace, standingOfTime, type Standing } from '@/core/plans/standing';
-import { describeStanding } from '@/core/plans/wording';
+import {
+  canAccept,
+  progressOfPlace,
+  progressOfTime,
+  type ProposalProgress,
+} from '@/core/matches/proposalProgress';
+import { describeProposal } from '@/core/matches/wording';
 import type { Instant } from '@/core/time/types';
 import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';
@@ -20,13 +25,13 @@ type StepProps = {
   part: 'time' | 'place';
   proposalId: string;
   choice: string;
-  standing: Standing;
+  progress: ProposalProgress;
 };
 
-function Step({ match, part, proposalId, choice, standing }: StepProps) {
+function Step({ match, part, proposalId, choice, progress }: StepProps) {
   const { userId } = useAccount();
   const accept = useAccept(match);
-  const isOpen = standing.status === 'open';
+  const isOpen = progress.status === 'open';
   // A confirmed plan shows itself, and needs a step only for a change.
   if (match.state === 'confirmed' && !isOpen) return null;
 
@@ -39,10 +44,10 @@ function Step({ match, part, proposalId, choice, standing }: StepProps) {
   };
   return (
     <StepRow
-      {...lookOf(part, standing)}
+      {...lookOf(part, progress)}
       label={agreed && isOpen ? `Change to ${choice}?` : choice}
-      detail={describeStanding(standing, match, userId)}
-      action={canAccept(standing, userId) ? action : undefined}
+      detail={describeProposal(progress, match, userId)}
+      action={canAccept(progress, userId) ? action : undefined}
     />
   );
 }
@@ -51,11 +56,11 @@ export function TimeStep({ match, now }: Props) {
   const [isChoosing, setChoosing] = useState(false);
   const proposal = match.timeProposal;
   const time = useTimeFormat().time(proposal.choice);
-  const standing = standingOfTime(match, proposal, now);
+  const progress = progressOfTime(match, proposal, now);
 
-  if (standing.status !== 'lapsed' || match.meetTime) {
+  if (progress.status !== 'lapsed' || match.meetTime) {
     return (
-      <Step match={match} part="time" proposalId={proposal.id} choice={time} standing={standing} />
+      <Step match={match} part="time" proposalId={proposal.id} choice={time} progress={progress} />
     );
   }
   return (
@@ -98,7 +103,7 @@ export function PlaceStep({ match, now }: Props) {
       part="place"
       proposalId={proposal.id}
       choice={proposal.choice.name}
-      standing={standingOfPlace(match, proposal, now)}
+      progress={progressOfPlace(match, proposal, now)}
     />
   );
 }

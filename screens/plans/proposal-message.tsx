@@ -1,6 +1,6 @@
 import { PlaceMap } from '@/components/map/place-map';
 import { Acceptances } from '@/components/plans/acceptances';
-import { lookOf } from '@/components/plans/standingLook';
+import { lookOf } from '@/components/plans/proposalLook';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
@@ -11,8 +11,13 @@ import { senderName } from '@/core/chat/wording';
 import type { Position } from '@/core/geo/position';
 import { personIn, type Match } from '@/core/model/match';
 import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
-import { canAccept, standingOfPlace, standingOfTime, type Standing } from '@/core/plans/standing';
-import { describeStanding } from '@/core/plans/wording';
+import {
+  canAccept,
+  progressOfPlace,
+  progressOfTime,
+  type ProposalProgress,
+} from '@/core/matches/proposalProgress';
+import { describeProposal } from '@/core/matches/wording';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useAccept } from '@/domains/plans/useProposals';
@@ -20,7 +25,7 @@ import { useAccount } from '@/domains/session/account';
 
 type Props = { match: Match; message: MessageOf<'time' | 'place'> };
 
-type CardProps = Props & { title: string; standing: Standing; position?: Position | null };
+type CardProps = Props & { title: string; progress: ProposalProgress; position?: Position | null };
 
 function captionOf({ match, message: { senderId, type } }: Props, userId: string): string {
   if (senderId === SYSTEM_SENDER) return 'The first time when everyone is free';
@@ -28,11 +33,11 @@ function captionOf({ match, message: { senderId, type } }: Props, userId: string
   return type === 'time' ? `${sender} proposed a time` : `${sender} suggested a place`;
 }
 
-function ProposalCard({ match, message, title, standing, position }: CardProps) {
+function ProposalCard({ match, message, title, progress, position }: CardProps) {
   const { userId } = useAccount();
   const accept = useAccept(match);
-  const look = lookOf(message.type, standing);
-  const stillCounts = standing.status === 'open' || standing.status === 'agreed';
+  const look = lookOf(message.type, progress);
+  const stillCounts = progress.status === 'open' || progress.status === 'agreed';
 
   return (
     <Card>
@@ -47,19 +52,19 @@ function ProposalCard({ match, message, title, standing, position }: CardProps) 
           </Text>
         </Column>
       </Row>
-      {position && standing.status === 'open' && <PlaceMap position={position} height={112} />}
+      {position && progress.status === 'open' && <PlaceMap position={position} height={112} />}
       <Row gap="md" wrap>
         {stillCounts && (
           <Acceptances
             people={match.memberIds.map((id) => personIn(match, id))}
-            acceptedBy={standing.status === 'open' ? standing.acceptedBy : match.memberIds}
+            acceptedBy={progress.status === 'open' ? progress.acceptedBy : match.memberIds}
           />
         )}
         <Text variant="small" tone="muted">
-          {describeStanding(standing, match, userId)}
+          {describeProposal(progress, match, userId)}
         </Text>
       </Row>
-      {canAccept(standing, userId) && (
+      {canAccept(progress, userId) && (
         <Button
           label="Accept"
           spokenLabel={`Accept ${title}`}
@@ -83,7 +88,7 @@ export function ProposalMessage(props: Props) {
       <ProposalCard
         {...props}
         title={`${formatDay(match.date, now)} at ${format.time(time)}`}
-        standing={standingOfTime(match, { id: message.id, choice: time }, now)}
+        progress={progressOfTime(match, { id: message.id, choice: time }, now)}
       />
     );
   }
@@ -92,7 +97,7 @@ export function ProposalMessage(props: Props) {
     <ProposalCard
       {...props}
       title={place.name}
-      standing={standingOfPlace(match, { id: message.id, choice: place }, now)}
+      progress={progressOfPlace(match, { id: message.id, choice: place }, now)}
       position={place.position}
     />
   );

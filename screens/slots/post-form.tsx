@@ -9,7 +9,7 @@ import type { Slot } from '@/core/model/slot';
 import { describeAway } from '@/core/slots/wording';
 import { countOf } from '@/core/text/countOf';
 import { usePostForm } from '@/domains/slots/usePostForm';
-import { useAway, useBanNotice } from '@/domains/slots/useStanding';
+import { useAway, useBanNotice } from '@/domains/slots/useAvailability';
 
 import { EditorFooter } from './editor-footer';
 import { SettingsFields } from './settings-fields';

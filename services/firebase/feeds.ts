@@ -6,7 +6,7 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 
-export type Reading<Data> = {
+export type Snapshot<Data> = {
   data: Data;
   /** False while it comes from the SDK's memory, which after a start offline is simply empty. */
   isCurrent: boolean;
@@ -16,7 +16,7 @@ export type Reading<Data> = {
 export type Feed<Data> = {
   key: string;
   watch: (
-    onReading: (reading: Reading<Data>) => void,
+    onData: (snapshot: Snapshot<Data>) => void,
     onError: (error: Error) => void,
   ) => Unsubscribe;
 };
@@ -27,12 +27,12 @@ const OPTIONS = { includeMetadataChanges: true };
 export function documentFeed<Doc>(ref: DocumentReference): Feed<Doc | null> {
   return {
     key: ref.path,
-    watch: (onReading, onError) =>
+    watch: (onData, onError) =>
       onSnapshot(
         ref,
         OPTIONS,
         (snapshot) =>
-          onReading({
+          onData({
             data: (snapshot.data() ?? null) as Doc | null,
             isCurrent: !snapshot.metadata.fromCache,
           }),
@@ -48,11 +48,11 @@ export function queryFeed<Doc>(
 ): Feed<Doc[]> {
   return {
     key,
-    watch: (onReading, onError) =>
+    watch: (onData, onError) =>
       onSnapshot(
         query,
         OPTIONS,
-        ({ docs, metadata }) => onReading({ data: docs.map(read), isCurrent: !metadata.fromCache }),
+        ({ docs, metadata }) => onData({ data: docs.map(read), isCurrent: !metadata.fromCache }),
         onError,
       ),
   };

@@ -8,7 +8,7 @@ import { SECOND } from '@/core/time/durations';
 
 import type { Firebase } from './connection';
 
-const PATIENCE = 20 * SECOND;
+const REQUEST_TIMEOUT_MS = 20 * SECOND;
 
 /** The server gave no answer that the app can use. The same request is worth another try. */
 export class Unreachable extends Error {}
@@ -28,7 +28,7 @@ export async function call<Name extends CallName>(
   input: CallInput<Name>,
 ): Promise<CallOutput<Name>> {
   const send = httpsCallable<CallInput<Name>, CallOutput<Name>>(functions, name, {
-    timeout: PATIENCE,
+    timeout: REQUEST_TIMEOUT_MS,
   });
   try {
     return (await send(input)).data;
@@ -42,7 +42,7 @@ export async function call<Name extends CallName>(
 /** Waits for the server to take a write. Offline, the write itself would never settle. */
 export async function acknowledged<Result>(write: Promise<Result>): Promise<Result> {
   try {
-    return await withTimeout(() => write, PATIENCE);
+    return await withTimeout(() => write, REQUEST_TIMEOUT_MS);
   } catch (error) {
     throw error instanceof TimeoutError ? new Unreachable('A write got no answer.') : error;
   }

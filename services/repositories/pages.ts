@@ -37,8 +37,8 @@ export function pagesOf<Item>(list: List<Item>): Pages<Item> {
   return {
     latest: {
       key,
-      watch: (onReading, onError) =>
-        watch(({ data, isCurrent }) => onReading({ data: pageOf(data), isCurrent }), onError),
+      watch: (onData, onError) =>
+        watch(({ data, isCurrent }) => onData({ data: pageOf(data), isCurrent }), onError),
     },
     async readAfter(item) {
       const { docs } = await getDocsFromServer(query(onePage, startAfter(...cursorOf(item))));

@@ -1,6 +1,6 @@
 import { sortBy, without } from 'es-toolkit';
 
-import type { Dice } from '@/core/matching/dice';
+import type { Random } from '@/core/random';
 import { isUpcoming } from '@/core/model/match';
 import type { Repeat } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
@@ -18,7 +18,7 @@ export type Action<Subject = never> = {
   weight: number;
   /** All that it could be done to, in an order that is the same in every run. */
   among: (scene: Scene) => Subject[];
-  act: (subject: Subject, server: TestServer, dice: Dice) => Promise<unknown>;
+  act: (subject: Subject, server: TestServer, random: Random) => Promise<unknown>;
 };
 
 const STOCKHOLM = { lat: 59.33, lng: 18.06 };
@@ -52,25 +52,25 @@ function action<Subject>(
 }
 
 export const ACTIONS = {
-  post: action(2, members, (member, { call }, dice) =>
+  post: action(2, members, (member, { call }, random) =>
     call(member, 'postSlots', {
-      seriesId: `series${dice.below(1_000_000)}`,
-      settings: someSettings(dice),
-      weekdays: someWeekdays(dice),
-      repeats: dice.below(9) === 0,
+      seriesId: `series${random.below(1_000_000)}`,
+      settings: someSettings(random),
+      weekdays: someWeekdays(random),
+      repeats: random.below(9) === 0,
     }),
   ),
 
-  edit: action(3, openSlots, (slot, { call }, dice) =>
+  edit: action(3, openSlots, (slot, { call }, random) =>
     call(ownerOf(slot), 'editSlot', {
       slotId: slot.id,
-      settings: someSettings(dice),
-      scope: dice.pick(SCOPES),
+      settings: someSettings(random),
+      scope: random.pick(SCOPES),
     }),
   ),
 
-  deleteSlot: action(1, openSlots, (slot, { call }, dice) =>
-    call(ownerOf(slot), 'deleteSlot', { slotId: slot.id, scope: dice.pick(SCOPES) }),
+  deleteSlot: action(1, openSlots, (slot, { call }, random) =>
+    call(ownerOf(slot), 'deleteSlot', { slotId: slot.id, scope: random.pick(SCOPES) }),
   ),
 
   changeRepeat: action(
@@ -83,18 +83,20 @@ export const ACTIONS = {
       }),
   ),
 
-  move: action(3, openSlots, (slot, { call }, dice) => {
-    const position = dice.below(8) === 0 ? STOCKHOLM : somewhere(dice);
+  move: action(3, openSlots, (slot, { call }, random) => {
+    const position = random.below(8) === 0 ? STOCKHOLM : somewhere(random);
     return call(ownerOf(slot), 'setSpot', { ...position, source: 'manual' });
   }),
 
-  changeTeam: action(2, openSlots, ({ userId }, { backend }, dice) =>
-    editProfile(backend, userId, { team: dice.pick(TEAMS) }),
+  changeTeam: action(2, openSlots, ({ userId }, { backend }, random) =>
+    editProfile(backend, userId, { team: random.pick(TEAMS) }),
   ),
 
-  goAway: action(2, seats, (seat, { call }, dice) => {
+  goAway: action(2, seats, (seat, { call }, random) => {
     const from = seat.match.date;
-    return call(ownerOf(seat), 'setAway', { away: { from, to: daysAfter(from, dice.below(10)) } });
+    return call(ownerOf(seat), 'setAway', {
+      away: { from, to: daysAfter(from, random.below(10)) },
+    });
   }),
 
   comeBack: action(
@@ -117,8 +119,8 @@ export const ACTIONS = {
     call(ownerOf(seat), 'cancelMatch', { matchId: seat.match.id }),
   ),
 
-  block: action(2, seats, ({ match, userId }, { backend }, dice) => {
-    const blockedId = dice.pick(without(match.memberIds, userId).sort());
+  block: action(2, seats, ({ match, userId }, { backend }, random) => {
+    const blockedId = random.pick(without(match.memberIds, userId).sort());
     return block(backend, { blockerId: userId, blockedId }, match.id);
   }),
 
@@ -135,9 +137,9 @@ export const ACTIONS = {
   restore: action(
     1,
     membersWho(({ status }) => status === 'removed'),
-    async (member, { call }, dice) => {
+    async (member, { call }, random) => {
       await call(adminOf(member), 'restoreMember', { userId: member.id });
-      await call(member, 'setSpot', { ...somewhere(dice), source: 'manual' });
+      await call(member, 'setSpot', { ...somewhere(random), source: 'manual' });
     },
   ),
 

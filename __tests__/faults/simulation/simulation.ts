@@ -1,6 +1,6 @@
 import { chunk, keyBy, range, sortBy } from 'es-toolkit';
 
-import { seededDice, type Dice } from '@/core/matching/dice';
+import { createRandom, type Random } from '@/core/random';
 import type { Match } from '@/core/model/match';
 import type { Repeat, Slot } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
@@ -39,14 +39,14 @@ export class Simulation {
   readonly done: ActionName[] = [];
   readonly bookings: { step: string; slots: Slot[] }[] = [];
   private readonly mirror: Mirror;
-  private readonly dice: Dice;
+  private readonly random: Random;
 
   constructor(
     private readonly server: TestServer,
     private readonly seed: number,
   ) {
     this.mirror = new Mirror(server.backend);
-    this.dice = seededDice(seed);
+    this.random = createRandom(seed);
   }
 
   get world() {
@@ -62,7 +62,7 @@ export class Simulation {
 
   async run(): Promise<void> {
     const { backend, clock } = this.server;
-    const members = townspeople(this.dice);
+    const members = townspeople(this.random);
     await storeAll(companiesIn(backend.db), COMPANIES);
     await storeAll(usersIn(backend.db), members);
     // They all signed up long ago.
@@ -83,16 +83,16 @@ export class Simulation {
   private async busySpell(newcomers: User[]): Promise<void> {
     for (const member of newcomers) await this.act('post', member);
     for (let count = 0; count < ACTIONS_A_SPELL; count++) {
-      const name = this.dice.pick(WEIGHTED_NAMES);
+      const name = this.random.pick(WEIGHTED_NAMES);
       const subjects = ACTIONS[name].among(this.world);
-      if (subjects.length > 0) await this.act(name, this.dice.pick(subjects));
+      if (subjects.length > 0) await this.act(name, this.random.pick(subjects));
     }
   }
 
   private async act(name: ActionName, subject: unknown): Promise<void> {
-    this.server.clock.now += this.dice.below(10 * MINUTE);
+    this.server.clock.now += this.random.below(10 * MINUTE);
     try {
-      await ACTIONS[name].act(subject, this.server, this.dice);
+      await ACTIONS[name].act(subject, this.server, this.random);
       this.done.push(name);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -113,9 +113,9 @@ export class Simulation {
   private async deliverEvents(): Promise<void> {
     const events = this.mirror.takeEvents();
     if (events.length === 0) return;
-    // Dice of their own, so that one event more or less changes nothing that members do.
-    const dice = seededDice(this.seed + this.done.length);
-    const queue = events.map(({ run }) => ({ run, place: dice.below(events.length) }));
+    // A generator of their own, so that one event more or less changes nothing that members do.
+    const random = createRandom(this.seed + this.done.length);
+    const queue = events.map(({ run }) => ({ run, place: random.below(events.length) }));
     await attemptEach(sortBy(queue, ['place']), ({ run }) => run());
     await this.auditAfter('events');
     await this.deliverEvents();

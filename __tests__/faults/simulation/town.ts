@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { Dice } from '@/core/matching/dice';
+import type { Random } from '@/core/random';
 import type { SlotSettings } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { aCompany, aUser, HELSINKI, metresNorth } from '@/dev/testing/fixtures';
@@ -25,23 +25,26 @@ const WINDOWS = [
 ] as const;
 
 /** Within a square of about a kilometre, so that the radius often decides. */
-export function somewhere(dice: Dice) {
-  return { lat: metresNorth(dice.below(1000)).lat, lng: HELSINKI.lng + dice.below(1800) / 100_000 };
+export function somewhere(random: Random) {
+  return {
+    lat: metresNorth(random.below(1000)).lat,
+    lng: HELSINKI.lng + random.below(1800) / 100_000,
+  };
 }
 
-export function someSettings(dice: Dice): SlotSettings {
+export function someSettings(random: Random): SlotSettings {
   return {
-    ...dice.pick(WINDOWS),
-    groupSize: dice.pick([2, 3, 4]),
-    radiusM: dice.pick([400, 700, 1000, 3000]),
-    target: dice.pick(['company', 'open', 'open', 'open']),
-    waitsForNew: dice.below(3) === 0,
+    ...random.pick(WINDOWS),
+    groupSize: random.pick([2, 3, 4]),
+    radiusM: random.pick([400, 700, 1000, 3000]),
+    target: random.pick(['company', 'open', 'open', 'open']),
+    waitsForNew: random.below(3) === 0,
   };
 }
 
 /** Most choose Thursday, so that tables for four fill too. */
-export function someWeekdays(dice: Dice): number[] {
-  return dice.below(5) === 0 ? dice.pick([[2], [2, 4], [1, 5]]) : [4];
+export function someWeekdays(random: Random): number[] {
+  return random.below(5) === 0 ? random.pick([[2], [2, 4], [1, 5]]) : [4];
 }
 
 export function adminOf({ companyId }: User) {
@@ -49,14 +52,14 @@ export function adminOf({ companyId }: User) {
 }
 
 /** The first member of each company is its admin. */
-export function townspeople(dice: Dice) {
+export function townspeople(random: Random) {
   return range(MEMBER_COUNT).map((index) =>
     aUser({
       id: `member${index}`,
       companyId: COMPANIES[index % COMPANIES.length].id,
       isAdmin: index < COMPANIES.length,
-      team: dice.pick(TEAMS),
-      ...somewhere(dice),
+      team: random.pick(TEAMS),
+      ...somewhere(random),
     }),
   );
 }

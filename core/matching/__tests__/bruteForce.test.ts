@@ -3,11 +3,11 @@ import * as fc from 'fast-check';
 
 import { metresNorth, MONDAY_MORNING } from '@/dev/testing/fixtures';
 
-import { guestsFrom } from '../guests';
 import { planGroups } from '../planGroups';
+import { findDisjointGroups } from '../planner/exhaustiveSearch';
+import { buildGraph } from '../planner/graph';
 import { candidatesIn } from '../pool';
 import { groupFits, haveMet, pairsIn } from '../rules';
-import { tablesAmong } from '../tablesAmong';
 import { person, poolOf, seat } from './people';
 
 const NAMES = [...'abcdefghij'];
@@ -55,7 +55,7 @@ function scoreOf(groups, pool) {
     pairsIn(group.map(({ member }) => before.get(member.id))),
   );
   return {
-    standing: pool.slots.length - groups.flat().length,
+    unassigned: pool.slots.length - groups.flat().length,
     repeats: pairs.filter(([a, b]) => haveMet(a, b)).length,
     lateness: sumBy(groups.flat(), ({ slot }) => slot.createdAt),
     sharedTags: sumBy(pairs, ([a, b]) => intersection(a.tagKeys, b.tagKeys).length),
@@ -64,7 +64,7 @@ function scoreOf(groups, pool) {
 
 function bestScoreOf(pool) {
   const scores = everySeating(candidatesIn(pool)).map((groups) => scoreOf(groups, pool));
-  const criteria = ['standing', 'repeats', 'lateness', 'sharedTags'];
+  const criteria = ['unassigned', 'repeats', 'lateness', 'sharedTags'];
   return orderBy(scores, criteria, ['asc', 'asc', 'asc', 'desc'])[0];
 }
 
@@ -78,7 +78,7 @@ describe.each([2, 3, 4])('in small pools for %i', (size) => {
     });
   });
 
-  test('nobody sits at two tables', () => {
+  test('nobody is in two groups', () => {
     assertOfPools((pool) => {
       const seated = planGroups(pool, MONDAY_MORNING).flat();
       expect(new Set(seated).size).toBe(seated.length);
@@ -97,11 +97,11 @@ describe.each([2, 3, 4])('in small pools for %i', (size) => {
     });
   });
 
-  test('the closing search leaves no fitting group standing', () => {
+  test('the exhaustive search leaves no fitting group unassigned', () => {
     assertOfPools((pool) => {
-      const guests = guestsFrom(candidatesIn(pool), MONDAY_MORNING);
-      const standing = difference(guests, [...tablesAmong(guests, size)].flat());
-      expect(combinations(standing, size).filter(fits)).toHaveLength(0);
+      const graph = buildGraph(candidatesIn(pool), MONDAY_MORNING);
+      const unassigned = difference(graph, findDisjointGroups(graph, size).flat());
+      expect(combinations(unassigned, size).filter(fits)).toHaveLength(0);
     });
   });
 });

@@ -2,10 +2,10 @@ import { noop, range } from 'es-toolkit';
 
 import { DAY, SECOND } from '@/core/time/durations';
 import { createMemoryStorage } from '@/dev/testing/memoryStorage';
-import { createCourier } from '@/domains/chat/courier';
+import { createOutboxSender } from '@/domains/chat/outboxSender';
 import { createOutbox } from '@/domains/chat/outbox';
 
-let stored, outbox, deliver, courier;
+let stored, outbox, deliver, sender;
 
 const message = (id, fields = {}) => ({
   id,
@@ -23,7 +23,7 @@ async function add(...ids) {
 }
 
 async function goOnline() {
-  courier.start();
+  sender.start();
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -32,7 +32,7 @@ beforeEach(() => {
   stored = createMemoryStorage().value('outbox');
   outbox = createOutbox(stored);
   deliver = jest.fn().mockResolvedValue('sent');
-  courier = createCourier(outbox, { deliver, onError: noop });
+  sender = createOutboxSender(outbox, { deliver, onError: noop });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -54,7 +54,7 @@ test('a message written right after a restart queues behind the stored ones', as
 
 test('nothing goes out while the phone is offline', async () => {
   await goOnline();
-  courier.stop();
+  sender.stop();
   await add('a');
 
   expect(attempts()).toEqual([]);
@@ -73,7 +73,7 @@ test('reconnecting does not send a message that is still on its way', async () =
   deliver.mockReturnValue(new Promise(noop));
   await add('a');
   await goOnline();
-  courier.stop();
+  sender.stop();
   await goOnline();
 
   expect(attempts()).toEqual(['a']);
@@ -92,7 +92,7 @@ test('a chat takes over only its own sent messages', async () => {
   await outbox.add(message('c', { matchId: 'coffee' }));
   await outbox.setStatus('a', 'sent');
   await outbox.setStatus('c', 'sent');
-  await outbox.handOverTo('lunch')([]);
+  await outbox.trackDelivered('lunch')([]);
 
   expect(entries()).toEqual(['b sending', 'c sent']);
 });
@@ -101,11 +101,11 @@ test.each([
   ['stays while the chat lags behind', [], ['a sent']],
   ['goes once the chat shows it', ['a'], []],
 ])('a message sent from an open chat %s', async (_, shownIds, left) => {
-  const handOver = outbox.handOverTo('lunch');
+  const dropDelivered = outbox.trackDelivered('lunch');
   await add('a');
   await goOnline();
 
-  await handOver(shownIds);
+  await dropDelivered(shownIds);
 
   expect(entries()).toEqual(left);
 });

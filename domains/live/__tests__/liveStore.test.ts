@@ -9,8 +9,8 @@ let cache, live, report, release;
 beforeEach(async () => {
   cache = openCache(createMemoryStorage())('slots');
   await cache.write(['saved']);
-  const watch = (onReading) => {
-    report = onReading;
+  const watch = (onData) => {
+    report = onData;
     return noop;
   };
   live = createLiveStore({ key: 'slots', watch }, cache);
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 afterEach(() => release());
 
-test('the empty reading of a start offline wipes nothing', async () => {
+test('the empty snapshot of a start offline wipes nothing', async () => {
   report({ data: [], isCurrent: false });
   await delay(0);
 

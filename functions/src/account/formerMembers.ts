@@ -33,7 +33,7 @@ export const REMEMBERED_FOR = BAN.withinDays * DAY;
 const REVIEWS_A_SWEEP = 100;
 
 /** What an address's deleted accounts leave to its next one. `passTo` only writes. */
-export async function readLegacy(tx: Transaction, backend: Backend, email: string) {
+export async function readInheritedRestrictions(tx: Transaction, backend: Backend, email: string) {
   const { db } = backend;
   const ofAddress = formerMembersIn(db).where('addressKey', '==', keyedHash(backend, email));
   const formers = dataOf(await tx.get(ofAddress));

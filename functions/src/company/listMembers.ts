@@ -6,7 +6,7 @@ import type { User } from '@/core/model/user';
 import { HOUR } from '@/core/time/durations';
 import { relevance, termOfWord } from '@/core/text/wordSearch';
 import { dataOf } from '@/functions/src/platform/documents';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 import { adminCall } from './adminCall';
 import { directoryIn, type Entry } from './directory';
@@ -39,7 +39,7 @@ async function narrowDown(entries: Query<Entry>, words: string[]): Promise<Query
 }
 
 export const listMembers = adminCall('listMembers', async (backend, admin, input) => {
-  await spendUse(backend, admin.id, LIMIT);
+  await enforceRateLimit(backend, admin.id, LIMIT);
   const words = searchWords(input.query);
   const byName = entriesOf(backend.db, admin, input.status).orderBy('sortKey');
   const candidates = (await narrowDown(byName, words)).limit(PAGE_SIZE);

@@ -7,7 +7,7 @@ import { DAY, HOUR } from '@/core/time/durations';
 import { dateAt } from '@/core/time/zones';
 import { memberCall } from '@/functions/src/platform/calls';
 import { expiringAt } from '@/functions/src/platform/documents';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 import { errorReportsIn, usageIn } from './collections';
 
@@ -21,7 +21,7 @@ export const sendDiagnostics = memberCall(
   'sendDiagnostics',
   async (backend, member, { build, counts, errors }) => {
     if (!member.sharesDiagnostics) return;
-    await spendUse(backend, member.id, LIMIT);
+    await enforceRateLimit(backend, member.id, LIMIT);
 
     const { db, now } = backend;
     const date = dateAt(now(), 'UTC');

@@ -6,7 +6,7 @@ import { effectOf, spotOf } from '@/core/location/spot';
 import { DAY } from '@/core/time/durations';
 import { memberCall, requireActive } from '@/functions/src/platform/calls';
 import { usersIn } from '@/functions/src/platform/collections';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 // Moving about is how somebody would probe where others are. Refreshes are counted apart, so that
 // a day of travel leaves the member free to pin their spot.
@@ -35,7 +35,7 @@ export const setSpot = memberCall('setSpot', async (backend, member, input) => {
   const intended = effectOf(request, spotOf(member));
   if (intended === 'none') return;
   if (intended === 'move') {
-    await spendUse(backend, member.id, isRefresh ? FOLLOWED_MOVES : CHOSEN_MOVES);
+    await enforceRateLimit(backend, member.id, isRefresh ? FOLLOWED_MOVES : CHOSEN_MOVES);
   }
 
   const ref = usersIn(backend.db).doc(member.id);

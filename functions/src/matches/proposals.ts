@@ -15,7 +15,7 @@ import { messagesIn, postMessage } from '@/functions/src/chat/messages';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall, memberTransaction } from '@/functions/src/platform/calls';
 import { matchesIn } from '@/functions/src/platform/collections';
-import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 import { venuesIn } from '@/functions/src/venues/venues';
 
 import { readOwnMatch } from './readOwnMatch';
@@ -46,7 +46,7 @@ async function propose(
   content: Extract<MessageContent, { type: 'time' | 'place' }>,
 ): Promise<void> {
   const { db } = backend;
-  await spendUse(backend, userId, PROPOSALS);
+  await enforceRateLimit(backend, userId, PROPOSALS);
 
   await db.runTransaction(async (tx) => {
     const before = await readOwnMatch(tx, db, { matchId, userId });

@@ -13,7 +13,7 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
-import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 import { requireSpot } from '@/functions/src/slots/ownSlots';
 
 import { readOwners } from './readOwners';
@@ -38,7 +38,7 @@ async function readHintPool(backend: Backend, ownSlots: PoolSlot[]) {
 
 export const countFits = memberCall('countFits', async (backend, member, { settings, dates }) => {
   const spot = requireSpot(member);
-  await spendUse(backend, member.id, COUNT_LIMIT);
+  await enforceRateLimit(backend, member.id, COUNT_LIMIT);
 
   const drafts = uniq(dates).map((date) => ({
     ...settings,
@@ -57,7 +57,7 @@ export const explainSlot = memberCall('explainSlot', async (backend, member, { s
   if (slot?.userId !== member.id || slot.state !== 'open') {
     throw new Refusal('not-found', 'This slot is no longer open.');
   }
-  await spendUse(backend, member.id, EXPLAIN_LIMIT);
+  await enforceRateLimit(backend, member.id, EXPLAIN_LIMIT);
 
   const [pool, sameDate] = await Promise.all([
     readHintPool(backend, [slot, ...variantsOf(slot).map((variant) => variant.slot)]),

@@ -10,7 +10,7 @@ export type RateLimit = { name: string; uses: number; per: number; message: stri
 const rateLimitsIn = collection<Expiring & { used: number; resetsAt: Instant }>('rateLimits');
 
 /** Counts one use against a member's limit, and refuses once the limit is spent. */
-export async function spendUse({ db, now }: Backend, userId: string, limit: RateLimit) {
+export async function enforceRateLimit({ db, now }: Backend, userId: string, limit: RateLimit) {
   const ref = rateLimitsIn(db).doc(`${limit.name}_${userId}`);
 
   await db.runTransaction(async (tx) => {

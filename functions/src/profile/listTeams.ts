@@ -5,7 +5,7 @@ import { HOUR } from '@/core/time/durations';
 import { memberCall } from '@/functions/src/platform/calls';
 import { usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 const PAGE_SIZE = 10;
 const MAX_PAGES = 100;
@@ -13,7 +13,7 @@ const LIMIT = { name: 'listTeams', uses: 30, per: HOUR, message: 'Try again in a
 
 /** Each page starts past the last team seen, so the cost follows the teams, not the headcount. */
 export const listTeams = memberCall('listTeams', async (backend, member) => {
-  await spendUse(backend, member.id, LIMIT);
+  await enforceRateLimit(backend, member.id, LIMIT);
   const colleagues = usersIn(backend.db)
     .where('companyId', '==', member.companyId)
     .where('status', '==', 'active')

@@ -5,7 +5,7 @@ import { DAY } from '@/core/time/durations';
 import { messagesIn } from '@/functions/src/chat/messages';
 import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
 import { memberCall } from '@/functions/src/platform/calls';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 import { reportsIn } from './reports';
 
@@ -33,7 +33,7 @@ export const reportMember = memberCall('reportMember', async (backend, member, i
     throw new Refusal('invalid-argument', 'You can report only people you were matched with.');
   }
   const quote = messageId && (await quoteOf(db, matchId, messageId, aboutId));
-  await spendUse(backend, member.id, LIMIT);
+  await enforceRateLimit(backend, member.id, LIMIT);
 
   const ref = reportsIn(db).doc(id);
   await db.runTransaction(async (tx) => {

@@ -1,7 +1,7 @@
 import { newUser, type User } from '@/core/model/user';
 import { domainOf } from '@/core/signIn/address';
 import { finishDeletion } from '@/functions/src/account/finishDeletion';
-import { readLegacy } from '@/functions/src/account/formerMembers';
+import { readInheritedRestrictions } from '@/functions/src/account/formerMembers';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
@@ -15,7 +15,7 @@ function readOrCreate(backend: Backend, email: string): Promise<User> {
     const [known] = dataOf(await tx.get(usersIn(db).where('email', '==', email).limit(1)));
     if (known) return known;
 
-    const legacy = await readLegacy(tx, backend, email);
+    const legacy = await readInheritedRestrictions(tx, backend, email);
     const companyId = await findOrCreateCompany(tx, db, domainOf(email));
     const ref = usersIn(db).doc();
     const user = {

@@ -6,7 +6,7 @@ import { rankResults, rankSuggestions } from '@/core/venues/rank';
 import { termOfKind } from '@/core/venues/terms';
 import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
 import { memberCall } from '@/functions/src/platform/calls';
-import { spendUse, type RateLimit } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 
 import { readNearest } from './readNearest';
 
@@ -28,7 +28,7 @@ function termsToTry(words: string[]): string[] {
 
 export const searchVenues = memberCall('searchVenues', async (backend, member, input) => {
   const { db } = backend;
-  await spendUse(backend, member.id, SEARCHES);
+  await enforceRateLimit(backend, member.id, SEARCHES);
   const { midpoint, kind } = await readOwnMatch(db, db, {
     matchId: input.matchId,
     userId: member.id,

@@ -1,9 +1,9 @@
 import { server } from '@/__tests__/support/server';
 import { MINUTE } from '@/core/time/durations';
-import { spendUse } from '@/functions/src/platform/rateLimit';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 const LIMIT = { name: 'example', uses: 2, per: MINUTE, message: 'Slow down.' };
-const spend = (userId = 'kim') => spendUse(server.backend, userId, LIMIT);
+const spend = (userId = 'kim') => enforceRateLimit(server.backend, userId, LIMIT);
 
 beforeEach(async () => {
   await spend();

@@ -3,7 +3,7 @@ import { SECOND } from '@/core/time/durations';
 
 import type { Outbox } from './outbox';
 
-type Route = {
+type Transport = {
   deliver: (message: NewText) => Promise<'sent' | 'failed'>;
   onError: (error: unknown) => void;
 };
@@ -11,7 +11,7 @@ type Route = {
 const RETRY_AFTER = 5 * SECOND;
 
 /** Sends what waits in the outbox, one message at a time, so that none overtakes another. */
-export function createCourier(outbox: Outbox, { deliver, onError }: Route) {
+export function createOutboxSender(outbox: Outbox, { deliver, onError }: Transport) {
   let isOn = false;
   let isBusy = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,48 +1,52 @@
-import { agreedPlace, hasPassed, isAgreed, isSamePlace } from '@/core/matches/plan';
+import { agreedPlace, hasPassed, isAgreed, isSamePlace } from './plan';
 import { isUpcoming, type Match, type Place, type Proposal } from '@/core/model/match';
 import type { ClockTime, Instant } from '@/core/time/types';
 
-/** Where a proposal stands. It has `lapsed` when time ran out before everyone accepted. */
-export type Standing =
+/** How far a proposal has come. It has `lapsed` when time ran out before everyone accepted. */
+export type ProposalProgress =
   | { status: 'open'; acceptedBy: string[] }
   | { status: 'agreed' | 'replaced' | 'lapsed' | 'cancelled' };
 
 type Proposed<Choice> = Pick<Proposal<Choice>, 'id' | 'choice'>;
 
-function standingOfNewest(match: Match, proposal: Proposal<unknown>, now: Instant): Standing {
+function progressOfNewest(
+  match: Match,
+  proposal: Proposal<unknown>,
+  now: Instant,
+): ProposalProgress {
   if (isAgreed(match, proposal)) return { status: 'agreed' };
   if (!isUpcoming(match, now)) return { status: 'lapsed' };
   return { status: 'open', acceptedBy: proposal.acceptedBy };
 }
 
-export function standingOfTime(
+export function progressOfTime(
   match: Match,
   { id, choice }: Proposed<ClockTime>,
   now: Instant,
-): Standing {
+): ProposalProgress {
   if (match.state === 'cancelled') return { status: 'cancelled' };
   if (id !== match.timeProposal.id) {
     return { status: choice === match.meetTime ? 'agreed' : 'replaced' };
   }
-  const standing = standingOfNewest(match, match.timeProposal, now);
-  return standing.status === 'open' && hasPassed(match, choice, now)
+  const progress = progressOfNewest(match, match.timeProposal, now);
+  return progress.status === 'open' && hasPassed(match, choice, now)
     ? { status: 'lapsed' }
-    : standing;
+    : progress;
 }
 
-export function standingOfPlace(
+export function progressOfPlace(
   match: Match,
   { id, choice }: Proposed<Place>,
   now: Instant,
-): Standing {
+): ProposalProgress {
   if (match.state === 'cancelled') return { status: 'cancelled' };
   if (id !== match.placeProposal?.id) {
     const agreed = agreedPlace(match);
     return { status: agreed && isSamePlace(agreed, choice) ? 'agreed' : 'replaced' };
   }
-  return standingOfNewest(match, match.placeProposal, now);
+  return progressOfNewest(match, match.placeProposal, now);
 }
 
-export function canAccept(standing: Standing, userId: string): boolean {
-  return standing.status === 'open' && !standing.acceptedBy.includes(userId);
+export function canAccept(progress: ProposalProgress, userId: string): boolean {
+  return progress.status === 'open' && !progress.acceptedBy.includes(userId);
 }

@@ -1,10 +1,10 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/palette';
-import type { Standing } from '@/core/plans/standing';
+import type { ProposalProgress } from '@/core/matches/proposalProgress';
 
 const ICONS = { time: 'time', place: 'location' } as const;
 
-const TONES: Record<Standing['status'], Tone> = {
+const TONES: Record<ProposalProgress['status'], Tone> = {
   open: 'primary',
   agreed: 'success',
   replaced: 'muted',
@@ -14,7 +14,7 @@ const TONES: Record<Standing['status'], Tone> = {
 
 export function lookOf(
   part: 'time' | 'place',
-  { status }: Standing,
+  { status }: ProposalProgress,
 ): { icon: IconName; tone: Tone } {
   return { icon: ICONS[part], tone: TONES[status] };
 }

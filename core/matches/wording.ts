@@ -5,7 +5,7 @@ import type { Match } from '@/core/model/match';
 import { formatDay, formatTime, formatWindow } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 
-import type { Standing } from './standing';
+import type { ProposalProgress } from './proposalProgress';
 
 /** Who reads the words, when, and on which clock. */
 export type Reader = { userId: string; now: Instant; is24Hour: boolean };
@@ -33,9 +33,9 @@ export function describeWhen(
   return `${formatDay(date, now)} · ${time}`;
 }
 
-export function describeStanding(standing: Standing, match: Match, userId: string): string {
-  if (standing.status !== 'open') return SETTLED[standing.status];
-  const { acceptedBy } = standing;
+export function describeProposal(progress: ProposalProgress, match: Match, userId: string): string {
+  if (progress.status !== 'open') return SETTLED[progress.status];
+  const { acceptedBy } = progress;
   if (acceptedBy.length === 0) return 'Nobody has accepted yet';
   if (acceptedBy.includes(userId)) {
     return `Waiting for ${namesOf(match, difference(match.memberIds, acceptedBy))}`;

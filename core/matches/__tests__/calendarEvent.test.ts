@@ -1,4 +1,4 @@
-import { calendarEventOf } from '@/core/plans/calendarEvent';
+import { calendarEventOf } from '@/core/matches/calendarEvent';
 import { MINUTE } from '@/core/time/durations';
 import { aMatchOf, confirmedAt, NOKKA } from '@/dev/testing/plans';
 

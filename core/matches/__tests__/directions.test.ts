@@ -1,4 +1,4 @@
-import { appleMapsLink, geoLink } from '@/core/plans/mapLinks';
+import { appleMapsLink, geoLink } from '@/core/matches/directions';
 
 const position = { lat: 60.17, lng: -24.94 };
 
