@@ -19,7 +19,27 @@ const LAYERS = {
   core: [],
 };
 
-function importRulesOf(layer) {
+/** A server folder may import only those before it. */
+const SERVER_FOLDERS = [
+  'platform',
+  'chat',
+  'venues',
+  'notices',
+  'matches',
+  'matching',
+  'slots',
+  'games',
+  'ratings',
+  'safety',
+  'company',
+  'account',
+  'signIn',
+  'profile',
+  'location',
+  'diagnostics',
+];
+
+function forbiddenImportsOf(layer) {
   const allowed = [layer, ...LAYERS[layer]];
   const patterns = [
     { regex: '^\\.\\./', message: 'Import other folders through @/.' },
@@ -34,11 +54,26 @@ function importRulesOf(layer) {
   if (layer === 'core' || layer === 'functions') {
     patterns.push({ regex: '^@?(react|expo)', message: 'This code also runs on the server.' });
   }
+  return patterns;
+}
+
+function forbidImports(folder, patterns) {
   return {
-    files: [`${layer}/**`],
+    files: [`${folder}/**`],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
+}
+
+function importRulesOfServerFolder(folder, index) {
+  const allowed = SERVER_FOLDERS.slice(0, index + 1);
+  return forbidImports(`functions/src/${folder}`, [
+    ...forbiddenImportsOf('functions'),
+    {
+      regex: `^@/functions/src/(?!(${allowed.join('|')})/)`,
+      message: `${folder} may import ${allowed}.`,
+    },
+  ]);
 }
 
 module.exports = defineConfig([
@@ -71,7 +106,8 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
-  ...Object.keys(LAYERS).map(importRulesOf),
+  ...Object.keys(LAYERS).map((layer) => forbidImports(layer, forbiddenImportsOf(layer))),
+  ...SERVER_FOLDERS.map(importRulesOfServerFolder),
   {
     // Node and Chromium have these, so no test would notice.
     files: Object.keys(LAYERS).map((layer) => `${layer}/**`),

@@ -1,4 +1,4 @@
-import { hasSpot, type User } from '@/core/model/user';
+import { hasProfile, hasSpot, type User } from '@/core/model/user';
 
 export type Flow = 'signIn' | 'loading' | 'lockedOut' | 'profileSetup' | 'locationSetup' | 'main';
 
@@ -11,6 +11,6 @@ export function flowOf(session: Session): Flow {
   const { user } = session;
   if (user === undefined) return 'loading';
   if (user?.status !== 'active') return 'lockedOut';
-  if (!user.displayName) return 'profileSetup';
+  if (!hasProfile(user)) return 'profileSetup';
   return hasSpot(user) ? 'main' : 'locationSetup';
 }

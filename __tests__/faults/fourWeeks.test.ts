@@ -27,7 +27,7 @@ test.each([
   ['no sweep leaves a fitting group unbooked', 'unbookedGroups'],
   ['no sweep leaves a slot or a match that should have ended', 'leftovers'],
 ])('%s', (_, audit) => {
-  expect(simulation.faults[audit]).toBeUndefined();
+  expect(simulation.faults[audit]).toEqual([]);
 });
 
 test.each(['slots', 'matches'])('the audits saw the %s as they are stored', async (collection) => {
@@ -48,7 +48,7 @@ test.each([
   ['on a post', ({ step }) => step === 'post'],
   ['on an edit', ({ step }) => step === 'edit'],
   ['by the sweep', ({ step }) => step === 'sweep'],
-])('several tables were booked %s', (_, isOfKind) => {
+])('several groups were booked %s', (_, isOfKind) => {
   expect(simulation.bookings.filter(isOfKind).length).toBeGreaterThan(1);
 });
 

@@ -9,6 +9,8 @@ import { stageBacklog } from './support/backlog';
 import { Mirror, type Delivery } from './support/mirror';
 
 const RANDOM_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|[0-9A-Za-z]{20}/g;
+// It counts how often a slot was marked due, which a second delivery does again.
+const REVISION = /revision: \d+/g;
 const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})/g;
 
 /** Sorted lines, without what differs from one run to the next. */
@@ -17,7 +19,9 @@ function comparable(things: unknown[]): string[] {
     .map((thing) =>
       inspect(thing, { depth: null, sorted: true, breakLength: Infinity, compact: true }),
     )
-    .map((line) => line.replace(RANDOM_ID, 'ID').replace(EMULATORS_TIME, 'sentAt'))
+    .map((line) =>
+      line.replace(RANDOM_ID, 'ID').replace(EMULATORS_TIME, 'sentAt').replace(REVISION, 'revision'),
+    )
     .sort();
 }
 

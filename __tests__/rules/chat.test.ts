@@ -18,7 +18,7 @@ import {
 
 import { dbOf, kim, lee, oli, rem } from '@/__tests__/support/rules';
 import { server } from '@/__tests__/support/server';
-import { readMarkId } from '@/core/model/message';
+import { MAX_MESSAGE_LENGTH, readMarkId } from '@/core/model/message';
 import { aText } from '@/dev/testing/messages';
 
 const SHUT_OUT = [
@@ -44,11 +44,15 @@ describe('matches', () => {
 
   test('a member lists their own', () => assertSucceeds(kimsMatchesSeenBy(kim)));
 
-  test.each(SHUT_OUT)('%s reads nothing', async (_, other) => {
-    await assertFails(getDoc(matchSeenBy(other())));
-    await assertFails(kimsMatchesSeenBy(other()));
-    await assertFails(getDocs(chatSeenBy(other())));
-    await assertFails(getDoc(doc(chatSeenBy(other()), match.timeProposal.id)));
+  describe.each(SHUT_OUT)('%s', (_, other) => {
+    test('cannot read the match', () => assertFails(getDoc(matchSeenBy(other()))));
+
+    test('cannot list Kim’s matches', () => assertFails(kimsMatchesSeenBy(other())));
+
+    test('cannot list the chat', () => assertFails(getDocs(chatSeenBy(other()))));
+
+    test('cannot read a message', () =>
+      assertFails(getDoc(doc(chatSeenBy(other()), match.timeProposal.id))));
   });
 
   test.each([
@@ -79,7 +83,7 @@ describe('messages', () => {
   });
 
   test('the longest message passes in any script', () =>
-    assertSucceeds(send(kim, { body: '점'.repeat(1000) + '🍜'.repeat(500) })));
+    assertSucceeds(send(kim, { body: '🍜'.repeat(100).padEnd(MAX_MESSAGE_LENGTH, '점') })));
 
   test.each(SHUT_OUT)('%s cannot write', (_, other) => assertFails(send(other())));
 
@@ -92,7 +96,7 @@ describe('messages', () => {
     ['another match’s id', { matchId: 'other' }],
     ['a field of its own', { acceptedBy: ['oli'] }],
     ['no text', { body: ' ' }],
-    ['too much text', { body: 'a'.repeat(2001) }],
+    ['too much text', { body: 'a'.repeat(MAX_MESSAGE_LENGTH + 1) }],
     ['an id that the server will need', { id: 'cancelled' }],
     ['an id like that of a proposal', { id: randomUUID() }],
   ])('a message with %s is refused', (_, fields) => assertFails(send(kim, fields)));

@@ -1,12 +1,12 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 
-import { dbOf } from '@/__tests__/support/rules';
+import { dbOf, EVERY_WRITE } from '@/__tests__/support/rules';
 import { server } from '@/__tests__/support/server';
 
 const OWN = { id: 'ada', userId: 'ada', reporterId: 'ada', blockerId: 'ada', companyId: 'acme' };
 
-test.each([
+describe.each([
   'reports',
   'blockEndings',
   'directory',
@@ -14,13 +14,19 @@ test.each([
   'formerMembers',
   'usage',
   'errorReports',
-])('%s is closed even to an admin whom a document names', async (name) => {
-  await server.addCompany({ verified: true });
-  const db = dbOf(await server.addMember({ id: 'ada', isAdmin: true }));
-  await server.backend.db.doc(`${name}/ada`).set(OWN);
+  'signInCodes',
+  'domains',
+  'rateLimits',
+])('in %s, even an admin whom a document names', (name) => {
+  let ref;
 
-  await assertFails(getDoc(doc(db, name, 'ada')));
-  await assertFails(deleteDoc(doc(db, name, 'ada')));
-  await assertFails(setDoc(doc(db, name, 'ada'), OWN));
-  await assertFails(setDoc(doc(db, name, 'new'), OWN));
+  beforeEach(async () => {
+    await server.addCompany({ verified: true });
+    await server.backend.db.doc(`${name}/ada`).set(OWN);
+    ref = doc(dbOf(await server.addMember({ id: 'ada', isAdmin: true })), name, 'ada');
+  });
+
+  test('cannot read it', () => assertFails(getDoc(ref)));
+
+  test.each(EVERY_WRITE)('cannot %s one', (_, write) => assertFails(write(ref, OWN)));
 });

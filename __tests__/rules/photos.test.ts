@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { dbOf, EVERYBODY_ELSE, kim, lee, oli, rem } from '@/__tests__/support/rules';
+import { MAX_PHOTO_BASE64_LENGTH } from '@/core/profile/photo';
 
 const photoUrl = `photos/${randomUUID()}`;
 const PHOTO = { ownerId: 'kim', jpegBase64: '/9j/4AAQ' };
@@ -28,9 +29,12 @@ function saveKimsPhoto(fields = {}) {
 test.each([
   ['a forged owner', { ownerId: 'lee' }],
   ['an unknown field', { caption: 'Me' }],
-  ['an oversized image', { jpegBase64: `/9j/${'A'.repeat(100_000)}` }],
+  ['an oversized image', { jpegBase64: '/9j/'.padEnd(MAX_PHOTO_BASE64_LENGTH + 1, 'A') }],
   ['anything but a JPEG', { jpegBase64: 'PHN2Zz4=' }],
 ])('a photo with %s is refused', (_, fields) => assertFails(saveKimsPhoto(fields)));
+
+test('a photo of the largest size is saved', () =>
+  assertSucceeds(saveKimsPhoto({ jpegBase64: '/9j/'.padEnd(MAX_PHOTO_BASE64_LENGTH, 'A') })));
 
 test('a photo that the profile does not use is refused', () =>
   assertFails(setDoc(doc(dbOf(kim), photoUrl), PHOTO)));

@@ -1,17 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
 
-import { dbOf, EVERYBODY_ELSE, kim, rem } from '@/__tests__/support/rules';
+import { dbOf, EVERY_WRITE, EVERYBODY_ELSE, kim, rem } from '@/__tests__/support/rules';
 import { server } from '@/__tests__/support/server';
 import { aPost } from '@/dev/testing/slots';
 
@@ -37,9 +27,7 @@ describe.each(['slots', 'repeats'])('%s', (path) => {
 
   test('nobody lists them all', () => assertFails(getDocs(collection(dbOf(kim), path))));
 
-  test('not even the owner writes one past the server', async () => {
-    await assertFails(setDoc(seenBy(kim, 'new'), { ...stored, id: 'new' }));
-    await assertFails(updateDoc(seenBy(kim), { userId: 'lee' }));
-    await assertFails(deleteDoc(seenBy(kim)));
-  });
+  test.each(EVERY_WRITE)('not even the owner can %s one', (_, write) =>
+    assertFails(write(seenBy(kim), stored)),
+  );
 });

@@ -11,10 +11,16 @@ import {
 } from 'firebase/firestore';
 
 import { dbOf, EVERYBODY_ELSE, kim, rem } from '@/__tests__/support/rules';
-import { profileSchema } from '@/core/profile/profileSchema';
+import { RADIUS_M } from '@/core/model/slot';
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, profileSchema } from '@/core/profile/profileSchema';
+import { MAX_TAG_LENGTH, MAX_TAGS } from '@/core/profile/tags';
+import { MAX_UNITS_A_CHARACTER } from '@/core/text/characters';
 import { aUser } from '@/dev/testing/fixtures';
 
 const kimSeenBy = (member) => doc(dbOf(member), 'users/kim');
+
+const longestText = (characters) => '👍🏽'.repeat(characters);
+const tooLongText = (characters) => 'k'.repeat(characters * MAX_UNITS_A_CHARACTER + 1);
 
 test('a member reads their own document', () => assertSucceeds(getDoc(kimSeenBy(kim))));
 
@@ -28,13 +34,13 @@ test.each(EVERYBODY_ELSE)('%s cannot edit it', (_, other) =>
 
 test('nobody lists the members', () => assertFails(getDocs(collection(dbOf(kim), 'users'))));
 
-test('a member saves the longest profile that the form allows, in any script', () => {
+test('a member saves the longest profile that the form allows', () => {
   const profile = profileSchema.parse({
-    displayName: '👍🏽'.repeat(40),
-    team: '팀'.repeat(40),
-    title: 'कि'.repeat(60),
+    displayName: longestText(MAX_NAME_LENGTH),
+    team: longestText(MAX_NAME_LENGTH),
+    title: longestText(MAX_TITLE_LENGTH),
     photoUrl: null,
-    tags: [...'一二三四五'].map((letter) => letter.repeat(24)),
+    tags: Array(MAX_TAGS).fill(longestText(MAX_TAG_LENGTH)),
   });
 
   return assertSucceeds(updateDoc(kimSeenBy(kim), profile));
@@ -43,7 +49,7 @@ test('a member saves the longest profile that the form allows, in any script', (
 test('a member changes their preferences', () =>
   assertSucceeds(
     updateDoc(kimSeenBy(kim), {
-      defaultRadiusM: 3000,
+      defaultRadiusM: RADIUS_M.max,
       'notifications.email': false,
       pushToken: 'a',
     }),
@@ -58,10 +64,16 @@ test.each([
   ['an unknown field', { plan: 'premium' }],
   ['a deleted field', { tags: deleteField() }],
   ['a blank name', { displayName: '  ' }],
-  ['an oversized name', { displayName: 'k'.repeat(161) }],
-  ['an oversized last tag', { tags: ['a', 'b', 'c', 'd', 'e'.repeat(97)] }],
-  ['a sixth tag', { tags: [...'abcdef'] }],
-  ['a radius past 3 km', { defaultRadiusM: 3001 }],
+  ['an oversized name', { displayName: tooLongText(MAX_NAME_LENGTH) }],
+  ['an oversized team', { team: tooLongText(MAX_NAME_LENGTH) }],
+  ['an oversized title', { title: tooLongText(MAX_TITLE_LENGTH) }],
+  [
+    'an oversized last tag',
+    { tags: Array(MAX_TAGS).fill('a').with(-1, tooLongText(MAX_TAG_LENGTH)) },
+  ],
+  ['too many tags', { tags: Array(MAX_TAGS + 1).fill('a') }],
+  ['too small a radius', { defaultRadiusM: RADIUS_M.min - 1 }],
+  ['too large a radius', { defaultRadiusM: RADIUS_M.max + 1 }],
   ['a toggle that is text', { 'notifications.email': 'yes' }],
   ['an unknown toggle', { 'notifications.sms': true }],
 ])('a member cannot write %s', (_, change) => assertFails(updateDoc(kimSeenBy(kim), change)));

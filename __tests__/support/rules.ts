@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { deleteDoc, doc, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { emulatorPorts, LOOPBACK } from '@/dev/ports';
 
@@ -51,3 +51,10 @@ beforeEach(async () => {
 });
 
 afterAll(() => environment.cleanup());
+
+/** Rows for `test.each`: every way to change a collection, given one of its documents. */
+export const EVERY_WRITE = [
+  ['create', (ref, data) => setDoc(doc(ref.parent, 'new'), { ...data, id: 'new' })],
+  ['replace', (ref, data) => setDoc(ref, data)],
+  ['delete', (ref) => deleteDoc(ref)],
+];

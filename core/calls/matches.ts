@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import { placeNameSchema } from '@/core/matches/plan';
-import { idSchema } from '@/core/model/id';
+import { idSchema, pickedIdSchema } from '@/core/model/id';
 import { clockTimeSchema } from '@/core/time/types';
 
 import { takes } from './contract';
 
-/** The app picks the id of a new proposal, so that a retry cannot make a second one. */
-const proposalSchema = z.object({ matchId: idSchema, proposalId: idSchema });
+const newProposalSchema = z.object({ matchId: idSchema, proposalId: pickedIdSchema });
 
 const placeChoiceSchema = z.union([
   z.object({ venueId: idSchema }),
@@ -17,7 +16,7 @@ const placeChoiceSchema = z.union([
 export type PlaceChoice = z.infer<typeof placeChoiceSchema>;
 
 export const matchCalls = {
-  proposeTime: takes(proposalSchema.extend({ time: clockTimeSchema })).returns(),
-  proposePlace: takes(proposalSchema.extend({ place: placeChoiceSchema })).returns(),
-  acceptProposal: takes(proposalSchema).returns(),
+  proposeTime: takes(newProposalSchema.extend({ time: clockTimeSchema })).returns(),
+  proposePlace: takes(newProposalSchema.extend({ place: placeChoiceSchema })).returns(),
+  acceptProposal: takes(z.object({ matchId: idSchema, proposalId: idSchema })).returns(),
 };

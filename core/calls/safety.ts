@@ -1,13 +1,12 @@
-import { idSchema } from '@/core/model/id';
+import { idSchema, pickedIdSchema } from '@/core/model/id';
 import { complaintSchema } from '@/core/safety/report';
 
 import { takes } from './contract';
 
 export const safetyCalls = {
-  /** The app picks `reportId`, so that a retry files no second report. */
   reportMember: takes(
     complaintSchema.safeExtend({
-      reportId: idSchema,
+      reportId: pickedIdSchema,
       matchId: idSchema,
       userId: idSchema,
       messageId: idSchema.nullable(),

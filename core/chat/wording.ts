@@ -48,7 +48,7 @@ export function partnerTeams(match: Match, userId: string): string {
 
 /** A stored line holds no name, so the canceller's is added here. */
 export function describeEvent(match: Match, line: MessageOf<'system'>, userId: string): string {
-  if (line.payload.event !== 'cancelled') return line.body;
+  if (line.senderId === SYSTEM_SENDER) return line.body;
   return `${senderName(match, line.senderId, userId)} cancelled the match`;
 }
 

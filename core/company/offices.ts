@@ -1,14 +1,11 @@
 import type { Office } from '@/core/model/company';
 import { Refusal } from '@/core/refusal';
 import { lineSchema } from '@/core/text/characters';
-import { nameKey } from '@/core/text/tidy';
+import { isVisible, nameKey } from '@/core/text/tidy';
 
 const MAX_OFFICES = 50;
 
-export const officeNameSchema = lineSchema(40).refine(
-  (name) => nameKey(name) !== '',
-  'Give the office a name.',
-);
+export const officeNameSchema = lineSchema(40).refine(isVisible, 'Give the office a name.');
 
 /** Adds the office, or replaces the one with its id. */
 export function withOffice(offices: Office[], office: Office): Office[] {

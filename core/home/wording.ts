@@ -10,14 +10,16 @@ export function greetingAt(hour: number): string {
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
-/** One line on a slot: whom it is with, who called it off, or else what it asks for. */
+/** One line on a slot: whom it is with, who cancelled, or else what it asks for. */
 export function describeSlot(slot: Slot, matches: Match[]): string {
   const match = matches.find(({ id }) => id === slot.matchId);
   if (match) return describeMeal(match, slot.userId);
 
   const lost = matches.find(({ slotIds }) => slotIds.includes(slot.id));
-  if (slot.state === 'open' && lost?.cancelledBy) {
-    return `${personIn(lost, lost.cancelledBy).displayName} cancelled · looking again`;
+  if (slot.state === 'open' && lost) {
+    const who = lost.cancelledBy ? personIn(lost, lost.cancelledBy).displayName : 'Match';
+    return `${who} cancelled · looking again`;
   }
+  if (slot.endReason === 'overlap') return 'Overlapped another slot in your new time zone';
   return `${upperFirst(slot.kind)} for ${slot.groupSize} · within ${describeDistance(slot.radiusM)}`;
 }

@@ -1,14 +1,17 @@
 import { compact, memoize } from 'es-toolkit';
 
 import type { Block } from '@/core/model/block';
-import type { Slot } from '@/core/model/slot';
+import type { Match } from '@/core/model/match';
+import type { Slot, SlotSettings } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { nameKey } from '@/core/text/tidy';
+import type { CalendarDate } from '@/core/time/types';
 
-export type PoolSlot = Omit<
-  Slot,
-  'seriesId' | 'startTime' | 'endTime' | 'timeZone' | 'geohash' | 'state' | 'matchId' | 'dueAt'
->;
+export type PoolSlot = Omit<SlotSettings, 'startTime' | 'endTime'> &
+  Pick<
+    Slot,
+    'id' | 'userId' | 'companyId' | 'date' | 'startsAt' | 'endsAt' | 'lat' | 'lng' | 'createdAt'
+  >;
 
 type PoolUser = Pick<User, 'id' | 'companyId' | 'team' | 'tags' | 'leftOutAt'>;
 
@@ -19,6 +22,7 @@ export type Pool = {
   blocks: Pick<Block, 'blockerId' | 'blockedId'>[];
   /** The matches that count as having met. */
   meetings: { memberIds: string[] }[];
+  cancellations: Pick<Match, 'date' | 'memberIds' | 'cancelledBy'>[];
 };
 
 export type Member = Pick<User, 'id' | 'companyId' | 'leftOutAt'> & {
@@ -26,13 +30,15 @@ export type Member = Pick<User, 'id' | 'companyId' | 'leftOutAt'> & {
   tagKeys: string[];
   blocked: Member[];
   met: Member[];
+  /** Whom this member has cancelled on, and for which date. */
+  cancelledOn: { memberIds: string[]; date: CalendarDate }[];
 };
 
 /** A slot with its owner. All the slots of one owner share one `Member`. */
 export type Candidate = { slot: PoolSlot; member: Member };
 
 /** A slot whose owner is not among the pool's users is left out. */
-export function candidatesIn({ slots, users, blocks, meetings }: Pool): Candidate[] {
+export function candidatesIn({ slots, users, blocks, meetings, cancellations }: Pool): Candidate[] {
   const keyOf = memoize(nameKey);
   const members = new Map<string, Member>();
   for (const { id, companyId, leftOutAt, team, tags } of users) {
@@ -44,11 +50,15 @@ export function candidatesIn({ slots, users, blocks, meetings }: Pool): Candidat
       tagKeys: tags.map((tag) => keyOf(tag)),
       blocked: [],
       met: [],
+      cancelledOn: [],
     });
   }
   for (const { blockerId, blockedId } of blocks) {
     const blocked = members.get(blockedId);
     if (blocked) members.get(blockerId)?.blocked.push(blocked);
+  }
+  for (const { cancelledBy, memberIds, date } of cancellations) {
+    if (cancelledBy) members.get(cancelledBy)?.cancelledOn.push({ memberIds, date });
   }
   for (const { memberIds } of meetings) {
     recordMeeting(compact(memberIds.map((id) => members.get(id))));
@@ -66,7 +76,7 @@ export function recordMeeting(members: Member[]): void {
   }
 }
 
-/** Equal for slots of one date, kind and size, which alone can share a table. It sorts by date. */
+/** Equal for slots of one date, kind and size, which alone can form a group. It sorts by date. */
 export function mealOf({
   date,
   kind,

@@ -52,6 +52,12 @@ function eitherBlocked(a: Member, b: Member): boolean {
   return a.blocked.includes(b) || b.blocked.includes(a);
 }
 
+function hasCancelledOn({ member, slot }: Candidate, other: Candidate): boolean {
+  return member.cancelledOn.some(
+    ({ date, memberIds }) => date === slot.date && memberIds.includes(other.member.id),
+  );
+}
+
 export function haveMet(a: Member, b: Member): boolean {
   return a.met.includes(b);
 }
@@ -80,6 +86,8 @@ export function pairFits(a: Candidate, b: Candidate, now: Instant): boolean {
     !areTeammates(a.member, b.member) &&
     slotsFit(a.slot, b.slot, now) &&
     !eitherBlocked(a.member, b.member) &&
+    !hasCancelledOn(a, b) &&
+    !hasCancelledOn(b, a) &&
     !eitherPassesOver(a, b, now)
   );
 }

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { walkingMinutes } from '@/core/geo/wording';
 import { GROUP_SIZES, type Slot, type SlotSettings } from '@/core/model/slot';
 import { clockTimeOf, minutesOfDay } from '@/core/time/wallClock';
-import { instantAt } from '@/core/time/zones';
+import { instantsOfWindow } from '@/core/time/zones';
 
 import type { OpenReason } from './hints';
 
@@ -55,11 +55,7 @@ const STOP_WAITING: Suggestion = { reason: 'waiting', change: { waitsForNew: fal
 
 function changed(slot: Slot, change: Partial<SlotSettings>): Slot {
   const next = { ...slot, ...change };
-  return {
-    ...next,
-    startsAt: instantAt(next.date, next.startTime, next.timeZone),
-    endsAt: instantAt(next.date, next.endTime, next.timeZone),
-  };
+  return { ...next, ...instantsOfWindow(next, next.timeZone) };
 }
 
 /** The slot after each change of one setting that may be offered for it, the smallest first. */

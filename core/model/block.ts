@@ -18,3 +18,7 @@ export const BLOCK_SETTLES_AFTER = 30 * DAY;
 export function blockId(blockerId: string, blockedId: string): string {
   return `${blockerId}_${blockedId}`;
 }
+
+export function blockedIdsIn(blocks: Block<unknown>[]): string[] {
+  return blocks.flatMap(({ blockedId, formerIds = [] }) => [blockedId, ...formerIds]);
+}

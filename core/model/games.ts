@@ -14,6 +14,8 @@ export type Ladder = {
 export type LadderResult = Ladder & {
   id: string;
   matchId: string;
+  /** Missing in format 1. */
+  startedBy?: string;
   seed: number;
   createdAt: Instant;
 };

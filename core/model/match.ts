@@ -18,10 +18,10 @@ export type Proposal<Choice> = {
   acceptedBy: string[];
 };
 
-/** The time that a new chat opens with. */
-export const OPENING_PROPOSAL_ID = 'opening-time';
-
 export type MatchState = 'proposed' | 'confirmed' | 'done' | 'cancelled';
+
+/** Every member reads this, so a block, an absence and a cancellation are all `memberLeft`. */
+type MatchEndReason = 'finished' | 'memberLeft' | 'withdrawn';
 
 export type Match = {
   id: string;
@@ -32,15 +32,19 @@ export type Match = {
   /** By user id. Whoever has no card here is a former member. */
   cards: Record<string, MemberCard>;
   state: MatchState;
-  /** Whose leaving ended the match. Everybody else is told. */
-  cancelledBy?: string;
+  /** Null while the match is proposed or confirmed. */
+  endReason: MatchEndReason | null;
+  /** The member who left. A match that Noonish has withdrawn names nobody. */
+  cancelledBy: string | null;
+  /** Also null for a cancellation that was stored in format 1. */
+  cancelledAt: Instant | null;
   reason: { firstMeeting: boolean; sharedTags: string[] };
   timeZone: string;
   /** The time that all the slots share. */
   window: { startTime: ClockTime; endTime: ClockTime; startsAt: Instant; endsAt: Instant };
   /** Worked out from snapped positions, so it gives nobody's spot away. */
   midpoint: Position;
-  /** The newest proposals. An agreed plan stands until everyone accepts its replacement. */
+  /** The newest proposals. An agreed plan holds until everyone accepts its replacement. */
   timeProposal: Proposal<ClockTime>;
   placeProposal: Proposal<Place> | null;
   meetTime: ClockTime | null;
@@ -59,7 +63,7 @@ export type Match = {
 
 export const DONE_AFTER = HOUR;
 
-/** The state by the clock, which the stored one trails until the next sweep. */
+/** The stored state turns `done` only at the next sweep, so this goes by the clock. */
 export function stateAt(match: Match, now: Instant): MatchState {
   const isOver = match.state !== 'cancelled' && now >= match.meetsAt + DONE_AFTER;
   return isOver ? 'done' : match.state;

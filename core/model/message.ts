@@ -11,7 +11,8 @@ export const MAX_MESSAGE_LENGTH = 2000;
 /** `body` reads well on its own, as a preview. What the server writes holds ids, never names. */
 export type MessageContent = { body: string } & (
   | { type: 'text'; payload: null }
-  | { type: 'time'; payload: { time: ClockTime } }
+  /** The proposal that a chat opens with has the event `matched`. */
+  | { type: 'time'; payload: { time: ClockTime; event?: 'matched' } }
   | { type: 'place'; payload: { place: Place } }
   | { type: 'ladder'; payload: LadderPayload }
   | { type: 'balance'; payload: BalancePayload }
@@ -30,7 +31,7 @@ export type Message<Time = Instant> = MessageContent & {
 
 export type MessageOf<Type extends Message['type']> = Extract<Message, { type: Type }>;
 
-/** The rules hold members to this prefix, so nobody can take an id that the server will need. */
+/** The rules require this prefix of a text, and no call accepts an id that has it. */
 export function textMessageId(uuid: string): string {
   return `text-${uuid}`;
 }

@@ -41,6 +41,20 @@ export const slotSettingsSchema = z
 
 export type SlotSettings = z.infer<typeof slotSettingsSchema>;
 
+export type SlotEndReason =
+  /** Its window passed without a match. */
+  | 'unmatched'
+  /** Its owner cancelled its match. */
+  | 'cancelled'
+  | 'deleted'
+  | 'away'
+  /** Its repeat was paused. */
+  | 'paused'
+  /** A move to another time zone made it overlap another slot. */
+  | 'overlap'
+  /** Its owner was removed or suspended, or deleted their account. */
+  | 'lostAccess';
+
 /** A slot carries its owner's position, so only the owner reads it. */
 export type Slot = SlotSettings &
   Position & {
@@ -55,10 +69,16 @@ export type Slot = SlotSettings &
     endsAt: Instant;
     geohash: string;
     state: 'open' | 'matched' | 'expired' | 'cancelled';
+    /** Null while the slot is open or matched. */
+    endReason: SlotEndReason | null;
+    /** If set, a matched slot ends for this reason instead of reopening. */
+    pendingEndReason: SlotEndReason | null;
     /** A slot keeps the match that its owner cancelled. */
     matchId: string | null;
-    /** When the matcher next needs to look at this open slot, if ever. */
+    /** When the matcher next needs to check this open slot, if ever. */
     dueAt: Instant | null;
+    /** Rises whenever the slot becomes due, so that a check that is under way sees the change. */
+    revision: number;
     createdAt: Instant;
   };
 
@@ -70,14 +90,15 @@ export type Repeat = {
   weekdays: number[];
   /** Coming dates that were left out because another slot was in the way. */
   skippedDates: CalendarDate[];
-  /** When the repeat is next topped up, or null while it is paused. */
+  /** When the repeat is next renewed, or null while it is paused. */
   renewsAt: Instant | null;
   /** When it was posted or last resumed. */
   startedAt: Instant;
 };
 
-/** A deleted slot stays on record, so that neither a retry nor a repeat brings its date back. */
-export const DELETED = { state: 'cancelled', matchId: null, dueAt: null } satisfies Partial<Slot>;
+export function isActive({ state }: Slot): boolean {
+  return state === 'open' || state === 'matched';
+}
 
 /** For how long its owner still sees a slot that is over. */
 export const LISTED_AFTER_END = DAY;

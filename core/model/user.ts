@@ -1,4 +1,5 @@
 import type { Position } from '@/core/geo/position';
+import { isVisible } from '@/core/text/tidy';
 import type { CalendarDate, Instant } from '@/core/time/types';
 
 import { RADIUS_M, type Target } from './slot';
@@ -72,6 +73,14 @@ export type User = Profile &
 
 export function hasSpot(user: User): user is User & Spot {
   return user.lat !== null;
+}
+
+export function hasProfile({ displayName, team }: Profile): boolean {
+  return isVisible(displayName) && isVisible(team);
+}
+
+export function canBeMatched(user: User | undefined): user is User & Spot {
+  return user?.status === 'active' && hasProfile(user) && hasSpot(user);
 }
 
 export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'createdAt'>): User {

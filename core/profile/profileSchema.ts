@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
 import { lineSchema } from '@/core/text/characters';
-import { nameKey } from '@/core/text/tidy';
+import { isVisible } from '@/core/text/tidy';
 
 import { MAX_TAGS, tagSchema } from './tags';
 
-const isVisible = (text: string) => nameKey(text) !== '';
+export const MAX_NAME_LENGTH = 40;
+export const MAX_TITLE_LENGTH = 60;
 
 export const profileSchema = z.object({
-  displayName: lineSchema(40).refine(isVisible, 'Enter your name.'),
-  team: lineSchema(40).refine(isVisible, 'Enter your team.'),
-  title: lineSchema(60).transform((title) => title || null),
+  displayName: lineSchema(MAX_NAME_LENGTH).refine(isVisible, 'Enter your name.'),
+  team: lineSchema(MAX_NAME_LENGTH).refine(isVisible, 'Enter your team.'),
+  title: lineSchema(MAX_TITLE_LENGTH).transform((title) => title || null),
   photoUrl: z.string().nullable(),
   tags: z.array(tagSchema).max(MAX_TAGS),
 });

@@ -2,8 +2,9 @@ import { lineSchema } from '@/core/text/characters';
 import { nameKey } from '@/core/text/tidy';
 
 export const MAX_TAGS = 5;
+export const MAX_TAG_LENGTH = 24;
 
-export const tagSchema = lineSchema(24).refine(Boolean, 'Enter an interest.');
+export const tagSchema = lineSchema(MAX_TAG_LENGTH).refine(Boolean, 'Enter an interest.');
 
 export const COMMON_TAGS = [
   'Books',

@@ -1,4 +1,4 @@
-import { partnersOf, stateAt, type Match } from '@/core/model/match';
+import { DONE_AFTER, partnersOf, type Match } from '@/core/model/match';
 import type { Rating } from '@/core/model/rating';
 import { Refusal } from '@/core/refusal';
 import { DAY } from '@/core/time/durations';
@@ -12,11 +12,25 @@ export function isLow(stars: number): boolean {
   return stars === 1 || stars === 2;
 }
 
+export type Rater = { userId: string; blockedIds: string[] };
+
+/** People often meet at the proposed time without accepting it, so the meal may have taken place. */
+function wasLeftAfterProposedTime({ meetTime, cancelledAt, window }: Match): boolean {
+  return meetTime === null && cancelledAt !== null && cancelledAt >= window.startsAt;
+}
+
+function canRateCancelled(match: Match, { userId, blockedIds }: Rater): boolean {
+  const hasBlockedPartner = match.memberIds.some((id) => blockedIds.includes(id));
+  return wasLeftAfterProposedTime(match) && (match.cancelledBy !== userId || hasBlockedPartner);
+}
+
 /** Why a match can't be rated now, or null when it can. It goes by the clock, not by the sweep. */
-export function whyNotRatable(match: Match, now: Instant): string | null {
-  const state = stateAt(match, now);
-  if (state === 'cancelled') return 'This match was cancelled, so there is nothing to rate.';
-  return state === 'done' ? null : 'Rating opens an hour after you meet.';
+export function whyNotRatable(match: Match, rater: Rater, now: Instant): string | null {
+  if (match.state === 'cancelled' && !canRateCancelled(match, rater)) {
+    return 'This match was cancelled, so there is nothing to rate.';
+  }
+  const isOver = match.state === 'done' || now >= match.meetsAt + DONE_AFTER;
+  return isOver ? null : 'Rating opens an hour after you meet.';
 }
 
 /** Whom a low rating counts against: in a pair the partner, and in a group whoever it names. */
@@ -30,10 +44,15 @@ export function subjectOf(match: Match, raterId: string, aboutId: string | null)
 }
 
 /** The meals that Home asks about, the latest first. An older one can still be rated in its chat. */
-export function matchesToRate(matches: Match[], ratings: Rating[], now: Instant): Match[] {
+export function matchesToRate(
+  matches: Match[],
+  ratings: Rating[],
+  rater: Rater,
+  now: Instant,
+): Match[] {
   const ratedIds = new Set(ratings.map(({ matchId }) => matchId));
   return matches
-    .filter((match) => whyNotRatable(match, now) === null && !ratedIds.has(match.id))
+    .filter((match) => whyNotRatable(match, rater, now) === null && !ratedIds.has(match.id))
     .filter(({ meetsAt }) => now - meetsAt < ASKED_FOR)
     .sort((a, b) => b.meetsAt - a.meetsAt);
 }

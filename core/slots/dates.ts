@@ -43,17 +43,6 @@ export function datesAhead(
     .filter((date) => weekdays.includes(weekdayOf(date)));
 }
 
-/** The first and the last of some dates, and the earliest of the other workdays between them. */
-export function spanOf(dates: CalendarDate[], maxSkipped: number) {
-  const first = dates.reduce((a, b) => (a < b ? a : b));
-  const last = dates.reduce((a, b) => (a > b ? a : b));
-  const skipped: CalendarDate[] = [];
-  for (let date = first; date < last && skipped.length < maxSkipped; date = daysAfter(date, 1)) {
-    if (!dates.includes(date) && WEEKDAYS.includes(weekdayOf(date))) skipped.push(date);
-  }
-  return { first, last, skipped };
-}
-
 /** Monday to Friday of each week that has one of those days in the month. */
 export function workWeeksOf(month: Date): CalendarDate[][] {
   const sundays = eachWeekOfInterval({ start: startOfMonth(month), end: endOfMonth(month) });

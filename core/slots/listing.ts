@@ -1,21 +1,25 @@
 import { sortBy } from 'es-toolkit';
 
-import { DELETED, LISTED_AFTER_END, type Slot } from '@/core/model/slot';
+import { LISTED_AFTER_END, type Slot, type SlotEndReason } from '@/core/model/slot';
 import type { Instant } from '@/core/time/types';
 
-function isDeleted({ state, matchId }: Slot): boolean {
-  return state === DELETED.state && matchId === DELETED.matchId;
-}
+import { endSlot } from './transitions';
 
-/** The stored state trails the clock until the next sweep. */
-function byTheClock(slot: Slot, now: Instant): Slot {
-  return slot.state === 'open' && slot.endsAt <= now ? { ...slot, state: 'expired' } : slot;
+/** The member would not post these dates again, so the ended slot is of no use to them. */
+const UNLISTED_REASONS: (SlotEndReason | null)[] = ['deleted', 'away', 'paused', 'lostAccess'];
+
+/** The stored state turns `expired` only at the next sweep, so this goes by the clock. */
+function expireIfOver(slot: Slot, now: Instant): Slot {
+  return slot.state === 'open' && slot.endsAt <= now ? endSlot(slot, 'unmatched') : slot;
 }
 
 /** A member's slots as they see them now, the earliest first. */
 export function listedSlots(stored: Slot[], now: Instant): Slot[] {
-  const listed = stored.filter((slot) => !isDeleted(slot) && now < slot.endsAt + LISTED_AFTER_END);
-  return sortBy(listed, ['date', 'startTime']).map((slot) => byTheClock(slot, now));
+  const listed = stored.filter(
+    ({ endReason, endsAt }) =>
+      !UNLISTED_REASONS.includes(endReason) && now < endsAt + LISTED_AFTER_END,
+  );
+  return sortBy(listed, ['date', 'startTime']).map((slot) => expireIfOver(slot, now));
 }
 
 /** The open slots of the series that this one belongs to. */

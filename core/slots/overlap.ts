@@ -1,17 +1,13 @@
-import type { Slot } from '@/core/model/slot';
+import { isActive, type Slot } from '@/core/model/slot';
 import type { CalendarDate } from '@/core/time/types';
 
-type Window = Pick<Slot, 'date' | 'startTime' | 'endTime'>;
-
-/** Whether a slot, of either kind, takes up some of a window. Windows that only touch leave room. */
-export function occupies(slot: Slot, { date, startTime, endTime }: Window): boolean {
-  const isLive = slot.state === 'open' || slot.state === 'matched';
-  return isLive && slot.date === date && slot.startTime < endTime && startTime < slot.endTime;
+/** It compares instants, as a member's slots can lie in different time zones. */
+export function overlapsAny(slot: Slot, ownSlots: Slot[]): boolean {
+  const others = ownSlots.filter((other) => other.id !== slot.id && isActive(other));
+  return others.some(({ startsAt, endsAt }) => startsAt < slot.endsAt && slot.startsAt < endsAt);
 }
 
 /** The dates on which a new or changed slot would overlap another of its owner's. */
-export function clashingDates(wanted: Slot[], stored: Slot[]): CalendarDate[] {
-  return wanted
-    .filter((slot) => stored.some((other) => other.id !== slot.id && occupies(other, slot)))
-    .map(({ date }) => date);
+export function clashingDates(wanted: Slot[], ownSlots: Slot[]): CalendarDate[] {
+  return wanted.filter((slot) => overlapsAny(slot, ownSlots)).map(({ date }) => date);
 }

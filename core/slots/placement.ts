@@ -6,7 +6,7 @@ import type { Repeat, Slot } from '@/core/model/slot';
 import type { Spot, User } from '@/core/model/user';
 import type { CalendarDate, Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
-import { dateAt, instantAt, timeAt } from '@/core/time/zones';
+import { dateAt, instantAt, instantsOfWindow, timeAt } from '@/core/time/zones';
 
 import { isAwayOn } from './away';
 import { datesAhead, type SpotClock } from './dates';
@@ -22,7 +22,7 @@ function clockAt({ timeZone }: Spot, now: Instant): SpotClock {
 
 /** The fields of a slot that follow from its owner's spot and company. */
 export function placement(
-  { date, startTime, endTime }: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
+  window: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
   { companyId, lat, lng, timeZone }: User & Spot,
 ) {
   return {
@@ -31,13 +31,12 @@ export function placement(
     lng,
     geohash: geohashForLocation([lat, lng]),
     timeZone,
-    startsAt: instantAt(date, startTime, timeZone),
-    endsAt: instantAt(date, endTime, timeZone),
+    ...instantsOfWindow(window, timeZone),
   };
 }
 
 /** The dates on which a series asks for a slot in the next 14 days. */
-export function datesOf(series: Series, owner: User & Spot, now: Instant): CalendarDate[] {
+function datesOf(series: Series, owner: User & Spot, now: Instant): CalendarDate[] {
   const { settings, weekdays, skippedDates } = series;
   return datesAhead(weekdays, settings.startTime, clockAt(owner, now)).filter(
     (date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away),
@@ -55,8 +54,11 @@ export function slotsAhead(series: Series, owner: User & Spot, now: Instant): Sl
     seriesId,
     date,
     state: 'open',
+    endReason: null,
+    pendingEndReason: null,
     matchId: null,
     dueAt: now,
+    revision: 0,
     createdAt: now,
   }));
 }

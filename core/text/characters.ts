@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { tidyLine } from './tidy';
 
 // Bounds the stored size too, as one character can carry any number of marks.
-const MAX_UNITS_A_CHARACTER = 4;
+export const MAX_UNITS_A_CHARACTER = 4;
 
 /** One tidied line of at most `max` characters, counted as people count them. */
 export function lineSchema(max: number) {

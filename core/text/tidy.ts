@@ -18,6 +18,10 @@ export function nameKey(name: string): string {
   return folded.toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
 }
 
+export function isVisible(text: string): boolean {
+  return nameKey(text) !== '';
+}
+
 /** Text as a search compares it: lower-case words without accents or punctuation. */
 export function searchKey(text: string): string {
   return deburr(text.normalize('NFKC').toLowerCase())

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { geohashForLocation } from 'geofire-common';
 
 import { EARTH_RADIUS_M, toDegrees, type Position } from '@/core/geo/position';
-import { newMatch } from '@/core/matches/newMatch';
+import { newMatch } from '@/core/matches/lifecycle/book';
 import type { Company } from '@/core/model/company';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
@@ -73,8 +73,11 @@ export function aSlot(owner: User, fields: Partial<Slot> = {}): Slot {
     lng,
     geohash: geohashForLocation([lat, lng]),
     state: 'open',
+    endReason: null,
+    pendingEndReason: null,
     matchId: null,
     dueAt: 0,
+    revision: 0,
     createdAt: MONDAY_MORNING,
     ...fields,
   };
@@ -101,7 +104,7 @@ export function aMatch(
       startsAt: Math.max(...slots.map(({ startsAt }) => startsAt)),
       endsAt: Math.min(...slots.map(({ endsAt }) => endsAt)),
     },
-    firstMeeting: true,
+    sharedMatches: [],
     now: slotFields.createdAt ?? MONDAY_MORNING,
   });
   return { match, slots };

@@ -1,10 +1,12 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
+import { openingMessage } from '@/core/matches/lifecycle/book';
+import { createMatch, postMessage } from '@/core/matches/lifecycle/effects';
 import type { Company } from '@/core/model/company';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
-import { createMatch } from '@/functions/src/matches/createMatch';
+import { commitEffects } from '@/functions/src/matches/applyEffects';
 import { companiesIn, slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { writeInBatches } from '@/functions/src/platform/writeInBatches';
@@ -51,10 +53,7 @@ export function recordsIn(db: Firestore) {
       const booked = aMatch(members, slotFields);
       const match = { ...booked.match, ...fields };
       await storeAll(slotsIn(db), booked.slots);
-      await db.runTransaction((tx) => {
-        createMatch(tx, db, match);
-        return Promise.resolve();
-      });
+      await commitEffects(db, [createMatch(match), postMessage(openingMessage(match))]);
       return match;
     },
 

@@ -17,7 +17,7 @@ const toRoles = (rows: { role: string }[]) => rows.map(({ role }) => role);
 
 export function useLadderForm(match: Match, onStarted: (resultId: string) => void) {
   const [resultId] = useState(useServices().newId);
-  const start = useCall('startLadder', { onDone: () => onStarted(resultId) });
+  const start = useCall('startLadder', { onDone: (reply) => onStarted(reply.resultId) });
   const playerCount = playersOf(match).length;
   const roleSets = roleSetsFor(match.kind, playerCount);
 

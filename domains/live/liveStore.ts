@@ -28,7 +28,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
       if (!hasHeardFromServer) return;
       clearTimeout(timer);
       // What has not changed keeps its identity, so its rows don't render again.
-      const data = replaceEqualDeep(store.getState().data, snapshot.data);
+      const data = replaceEqualDeep(store.getState().data, feed.upgrade(snapshot.data));
       store.setState({ data, hasFailed: false });
       if (data !== saved) cache.write(data).catch(reportError);
       saved = data;
@@ -62,7 +62,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
 
   cache
     .read()
-    .then((saved) => store.setState(({ data = saved }) => ({ data })))
+    .then((saved) => store.setState(({ data = saved && feed.upgrade(saved) }) => ({ data })))
     .catch(reportError);
 
   return { store, retain };

@@ -7,6 +7,8 @@ import { useMatches } from '@/domains/matches/useMatches';
 import { useAccount } from '@/domains/session/account';
 import { latestRatingsFeed } from '@/services/repositories/ratings';
 
+import { useRater } from './useRater';
+
 // More than anybody gives in the week that Home asks about a meal.
 const RATINGS_READ = 30;
 
@@ -15,6 +17,7 @@ export function useMatchesToRate(): Match[] {
   const feed = latestRatingsFeed(useServices().firebase, useAccount().userId, RATINGS_READ);
   const ratings = useLive(feed).data;
   const matches = useMatches().data;
+  const rater = useRater();
   const now = useNow();
-  return matches && ratings ? matchesToRate(matches, ratings, now) : [];
+  return matches && ratings ? matchesToRate(matches, ratings, rater, now) : [];
 }

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import type { ChatRow, RowOf } from '@/core/chat/rows';
 import { describeEvent } from '@/core/chat/wording';
-import { OPENING_PROPOSAL_ID, personIn, type Match } from '@/core/model/match';
+import { personIn, type Match } from '@/core/model/match';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useFailedMessages } from '@/domains/chat/useFailedMessages';
@@ -54,7 +54,9 @@ function RowContent({ row, match, onOpen }: Props) {
       return (
         <Column key={row.id} gap="lg">
           <ProposalMessage match={match} message={row.message} />
-          {row.id === OPENING_PROPOSAL_ID && <SuggestedPlaces match={match} />}
+          {row.message.type === 'time' && row.message.payload.event === 'matched' && (
+            <SuggestedPlaces match={match} />
+          )}
         </Column>
       );
     case 'game':

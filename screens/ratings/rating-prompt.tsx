@@ -7,6 +7,7 @@ import { whyNotRatable } from '@/core/ratings/rules';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
+import { useRater } from '@/domains/ratings/useRater';
 import { useAccount } from '@/domains/session/account';
 
 function PromptUnlessRated({ match }: { match: Match }) {
@@ -30,5 +31,5 @@ function PromptUnlessRated({ match }: { match: Match }) {
 
 /** Asks for a rating once the meal is over, and is nothing before that or after one is given. */
 export function RatingPrompt({ match }: { match: Match }) {
-  return whyNotRatable(match, useNow()) ? null : <PromptUnlessRated match={match} />;
+  return whyNotRatable(match, useRater(), useNow()) ? null : <PromptUnlessRated match={match} />;
 }

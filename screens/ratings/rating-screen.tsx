@@ -9,6 +9,7 @@ import { countOf } from '@/core/text/countOf';
 import { useNow } from '@/domains/app/useNow';
 import { useMatch } from '@/domains/matches/useMatches';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
+import { useRater } from '@/domains/ratings/useRater';
 import { useRatingForm } from '@/domains/ratings/useRatingForm';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -18,6 +19,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
   const { matchId } = route.params;
   const form = useRatingForm(matchId);
   const rating = useOwnRating(matchId).data;
+  const rater = useRater();
   const now = useNow();
 
   // In an effect, so that the form's leave guard has let go by then.
@@ -41,7 +43,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
         `You gave this ${match.kind} ${countOf(rating.stars, 'star')}.`,
       );
     }
-    const obstacle = whyNotRatable(match, now);
+    const obstacle = whyNotRatable(match, rater, now);
     return obstacle ? (
       closedWith('Not open for rating', obstacle)
     ) : (

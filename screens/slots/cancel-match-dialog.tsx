@@ -1,5 +1,6 @@
 import { Dialog } from '@/components/ui/dialog';
 import { partnersOf, type Match } from '@/core/model/match';
+import { formatDate } from '@/core/time/format';
 import { showFailure, showSuccess } from '@/domains/feedback/toasts';
 import { useCall } from '@/domains/feedback/useCall';
 import { useMember } from '@/domains/session/member';
@@ -25,7 +26,7 @@ export function CancelMatchDialog({ match, onClose, title = 'Cancel this match?'
   return (
     <Dialog
       title={title}
-      message={`The ${match.kind} is off for everyone and the chat closes. ${who} will be told, and can be matched with someone else.`}
+      message={`The ${match.kind} is off for everyone and the chat closes. ${who} will be told. You won’t be matched with each other again on ${formatDate(match.date)}.`}
       confirm={{
         label: 'Cancel the match',
         pending: cancel.isPending,

@@ -8,7 +8,7 @@ import { TargetControl } from '@/components/slots/target-control';
 import { WindowField } from '@/components/slots/window-field';
 import { RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
-import { occupies } from '@/core/slots/overlap';
+import { isActive } from '@/core/model/slot';
 import { useSpot } from '@/domains/location/useSpot';
 import type { SlotForm } from '@/domains/slots/useEditForm';
 import { useSlots } from '@/domains/slots/useSlots';
@@ -55,7 +55,10 @@ export function SettingsFields({ form, repeatSwitch }: Props) {
           dates={clashes}
           inTheWay={slots.filter(
             (slot) =>
-              slot.seriesId !== form.seriesId && occupies(slot, { ...settings, date: slot.date }),
+              slot.seriesId !== form.seriesId &&
+              isActive(slot) &&
+              slot.startTime < settings.endTime &&
+              settings.startTime < slot.endTime,
           )}
           onSkip={clashes.length < form.dates.length ? form.save : undefined}
           isSaving={form.isSaving}

@@ -4,8 +4,7 @@ import { idSchema } from '@/core/model/id';
 import type { User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import { addressSchema } from '@/core/signIn/address';
-import { formerMembersIn } from '@/functions/src/account/formerMembers';
-import { usersIn } from '@/functions/src/platform/collections';
+import { formerMembersIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { requireWorkAddress } from '@/functions/src/signIn/workAddress';
 

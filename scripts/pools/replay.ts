@@ -26,6 +26,7 @@ export function toPool({ users, slots, blocks, recentlyMet }: PoolFile): Pool {
     users: users.map((user) => ({ leftOutAt: null, ...user })),
     blocks,
     meetings: recentlyMet.map((memberIds) => ({ memberIds })),
+    cancellations: [],
   };
 }
 

@@ -1,3 +1,4 @@
+import { identity } from 'es-toolkit';
 import {
   onSnapshot,
   type DocumentReference,
@@ -19,14 +20,20 @@ export type Feed<Data> = {
     onData: (snapshot: Snapshot<Data>) => void,
     onError: (error: Error) => void,
   ) => Unsubscribe;
+  /** Brings data of an earlier format up to date, be it from the server or from the phone's cache. */
+  upgrade: (data: Data) => Data;
 };
 
 // Without this, a listener isn't told when the server confirms what it has already seen.
 const OPTIONS = { includeMetadataChanges: true };
 
-export function documentFeed<Doc>(ref: DocumentReference): Feed<Doc | null> {
+export function documentFeed<Doc>(
+  ref: DocumentReference,
+  upgrade = identity<Doc>,
+): Feed<Doc | null> {
   return {
     key: ref.path,
+    upgrade: (doc) => doc && upgrade(doc),
     watch: (onData, onError) =>
       onSnapshot(
         ref,
@@ -44,10 +51,11 @@ export function documentFeed<Doc>(ref: DocumentReference): Feed<Doc | null> {
 export function queryFeed<Doc>(
   key: string,
   query: Query,
-  read = (doc: QueryDocumentSnapshot) => doc.data() as Doc,
+  { read = (doc: QueryDocumentSnapshot) => doc.data() as Doc, upgrade = identity<Doc> } = {},
 ): Feed<Doc[]> {
   return {
     key,
+    upgrade: (docs) => docs.map(upgrade),
     watch: (onData, onError) =>
       onSnapshot(
         query,

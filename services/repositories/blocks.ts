@@ -41,7 +41,7 @@ async function isStored(db: Firestore, { blockerId, blockedId }: Pair): Promise<
 }
 
 export function blocksFeed({ db }: Firebase, blockerId: string) {
-  return queryFeed('blocks', blocksBy(db, blockerId), readBlock);
+  return queryFeed('blocks', blocksBy(db, blockerId), { read: readBlock });
 }
 
 export async function addBlock({ db }: Firebase, block: Omit<Block, 'createdAt'>) {

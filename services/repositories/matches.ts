@@ -1,6 +1,7 @@
 import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
 
 import type { Match } from '@/core/model/match';
+import { upgradeMatch } from '@/core/model/upgrade';
 import type { Firebase } from '@/services/firebase/connection';
 import { documentFeed } from '@/services/firebase/feeds';
 
@@ -11,7 +12,7 @@ const MATCHES_A_PAGE = 50;
 
 /** A member's matches, from the latest date back. */
 export function matchPages({ db }: Firebase, userId: string) {
-  return pagesOf({
+  return pagesOf<Match>({
     key: 'matches',
     newestFirst: query(
       collection(db, 'matches'),
@@ -21,10 +22,11 @@ export function matchPages({ db }: Firebase, userId: string) {
     ),
     pageSize: MATCHES_A_PAGE,
     read: (docs) => docs.map((stored) => stored.data() as Match),
+    upgrade: upgradeMatch,
     cursorOf: ({ date, id }) => [date, id],
   });
 }
 
 export function matchFeed({ db }: Pick<Firebase, 'db'>, matchId: string) {
-  return documentFeed<Match>(doc(db, 'matches', matchId));
+  return documentFeed<Match>(doc(db, 'matches', matchId), upgradeMatch);
 }

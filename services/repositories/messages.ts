@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import type { Message, NewText } from '@/core/model/message';
+import { upgradeMessage } from '@/core/model/upgrade';
 import { SECOND } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
@@ -37,18 +38,19 @@ function exactTimestamp(instant: Instant): Timestamp {
 
 export function messagePages({ db }: Pick<Firebase, 'db'>, matchId: string) {
   const messages = collection(db, 'matches', matchId, 'messages');
-  return pagesOf({
+  return pagesOf<Message>({
     key: messages.path,
     newestFirst: query(messages, orderBy('sentAt', 'desc'), orderBy(documentId(), 'desc')),
     pageSize: MESSAGES_A_PAGE,
     read: (docs) => docs.flatMap(readIfArrived),
+    upgrade: upgradeMessage,
     cursorOf: ({ sentAt, id }) => [exactTimestamp(sentAt), id],
   });
 }
 
-async function hasArrived(ref: DocumentReference): Promise<boolean> {
+async function hasArrived(ref: DocumentReference, senderId: string): Promise<boolean> {
   try {
-    return (await getDocFromServer(ref)).exists();
+    return (await getDocFromServer(ref)).get('senderId') === senderId;
   } catch (error) {
     if (isDenied(error)) return false;
     throw new Unreachable('Looking for a message failed.', { cause: error });
@@ -67,6 +69,6 @@ export async function deliverMessage(
     return 'sent';
   } catch (error) {
     // The rules allow no edits, so they also refuse the resend of a message that did arrive.
-    return isDenied(error) && (await hasArrived(ref)) ? 'sent' : 'failed';
+    return isDenied(error) && (await hasArrived(ref, senderId)) ? 'sent' : 'failed';
   }
 }

@@ -16,6 +16,7 @@ import {
 import type { Match } from '@/core/model/match';
 import type { Message } from '@/core/model/message';
 import type { Notice, PushPayload } from '@/core/model/push';
+import { upgradeMatch } from '@/core/model/upgrade';
 import type { Firebase } from '@/services/firebase/connection';
 
 import { watchSignedInId } from './auth';
@@ -71,7 +72,8 @@ export function savePushToken({ db }: Firebase, userId: string, pushToken: strin
 }
 
 export async function loadMatch({ db }: Firebase, matchId: string) {
-  return (await getDoc(doc(db, 'matches', matchId))).data() as Match | undefined;
+  const match = (await getDoc(doc(db, 'matches', matchId))).data() as Match | undefined;
+  return match && upgradeMatch(match);
 }
 
 export async function loadMessage({ db }: Firebase, matchId: string, messageId: string) {

@@ -1,6 +1,7 @@
 import { collection, query, where } from 'firebase/firestore';
 
 import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
+import { upgradeSlot } from '@/core/model/upgrade';
 import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
 import { queryFeed } from '@/services/firebase/feeds';
@@ -8,7 +9,9 @@ import { queryFeed } from '@/services/firebase/feeds';
 export function slotsFeed({ db }: Firebase, userId: string, now: Instant) {
   const own = where('userId', '==', userId);
   const current = where('endsAt', '>', now - LISTED_AFTER_END);
-  return queryFeed<Slot>('slots', query(collection(db, 'slots'), own, current));
+  return queryFeed<Slot>('slots', query(collection(db, 'slots'), own, current), {
+    upgrade: upgradeSlot,
+  });
 }
 
 export function repeatsFeed({ db }: Firebase, userId: string) {

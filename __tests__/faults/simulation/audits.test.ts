@@ -33,6 +33,7 @@ test.each([
   ['another company', withLee({ companyId: 'globex' })],
   ['too far', withLee(metresNorth(501))],
   ['a block', { blocks }],
+  ['a cancellation', { matches: [{ ...match, state: 'cancelled', cancelledBy: 'kim' }, match] }],
   ['not new', { now: MONDAY_MORNING - DAY, matches: [earlier, match] }],
 ])('a booking is faulted for: %s', (objection, fault) => {
   expect(run('brokenRules', fault)).toEqual([expect.stringContaining(objection)]);

@@ -5,26 +5,26 @@ import { countBy, groupBy, keyBy, partition } from 'es-toolkit';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 
-import { findTable, objectionTo, type World } from './referee';
+import { findGroup, objectionTo, type World } from './referee';
 
-const isStanding = ({ state }: Match) => state !== 'cancelled';
+const isBooked = ({ state }: Match) => state !== 'cancelled';
 const isLive = ({ state }: Slot) => state === 'open' || state === 'matched';
 const idsOf = (slots: Slot[]) => slots.map(({ id }) => id);
 
 function upcomingIn({ matches, now }: World): Match[] {
-  return matches.filter((match) => isStanding(match) && match.meetsAt > now);
+  return matches.filter((match) => isBooked(match) && match.meetsAt > now);
 }
 
 export function slotsInTwoMatches({ matches }: World): string[] {
-  const booked = matches.filter(isStanding).flatMap(({ slotIds }) => slotIds);
+  const booked = matches.filter(isBooked).flatMap(({ slotIds }) => slotIds);
   const counts = countBy(booked, (id) => id);
   return booked.filter((id) => counts[id] > 1);
 }
 
 export function slotsWithoutMatch({ slots, matches }: World): string[] {
-  const standing = keyBy(matches.filter(isStanding), ({ id }) => id);
+  const booked = keyBy(matches.filter(isBooked), ({ id }) => id);
   const matched = slots.filter(({ state }) => state === 'matched');
-  return idsOf(matched.filter(({ id, matchId }) => !standing[matchId]?.slotIds.includes(id)));
+  return idsOf(matched.filter(({ id, matchId }) => !booked[matchId]?.slotIds.includes(id)));
 }
 
 export function seatsWithoutSlot(world: World): string[] {
@@ -36,8 +36,7 @@ export function seatsWithoutSlot(world: World): string[] {
 
 export function overlappingSlots({ slots }: World): string[] {
   const days = groupBy(slots.filter(isLive), ({ userId, date }) => `${userId} ${date}`);
-  const overlap = (a: Slot, b: Slot) =>
-    a !== b && a.startTime < b.endTime && b.startTime < a.endTime;
+  const overlap = (a: Slot, b: Slot) => a !== b && a.startsAt < b.endsAt && b.startsAt < a.endsAt;
   return Object.values(days).flatMap((day) =>
     idsOf(day.filter((a) => day.some((b) => overlap(a, b)))),
   );
@@ -59,8 +58,8 @@ export function unbookedGroups(world: World): string[] {
   const open = world.slots.filter(({ state }) => state === 'open');
   const meals = groupBy(open, ({ date, kind, groupSize }) => `${date} ${kind} ${groupSize}`);
   return Object.values(meals).flatMap((slots) => {
-    const table = findTable(world, slots);
-    return table ? idsOf(table).join() : [];
+    const group = findGroup(world, slots);
+    return group ? idsOf(group).join() : [];
   });
 }
 

@@ -46,6 +46,8 @@ function objectionToPair(world: World, a: Slot, b: Slot): string | undefined {
   const isWaiting = (slot: Slot) => slot.waitsForNew && slot.startsAt - world.now > DAY;
   const isBetween = (block: Block) =>
     ids.includes(block.blockerId) && ids.includes(block.blockedId);
+  const wasLeftThatDay = ({ date, cancelledBy, memberIds }: Match) =>
+    date === a.date && ids.includes(cancelledBy) && ids.every((id) => memberIds.includes(id));
 
   if (a.date !== b.date || a.kind !== b.kind) return 'different meals';
   if (one?.status !== 'active' || other?.status !== 'active') return 'no access';
@@ -55,11 +57,12 @@ function objectionToPair(world: World, a: Slot, b: Slot): string | undefined {
   }
   if (metresBetween(one, other) > Math.min(a.radiusM, b.radiusM)) return 'too far';
   if (world.blocks.some(isBetween)) return 'a block';
+  if (world.matches.some(wasLeftThatDay)) return 'a cancellation';
   if ([a, b].some(isWaiting) && haveMet(world, ids)) return 'not new';
   return undefined;
 }
 
-/** Why these slots can't share a table, full or not. */
+/** Why these slots can't form a group, full or not. */
 export function objectionTo(world: World, group: Slot[]): string | undefined {
   const needed = group[0].kind === 'lunch' ? 30 : 15;
   if (sharedMinutes(group, world.now) < needed) return 'too little time';
@@ -68,13 +71,13 @@ export function objectionTo(world: World, group: Slot[]): string | undefined {
     .find(Boolean);
 }
 
-/** A full table among slots that ask for one size, found by trying every way to fill it. */
-export function findTable(world: World, slots: Slot[], seated: Slot[] = []): Slot[] | undefined {
+/** A full group among slots that ask for one size, found by trying every way to fill it. */
+export function findGroup(world: World, slots: Slot[], seated: Slot[] = []): Slot[] | undefined {
   if (seated.length === seated[0]?.groupSize) return seated;
   for (const [index, slot] of slots.entries()) {
     if (objectionTo(world, [...seated, slot])) continue;
-    const table = findTable(world, slots.slice(index + 1), [...seated, slot]);
-    if (table) return table;
+    const group = findGroup(world, slots.slice(index + 1), [...seated, slot]);
+    if (group) return group;
   }
   return undefined;
 }

@@ -1,4 +1,4 @@
-import { chunk, keyBy, range, sortBy } from 'es-toolkit';
+import { chunk, keyBy, mapValues, range, sortBy } from 'es-toolkit';
 
 import { createRandom, type Random } from '@/core/random';
 import type { Match } from '@/core/model/match';
@@ -24,8 +24,8 @@ type ActionName = keyof typeof ACTIONS;
 const WORKDAYS = range(28).filter((day) => day % 7 < 5);
 /** The second falls within the lunch windows, where only a part of a slot is left. */
 const BUSY_TIMES = ['08:00', '11:50'];
-const NEWCOMERS_A_SPELL = 5;
-const ACTIONS_A_SPELL = 4;
+const NEWCOMERS_A_ROUND = 5;
+const ACTIONS_A_ROUND = 4;
 
 const WEIGHTED_NAMES = Object.entries(ACTIONS).flatMap(([name, { weight }]) =>
   Array<ActionName>(weight).fill(name as ActionName),
@@ -34,7 +34,7 @@ const WEIGHTED_NAMES = Object.entries(ACTIONS).flatMap(([name, { weight }]) =>
 /** Four weeks of a town on the real server, audited after every step. */
 export class Simulation {
   /** By audit, the faults of the first step at which it found any. */
-  readonly faults: Partial<Record<keyof typeof audits, string[]>> = {};
+  readonly faults = mapValues({ ...audits }, (): string[] => []);
   /** The actions that the server took, without those that it refused. */
   readonly done: ActionName[] = [];
   readonly bookings: { step: string; slots: Slot[] }[] = [];
@@ -68,21 +68,21 @@ export class Simulation {
     // They all signed up long ago.
     await this.mirror.catchUp();
     this.mirror.takeEvents();
-    const newcomers = chunk(members, NEWCOMERS_A_SPELL);
+    const newcomers = chunk(members, NEWCOMERS_A_ROUND);
 
     for (const day of WORKDAYS) {
       for (const time of BUSY_TIMES) {
         clock.now = instantAt(daysAfter(MONDAY, day), time, HELSINKI_ZONE);
-        await this.busySpell(newcomers.shift() ?? []);
+        await this.playRound(newcomers.shift() ?? []);
         await this.settle();
       }
     }
   }
 
   /** No event is delivered meanwhile, so calls meet data that the triggers have yet to follow. */
-  private async busySpell(newcomers: User[]): Promise<void> {
+  private async playRound(newcomers: User[]): Promise<void> {
     for (const member of newcomers) await this.act('post', member);
-    for (let count = 0; count < ACTIONS_A_SPELL; count++) {
+    for (let count = 0; count < ACTIONS_A_ROUND; count++) {
       const name = this.random.pick(WEIGHTED_NAMES);
       const subjects = ACTIONS[name].among(this.world);
       if (subjects.length > 0) await this.act(name, this.random.pick(subjects));
@@ -140,6 +140,7 @@ export class Simulation {
   private note(audit: keyof typeof audits, step: string, isNew?: (match: Match) => boolean): void {
     const found = audits[audit](this.world, isNew);
     const when = `after ${step} at ${new Date(this.server.clock.now).toISOString()}`;
-    if (found.length > 0) this.faults[audit] ??= found.map((fault) => `${fault} ${when}`);
+    if (this.faults[audit].length > 0) return;
+    this.faults[audit] = found.map((fault) => `${fault} ${when}`);
   }
 }

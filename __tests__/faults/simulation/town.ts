@@ -42,7 +42,7 @@ export function someSettings(random: Random): SlotSettings {
   };
 }
 
-/** Most choose Thursday, so that tables for four fill too. */
+/** Most choose Thursday, so that groups for four fill too. */
 export function someWeekdays(random: Random): number[] {
   return random.below(5) === 0 ? random.pick([[2], [2, 4], [1, 5]]) : [4];
 }

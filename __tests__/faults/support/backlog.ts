@@ -12,7 +12,7 @@ import { beginDeletion } from '@/functions/src/account/deletions';
 import { messagesIn } from '@/functions/src/chat/messages';
 import { questionsIn } from '@/functions/src/games/collections';
 import { QUESTIONS } from '@/functions/src/games/questions';
-import { matchBatchesIn, newBatch } from '@/functions/src/matching/batches';
+import { matchBatchesIn, newBatch } from '@/functions/src/notices/matchBatches';
 import { emailOnce } from '@/functions/src/notices/emails';
 import { usersIn } from '@/functions/src/platform/collections';
 import { repeatsIn } from '@/functions/src/slots/ownSlots';

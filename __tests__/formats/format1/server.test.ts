@@ -136,3 +136,9 @@ test.each(['users', 'directory', 'photos', 'slots', 'repeats', 'notices', 'readM
     expect(await isNamed()).toBe(false);
   },
 );
+
+test('a match whose proposal took the id "cancelled" can be cancelled', async () => {
+  await server.call(lee, 'cancelMatch', { matchId: matchOn('2027-01-13').id });
+
+  expect(await openDaysOf(noa)).toContain(13);
+});

@@ -29,10 +29,12 @@ test('a match reads as done by the clock, before the server says so', () => {
   expect(describeState(pair, pair.meetsAt + HOUR).label).toBe('Done');
 });
 
-test('a preview names its sender only where that is not plain', () => {
-  expect(preview(pair, 'lee')).toBe('Ramen or tacos?');
-  expect(preview(pair, 'kim')).toBe('You: Ramen or tacos?');
-  expect(preview(group, 'lee')).toBe('Lee: Ramen or tacos?');
+test.each([
+  ['a partner in a pair', pair, 'lee', 'Ramen or tacos?'],
+  ['the reader', pair, 'kim', 'You: Ramen or tacos?'],
+  ['a partner in a group', group, 'lee', 'Lee: Ramen or tacos?'],
+])('the preview of a message from %s', (_, match, senderId, expected) => {
+  expect(preview(match, senderId)).toBe(expected);
 });
 
 test('a preview hides a blocked member’s words', () => {

@@ -1,7 +1,7 @@
 import { activeMatches, agendaOf } from '@/core/home/agenda';
 import { describeSlot } from '@/core/home/wording';
-import { DELETED } from '@/core/model/slot';
 import { listedSlots } from '@/core/slots/listing';
+import { endSlot } from '@/core/slots/transitions';
 import { DAY, HOUR } from '@/core/time/durations';
 import { aMatch, aSlot, aUser, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
 
@@ -35,8 +35,8 @@ test('an ended slot goes after a day', () => {
   expect(agendaAt(lunch.endsAt + DAY, [lunch])).toEqual(NOTHING);
 });
 
-test('a deleted slot is not shown', () => {
-  expect(agendaAt(MONDAY_MORNING, [{ ...lunch, ...DELETED }])).toEqual(NOTHING);
+test.each(['deleted', 'away', 'paused'])('a slot that ended as %s is not shown', (reason) => {
+  expect(agendaAt(MONDAY_MORNING, [endSlot(lunch, reason)])).toEqual(NOTHING);
 });
 
 test('the slot of a meal that is over is not shown', () => {
@@ -62,4 +62,12 @@ test('a reopened slot says who cancelled', () => {
   const cancelled = { ...match, state: 'cancelled', cancelledBy: lee.id };
 
   expect(describeSlot(reopened, [cancelled])).toBe('Lee cancelled · looking again');
+});
+
+test('a slot from a withdrawn match names nobody', () => {
+  const reopened = { ...matched, state: 'open', matchId: null };
+
+  expect(describeSlot(reopened, [{ ...match, state: 'cancelled' }])).toBe(
+    'Match cancelled · looking again',
+  );
 });

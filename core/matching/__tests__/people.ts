@@ -8,12 +8,13 @@ export function person(name, userFields = {}, slotFields = {}) {
   return { user, slot: aSlot(user, { id: name, ...slotFields }) };
 }
 
-export function poolOf(people, { met = [], blocks = [] } = {}) {
+export function poolOf(people, { met = [], blocks = [], cancellations = [] } = {}) {
   return {
     users: people.map(({ user }) => user),
     slots: people.map(({ slot }) => slot),
     blocks: blocks.map(([blockerId, blockedId]) => ({ blockerId, blockedId })),
     meetings: met.map((memberIds) => ({ memberIds })),
+    cancellations,
   };
 }
 

@@ -2,6 +2,8 @@ import { matchesToRate } from '@/core/ratings/rules';
 import { DAY, HOUR } from '@/core/time/durations';
 import { aMatch, aUser, MONDAY_MORNING as now } from '@/dev/testing/fixtures';
 
+const rater = { userId: 'kim', blockedIds: [] };
+
 function metAgo(time, fields = {}) {
   return { ...aMatch([aUser(), aUser()]).match, meetsAt: now - time, ...fields };
 }
@@ -9,13 +11,13 @@ function metAgo(time, fields = {}) {
 test('Home asks about the latest meal first', () => {
   const [earlier, later] = [metAgo(DAY), metAgo(HOUR)];
 
-  expect(matchesToRate([earlier, later], [], now)).toEqual([later, earlier]);
+  expect(matchesToRate([earlier, later], [], rater, now)).toEqual([later, earlier]);
 });
 
 test('Home does not ask about a meal that is rated', () => {
   const match = metAgo(DAY);
 
-  expect(matchesToRate([match], [{ matchId: match.id }], now)).toEqual([]);
+  expect(matchesToRate([match], [{ matchId: match.id }], rater, now)).toEqual([]);
 });
 
 test.each([
@@ -23,5 +25,5 @@ test.each([
   ['was a week ago', metAgo(7 * DAY)],
   ['was cancelled', metAgo(DAY, { state: 'cancelled' })],
 ])('Home does not ask about a meal that %s', (_, match) => {
-  expect(matchesToRate([match], [], now)).toEqual([]);
+  expect(matchesToRate([match], [], rater, now)).toEqual([]);
 });

@@ -16,6 +16,10 @@ test('the third in 30 days bans for 7 days', () => {
   expect(afterCancellation(cancelledDaysAgo(29, 1), NOW).bannedUntil).toBe(NOW + 7 * DAY);
 });
 
+test('a fourth in 30 days bans again', () => {
+  expect(afterCancellation(cancelledDaysAgo(29, 20, 10), NOW).bannedUntil).toBe(NOW + 7 * DAY);
+});
+
 test('a cancellation is forgotten after 30 days', () => {
   expect(afterCancellation(cancelledDaysAgo(30, 1), NOW)).toEqual(cancelledDaysAgo(1, 0));
 });

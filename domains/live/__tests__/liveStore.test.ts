@@ -1,19 +1,20 @@
-import { delay, noop } from 'es-toolkit';
+import { delay, identity } from 'es-toolkit';
 
 import { createMemoryStorage } from '@/dev/testing/memoryStorage';
 import { createLiveStore } from '@/domains/live/liveStore';
 import { openCache } from '@/storage/cache';
 
-let cache, live, report, release;
+let cache, live, report, release, unsubscribe;
 
 beforeEach(async () => {
   cache = openCache(createMemoryStorage())('slots');
   await cache.write(['saved']);
+  unsubscribe = jest.fn();
   const watch = (onData) => {
     report = onData;
-    return noop;
+    return unsubscribe;
   };
-  live = createLiveStore({ key: 'slots', watch }, cache);
+  live = createLiveStore({ key: 'slots', watch, upgrade: identity }, cache);
   release = live.retain();
 });
 
@@ -39,4 +40,23 @@ test('what the server sends is saved', async () => {
   await delay(0);
 
   expect(await cache.read()).toEqual(['fresh']);
+});
+
+test('it stops listening when its last screen closes', () => {
+  release();
+
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
+});
+
+test('it keeps listening while another screen uses it', () => {
+  live.retain()();
+
+  expect(unsubscribe).not.toHaveBeenCalled();
+});
+
+test('a saved copy is upgraded as it loads', async () => {
+  const { store } = createLiveStore({ upgrade: (saved) => [...saved, 'upgraded'] }, cache);
+  await delay(0);
+
+  expect(store.getState().data).toEqual(['saved', 'upgraded']);
 });

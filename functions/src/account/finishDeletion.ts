@@ -4,19 +4,19 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { recentCancellations } from '@/core/slots/ban';
 import { readMarksIn } from '@/functions/src/chat/readMarks';
 import { directoryIn } from '@/functions/src/company/directory';
+import { withdrawAndErase } from '@/functions/src/company/withdrawAndErase';
 import { noticesIn } from '@/functions/src/notices/inboxPush';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
-import { blocksIn, usersIn } from '@/functions/src/platform/collections';
+import { blocksIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
 import { deleteAll } from '@/functions/src/platform/deleteAll';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
 import { forgetRater } from '@/functions/src/ratings/forgetRater';
 import { endingsIn } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';
 
-import { clearOut } from './clearOut';
 import { deletionsIn } from './deletions';
-import { formerMembersIn, REMEMBERED_FOR } from './formerMembers';
+import { REMEMBERED_FOR } from './formerMembers';
 import { leaveChats } from './leaveChats';
 
 async function eraseOwnRecords(db: Firestore, userId: string) {
@@ -47,7 +47,7 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
   const deletion = (await deletionsIn(db).doc(userId).get()).data();
   if (!deletion) return;
 
-  await clearOut(backend, userId);
+  await withdrawAndErase(backend, userId);
   await Promise.all([
     leaveChats(backend, userId, deletion.erasesMessages),
     forgetRater(db, userId),

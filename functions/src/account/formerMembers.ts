@@ -1,31 +1,17 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import type { User } from '@/core/model/user';
+import type { FormerMember } from '@/core/model/formerMember';
 import { BAN } from '@/core/slots/ban';
 import { DAY } from '@/core/time/durations';
-import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
-import { collection } from '@/functions/src/platform/collections';
+import { formerMembersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
 import { readQueries } from '@/functions/src/platform/queries';
 import { flagsIn } from '@/functions/src/ratings/collections';
 import { blocksOn, moveBlock } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';
-
-/** What outlasts a deleted account, so that deleting it and signing in again escapes nothing. */
-type FormerMember = {
-  id: string;
-  /** The keyed hash of the address. */
-  addressKey: string;
-  standing: Pick<User, 'status' | 'removedAt' | 'cancellations' | 'bannedUntil'>;
-  /** The account that the same address has opened since. */
-  successorId: string | null;
-  reviewAt: Instant;
-};
-
-export const formerMembersIn = collection<FormerMember>('formerMembers');
 
 /** As long as a cancellation counts, which is also time enough for a late block or report. */
 export const REMEMBERED_FOR = BAN.withinDays * DAY;
@@ -43,7 +29,7 @@ export async function readInheritedRestrictions(tx: Transaction, backend: Backen
   );
 
   return {
-    standing: formers.find(({ successorId }) => successorId === null)?.standing,
+    restrictions: formers.find(({ successorId }) => successorId === null)?.standing,
     passTo(successorId: string) {
       for (const { id } of formers) tx.update(formerMembersIn(db).doc(id), { successorId });
       for (const block of blocks) moveBlock(tx, db, block, successorId);
@@ -63,7 +49,7 @@ async function isStillNeeded(db: Firestore, { id, standing, successorId }: Forme
   return reasons.some(({ empty }) => !empty);
 }
 
-/** Forgets each former member against whom nothing stands any more. */
+/** Forgets each former member who has no restriction, block, flag or open report left. */
 export async function forgetFormerMembers({ db, now }: Backend): Promise<void> {
   const due = await formerMembersIn(db).where('reviewAt', '<=', now()).limit(REVIEWS_A_SWEEP).get();
   await attemptEach(due.docs, async (doc) => {

@@ -26,7 +26,7 @@ export function keepLastMessage({ db }: Backend, matchId: string): Promise<void>
     const lastMessage = newest ? summaryOf(newest.data()) : null;
     if (!match || isEqual(match.lastMessage, lastMessage)) return;
 
-    // Locks this one message: erased now, its event could pass before the copy is there to remove.
+    // Read again inside the transaction, so that a message that was just erased is not copied.
     const isErased = newest && !(await tx.get(newest.ref)).exists;
     if (!isErased) tx.update(matchRef, { lastMessage });
   });

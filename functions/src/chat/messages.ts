@@ -5,7 +5,8 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import type { Message, MessageContent } from '@/core/model/message';
+import type { NewMessage } from '@/core/matches/lifecycle/effects';
+import type { Message } from '@/core/model/message';
 import { collection } from '@/functions/src/platform/collections';
 
 export type StoredMessage = Message<Timestamp>;
@@ -15,14 +16,13 @@ export function messagesIn(db: Firestore, matchId: string) {
 }
 
 /** Adds a message of any type but text, which members write themselves. */
-export function postMessage(
-  tx: Transaction,
-  db: Firestore,
-  message: MessageContent & Pick<Message, 'id' | 'matchId' | 'senderId'>,
-): void {
-  tx.create(messagesIn(db, message.matchId).doc(message.id), {
+export function addMessage(tx: Transaction, db: Firestore, message: NewMessage): void {
+  const messages = messagesIn(db, message.matchId);
+  const { id = messages.doc().id } = message;
+  tx.create(messages.doc(id), {
     ...message,
-    clientId: message.id,
+    id,
+    clientId: id,
     sentAt: FieldValue.serverTimestamp(),
   });
 }

@@ -2,7 +2,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
-import { clearOut } from '@/functions/src/account/clearOut';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
@@ -11,6 +10,7 @@ import { withdrawMember } from '@/functions/src/slots/withdrawMember';
 
 import { adminCall } from './adminCall';
 import { keepDirectory, updateListed } from './directory';
+import { withdrawAndErase } from './withdrawAndErase';
 
 const ERASED = { lat: null, lng: null, timeZone: null, locatedAt: null, photoUrl: null };
 
@@ -45,8 +45,8 @@ export const restoreMember = adminCall('restoreMember', async (backend, admin, {
   const { db } = backend;
   const { removedAt } = await readColleague(db, db, admin, userId);
   if (removedAt === null) return;
-  // The removal's event may still be on its way, and would then find nobody to clear out.
-  await clearOut(backend, userId);
+  // The removal's trigger may not have run yet, and does nothing once the member is restored.
+  await withdrawAndErase(backend, userId);
 
   await db.runTransaction(async (tx) => {
     const user = await readColleague(tx, db, admin, userId);
@@ -59,7 +59,7 @@ async function enforceStatus(backend: Backend, userId: string): Promise<void> {
   const user = (await usersIn(backend.db).doc(userId).get()).data();
   if (user?.status !== 'removed' && user?.status !== 'suspended') return;
   if (user.removedAt === null) await withdrawMember(backend, userId);
-  else await clearOut(backend, userId);
+  else await withdrawAndErase(backend, userId);
 }
 
 /** Keeps the admin's list, and carries out removals and the operator's suspensions. */

@@ -8,23 +8,23 @@ import { dataOf, readAll } from '@/functions/src/platform/documents';
 import { questionsIn } from './collections';
 import { QUESTIONS } from './questions';
 
-const HANDFUL = 3;
+const SAMPLE_SIZE = 3;
 
 const activeQuestions = (db: Firestore) => questionsIn(db).where('active', '==', true);
 
 /** A few questions at random, which usually saves reading them all. */
-export async function readHandful(db: Firestore): Promise<BalanceQuestion[]> {
-  const refs = sampleSize(QUESTIONS, HANDFUL).map(({ id }) => questionsIn(db).doc(id));
+export async function sampleQuestions(db: Firestore): Promise<BalanceQuestion[]> {
+  const refs = sampleSize(QUESTIONS, SAMPLE_SIZE).map(({ id }) => questionsIn(db).doc(id));
   return (await readAll(db, refs)).filter(({ active }) => active);
 }
 
 export async function pickQuestion(
   db: Firestore,
-  handful: BalanceQuestion[],
+  sampled: BalanceQuestion[],
   askedIds: string[],
 ): Promise<BalanceQuestion> {
   const isNew = ({ id }: BalanceQuestion) => !askedIds.includes(id);
-  const questions = handful.some(isNew) ? handful : dataOf(await activeQuestions(db).get());
+  const questions = sampled.some(isNew) ? sampled : dataOf(await activeQuestions(db).get());
   if (!questions.some(isNew)) {
     throw new Refusal('resource-exhausted', 'There are no new questions left for this chat.');
   }

@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { describeQuestion } from '@/core/games/balance';
 import type { BalanceAnswer, BalanceRound } from '@/core/model/games';
 import { Refusal } from '@/core/refusal';
-import { postMessage } from '@/functions/src/chat/messages';
+import { addMessage } from '@/functions/src/chat/messages';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 
 import { answersIn, roundsIn } from './collections';
@@ -28,8 +26,7 @@ export function announceRound(tx: Transaction, db: Firestore, round: BalanceRoun
   const { id: roundId, matchId, optionA, optionB } = round;
   const isOpen = round.state === 'open';
   tx.set(roundsIn(db, matchId).doc(roundId), round);
-  postMessage(tx, db, {
-    id: randomUUID(),
+  addMessage(tx, db, {
     matchId,
     // Also of the split, so that whoever has blocked the starter sees nothing of the round.
     senderId: round.startedBy,

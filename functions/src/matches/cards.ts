@@ -1,7 +1,7 @@
 import { chunk, isEqual, pick } from 'es-toolkit';
 import { FieldPath, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
-import { memberCard } from '@/core/matches/newMatch';
+import { memberCard } from '@/core/matches/memberCard';
 import type { Match } from '@/core/model/match';
 import type { User } from '@/core/model/user';
 import { attemptEach } from '@/functions/src/platform/attemptEach';

@@ -1,12 +1,15 @@
+import { finish } from '@/core/matches/lifecycle/finish';
 import { DONE_AFTER } from '@/core/model/match';
 import { announce } from '@/functions/src/notices/announce';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
 
+import { commitEffects } from './applyEffects';
+
 const MATCHES_A_SWEEP = 2000;
 
-/** Marks past matches as done. It needs no transaction, as nothing else changes their state. */
+/** Nothing else changes a match whose time has passed, so this need not read it again. */
 export async function finishMatches(backend: Backend): Promise<void> {
   const { db, now } = backend;
   const { docs } = await matchesIn(db)
@@ -17,8 +20,9 @@ export async function finishMatches(backend: Backend): Promise<void> {
     .get();
 
   await attemptEach(docs, async ({ id: matchId }) => {
+    const { effects, announcement } = finish(matchId);
     // The notice goes first: if it fails, the next sweep finds the match again.
-    await announce(backend, { id: `${matchId}_rate`, type: 'rate', matchId });
-    await matchesIn(db).doc(matchId).update({ state: 'done' });
+    await announce(backend, announcement);
+    await commitEffects(db, effects);
   });
 }

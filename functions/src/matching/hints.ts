@@ -10,11 +10,10 @@ import { Refusal } from '@/core/refusal';
 import { placement } from '@/core/slots/placement';
 import { MINUTE } from '@/core/time/durations';
 import type { Backend } from '@/functions/src/platform/backend';
-import { memberCall } from '@/functions/src/platform/calls';
+import { memberCall, requireSetUp } from '@/functions/src/platform/calls';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
-import { requireSpot } from '@/functions/src/slots/ownSlots';
 
 import { readOwners } from './readOwners';
 import { readSlotsNear } from './readSlotsNear';
@@ -37,7 +36,7 @@ async function readHintPool(backend: Backend, ownSlots: PoolSlot[]) {
 }
 
 export const countFits = memberCall('countFits', async (backend, member, { settings, dates }) => {
-  const spot = requireSpot(member);
+  const spot = requireSetUp(member);
   await enforceRateLimit(backend, member.id, COUNT_LIMIT);
 
   const drafts = uniq(dates).map((date) => ({

@@ -3,8 +3,8 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 
-import { inOneRun } from './batches';
-import { matchAround } from './matchAround';
+import { matchSlots } from './matchSlots';
+import { inOneRun } from './run';
 
 // Leaves the sweep's other jobs time before the function is stopped.
 const TIME_BUDGET = 2 * MINUTE;
@@ -23,7 +23,7 @@ export function matchDueSlots(backend: Backend): Promise<void> {
   return inOneRun(backend, TIME_BUDGET, async (run) => {
     while (now() < run.deadline) {
       const page = await query.get();
-      await matchAround(backend, dataOf(page), run);
+      await matchSlots(backend, dataOf(page), run);
       if (page.size < SLOTS_A_PAGE) return;
       query = query.startAfter(page.docs.at(-1));
     }

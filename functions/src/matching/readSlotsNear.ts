@@ -4,34 +4,27 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 import { geohashRanges } from '@/core/geo/geohashRanges';
 import { searchAreas, type Area, type Search } from '@/core/matching/searchAreas';
 import type { Slot } from '@/core/model/slot';
-import { spanOf } from '@/core/slots/dates';
-import type { CalendarDate } from '@/core/time/types';
 import { slotsIn } from '@/functions/src/platform/collections';
-import { readQueries, within } from '@/functions/src/platform/queries';
-
-const MAX_NOT_IN = 10;
-
-/** As one range with holes, because `in` runs the query once for each date. */
-function onDates(slots: Query<Slot>, dates: CalendarDate[]): Query<Slot> {
-  const { first, last, skipped } = spanOf(dates, MAX_NOT_IN);
-  const between = slots.where('date', '>=', first).where('date', '<=', last);
-  if (skipped.length === 0) return between;
-  return between.where('date', 'not-in', skipped);
-}
+import { filterLists, readQueries, within } from '@/functions/src/platform/queries';
 
 function queriesOf(db: Firestore, { companyId, kind, groupSize, box, dates }: Area) {
   const slots = companyId
     ? slotsIn(db).where('companyId', '==', companyId)
     : slotsIn(db).where('target', '==', 'open');
-  const ofMeal = onDates(slots, dates)
+  const ofMeal = slots
     .where('state', '==', 'open')
     .where('kind', '==', kind)
     .where('groupSize', '==', groupSize)
     // Only the first range bounds the scan of the index. The others keep documents from being read.
     .orderBy('geohash');
 
-  return geohashRanges(box).map(({ bounds, from, to }) =>
-    within(ofMeal, bounds).where('geohash', '>=', from).where('geohash', '<=', to),
+  return filterLists(dates).flatMap((someDates) =>
+    geohashRanges(box).map(({ bounds, from, to }) =>
+      within(ofMeal, bounds)
+        .where('date', 'in', someDates)
+        .where('geohash', '>=', from)
+        .where('geohash', '<=', to),
+    ),
   );
 }
 

@@ -1,10 +1,9 @@
 import { groupBy } from 'es-toolkit';
 
-import { OPENING_PROPOSAL_ID } from '@/core/model/match';
+import { announcementOf, type Announcement } from '@/core/matches/lifecycle/announcements';
+import { upgradeMessage } from '@/core/model/upgrade';
 import type { User } from '@/core/model/user';
-import type { MatchPayload } from '@/core/notices/rules';
 import type { StoredMessage } from '@/functions/src/chat/messages';
-import type { MatchBatch } from '@/functions/src/matching/batches';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn, usersIn } from '@/functions/src/platform/collections';
@@ -13,9 +12,9 @@ import type { Change } from '@/functions/src/platform/feature';
 
 import { shouldHear } from './audience';
 import { emailOnce } from './emails';
+import type { MatchBatch } from './matchBatches';
 
-/** Tells the members of a match, apart from the one whose doing it was. */
-export async function announce(backend: Backend, payload: MatchPayload, senderId?: string) {
+export async function announce(backend: Backend, { payload, senderId }: Announcement) {
   const { db, push } = backend;
   const { type: event, matchId } = payload;
   const match = (await matchesIn(db).doc(matchId).get()).data();
@@ -39,23 +38,8 @@ export async function announce(backend: Backend, payload: MatchPayload, senderId
   await attemptEach([pushTo, emailTo], (sendTo) => attemptEach(users, sendTo));
 }
 
-/** Whatever happens to a match posts a message, so its chat is the source of its news. */
 export async function announceMessage(backend: Backend, { before, after }: Change<StoredMessage>) {
-  if (before || !after) return;
-  const { id: messageId, matchId, senderId } = after;
-  // Each confirmation posts a line of its own, so a replaced plan is announced anew.
-  const id = `${matchId}_message_${messageId}`;
-  const event = after.type === 'system' && after.payload.event;
-
-  if (event === 'confirmed') {
-    await announce(backend, { id, type: 'confirmed', matchId });
-  } else if (event === 'cancelled') {
-    await announce(backend, { id: `${matchId}_cancelled`, type: 'cancelled', matchId }, senderId);
-  } else if (messageId === OPENING_PROPOSAL_ID) {
-    await announce(backend, { id: `${matchId}_matched`, type: 'matched', matchId });
-  } else {
-    await announce(backend, { id, type: 'message', matchId, messageId }, senderId);
-  }
+  if (after && !before) await announce(backend, announcementOf(upgradeMessage(after)));
 }
 
 /** One email to each member, with all the matches that one run of the matcher booked for them. */

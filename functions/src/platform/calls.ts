@@ -1,7 +1,5 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { contracts, type CallName, type CallOutput, type ParsedInput } from '@/core/calls';
-import type { User } from '@/core/model/user';
+import { hasProfile, hasSpot, type Spot, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 
 import type { Backend } from './backend';
@@ -40,6 +38,13 @@ export function requireActive(user: User | undefined): User {
   return user;
 }
 
+export function requireSetUp(member: User): User & Spot {
+  if (!hasProfile(member))
+    throw new Refusal('failed-precondition', 'Enter your name and team first.');
+  if (!hasSpot(member)) throw new Refusal('failed-precondition', 'Set your spot first.');
+  return member;
+}
+
 /** A call that anyone can make. */
 export function publicCall<Name extends CallName>(
   name: Name,
@@ -69,30 +74,4 @@ export function memberCall<Name extends CallName>(
 ): Handler<Name> {
   return async (backend, { userId, data }) =>
     run(backend, await readMember(backend, requireSignedIn(userId)), parseInput(name, data));
-}
-
-/**
- * A call for members that is one transaction. Membership is read beside its first reads, which
- * saves a round trip, so `run` must change nothing but through `tx`.
- */
-export function memberTransaction<Name extends CallName>(
-  name: Name,
-  run: (
-    tx: Transaction,
-    backend: Backend,
-    input: ParsedInput<Name> & { userId: string },
-  ) => Promise<CallOutput<Name>>,
-): Handler<Name> {
-  return async (backend, request) => {
-    const userId = requireSignedIn(request.userId);
-    const work = async (tx: Transaction) =>
-      run(tx, backend, { ...parseInput(name, request.data), userId });
-
-    return backend.db.runTransaction(async (tx) => {
-      const [member, reply] = await Promise.allSettled([readMember(backend, userId), work(tx)]);
-      if (member.status === 'rejected') throw member.reason;
-      if (reply.status === 'rejected') throw reply.reason;
-      return reply.value;
-    });
-  };
 }

@@ -1,18 +1,35 @@
-import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import { identity } from 'es-toolkit';
+import type {
+  CollectionReference,
+  Firestore,
+  QueryDocumentSnapshot,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 import type { Block } from '@/core/model/block';
 import type { Company } from '@/core/model/company';
+import type { FormerMember } from '@/core/model/formerMember';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
+import { upgradeMatch, upgradeSlot } from '@/core/model/upgrade';
 import type { User } from '@/core/model/user';
 
-/** Names a collection with the type of its documents. A feature declares its own ones itself. */
-export function collection<Doc extends object>(path: string) {
-  return (db: Firestore) => db.collection(path) as CollectionReference<Doc, Doc>;
+/**
+ * Names a collection with the type of its documents, which pass through `upgrade` as they are read.
+ * A collection that only one feature uses is declared in that feature's folder.
+ */
+export function collection<Doc extends object>(path: string, upgrade = identity<Doc>) {
+  const converter = {
+    toFirestore: identity<Doc>,
+    fromFirestore: (snapshot: QueryDocumentSnapshot) => upgrade(snapshot.data() as Doc),
+  };
+  return (db: Firestore) =>
+    db.collection(path).withConverter(converter) as CollectionReference<Doc, Doc>;
 }
 
 export const usersIn = collection<User>('users');
 export const companiesIn = collection<Company>('companies');
-export const slotsIn = collection<Slot>('slots');
-export const matchesIn = collection<Match>('matches');
+export const slotsIn = collection<Slot>('slots', upgradeSlot);
+export const matchesIn = collection<Match>('matches', upgradeMatch);
 export const blocksIn = collection<Block<Timestamp>>('blocks');
+export const formerMembersIn = collection<FormerMember>('formerMembers');

@@ -2,9 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Rating } from '@/core/model/rating';
 import { LOW_RATINGS_TO_FLAG } from '@/core/ratings/rules';
-import { formerMembersIn } from '@/functions/src/account/formerMembers';
 import type { Backend } from '@/functions/src/platform/backend';
-import { usersIn } from '@/functions/src/platform/collections';
+import { formerMembersIn, usersIn } from '@/functions/src/platform/collections';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
 
 import { flagsIn, heldRatingsIn, talliesIn, type Subject } from './collections';

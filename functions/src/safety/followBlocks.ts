@@ -1,14 +1,14 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 
+import { countLiftedBlock } from '@/core/matches/lifecycle/leave';
 import { BLOCK_SETTLES_AFTER, blockId, type Block } from '@/core/model/block';
-import type { User } from '@/core/model/user';
-import { afterCancellation } from '@/core/slots/ban';
-import { formerMembersIn } from '@/functions/src/account/formerMembers';
+import { applyEffects } from '@/functions/src/matches/applyEffects';
+import { readUpcomingMatches } from '@/functions/src/matches/history';
+import { leaveMatches } from '@/functions/src/matches/leaveMatches';
 import type { Backend } from '@/functions/src/platform/backend';
-import { blocksIn, usersIn } from '@/functions/src/platform/collections';
+import { blocksIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
 import { expiringAt } from '@/functions/src/platform/documents';
 import { onWrite } from '@/functions/src/platform/feature';
-import { leaveMatches, readUpcomingMatches } from '@/functions/src/slots/leaveMatches';
 import { markOpenSlotsDue } from '@/functions/src/slots/markDue';
 
 import { endingsIn, moveBlock } from './blocks';
@@ -19,7 +19,7 @@ type Pair = Pick<Block, 'blockerId' | 'blockedId'>;
 function enforceBlock(
   backend: Backend,
   { blockerId, blockedId }: Pair,
-): Promise<'stands' | 'lifted'> {
+): Promise<'active' | 'lifted'> {
   const { db } = backend;
   const id = blockId(blockerId, blockedId);
 
@@ -30,23 +30,22 @@ function enforceBlock(
     const successorId = (await tx.get(formerMembersIn(db).doc(blockedId))).data()?.successorId;
     if (successorId) {
       moveBlock(tx, db, block, successorId);
-      return 'stands';
+      return 'active';
     }
 
     const upcoming = await readUpcomingMatches(tx, backend, blockerId);
     const matches = upcoming.filter(({ memberIds }) => memberIds.includes(blockedId));
-    if (matches.length === 0) return 'stands';
+    if (matches.length === 0) return 'active';
 
     const ending = await tx.get(endingsIn(db).doc(id));
-    await leaveMatches(tx, backend, { matches, leaverId: blockerId });
+    await leaveMatches(tx, backend, { leaverId: blockerId, reason: 'blocked', matches });
     const matchIds = [...(ending.data()?.matchIds ?? []), ...matches.map((match) => match.id)];
     const settlesAt = backend.now() + BLOCK_SETTLES_AFTER;
     tx.set(ending.ref, { blockerId, matchIds, settlesAt, ...expiringAt(settlesAt) });
-    return 'stands';
+    return 'active';
   });
 }
 
-/** Without this, blocking and unblocking would be a way to cancel for free. */
 function countEndedMatches({ db, now }: Backend, { blockerId, blockedId }: Pair): Promise<void> {
   const endingRef = endingsIn(db).doc(blockId(blockerId, blockedId));
   const blockerRef = usersIn(db).doc(blockerId);
@@ -57,11 +56,7 @@ function countEndedMatches({ db, now }: Backend, { blockerId, blockedId }: Pair)
     tx.delete(endingRef);
     if (!ending || !blocker || now() >= ending.settlesAt) return;
 
-    const standing = ending.matchIds.reduce<Pick<User, 'cancellations' | 'bannedUntil'>>(
-      (before) => afterCancellation(before, now()),
-      blocker,
-    );
-    tx.update(blockerRef, standing);
+    applyEffects(tx, db, countLiftedBlock(blocker, ending.matchIds, now()));
   });
 }
 
@@ -69,7 +64,7 @@ export const followBlocks = onWrite<Block<Timestamp>>(
   'blocks/{blockId}',
   async (backend, { before, after }) => {
     const pair = after ?? before;
-    if (!pair || (await enforceBlock(backend, pair)) === 'stands') return;
+    if (!pair || (await enforceBlock(backend, pair)) === 'active') return;
 
     await countEndedMatches(backend, pair);
     // Looking at the blocker's slots is enough to find the other's, which stay untouched.

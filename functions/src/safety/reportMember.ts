@@ -5,6 +5,7 @@ import { DAY } from '@/core/time/durations';
 import { messagesIn } from '@/functions/src/chat/messages';
 import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
 import { memberCall } from '@/functions/src/platform/calls';
+import { claimId } from '@/functions/src/platform/claimId';
 import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 import { reportsIn } from './reports';
@@ -26,7 +27,7 @@ async function quoteOf(db: Firestore, matchId: string, messageId: string, sender
 
 export const reportMember = memberCall('reportMember', async (backend, member, input) => {
   const { db, now } = backend;
-  const { reportId: id, userId: aboutId, matchId, messageId, reason, note } = input;
+  const { reportId, userId: aboutId, matchId, messageId, reason, note } = input;
 
   const match = await readOwnMatch(db, db, { matchId, userId: member.id });
   if (aboutId === member.id || !match.memberIds.includes(aboutId)) {
@@ -35,10 +36,11 @@ export const reportMember = memberCall('reportMember', async (backend, member, i
   const quote = messageId && (await quoteOf(db, matchId, messageId, aboutId));
   await enforceRateLimit(backend, member.id, LIMIT);
 
-  const ref = reportsIn(db).doc(id);
   await db.runTransaction(async (tx) => {
-    if ((await tx.get(ref)).exists) return;
+    const claim = { pickedId: reportId, userId: member.id, authorField: 'reporterId' } as const;
+    const { id, isRetry } = await claimId(tx, reportsIn(db), claim);
+    if (isRetry) return;
     const report = { id, reporterId: member.id, aboutId, matchId, quote, reason, note };
-    tx.create(ref, { ...report, resolvedAt: null, createdAt: now() });
+    tx.create(reportsIn(db).doc(id), { ...report, resolvedAt: null, createdAt: now() });
   });
 });

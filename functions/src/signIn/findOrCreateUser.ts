@@ -15,15 +15,15 @@ function readOrCreate(backend: Backend, email: string): Promise<User> {
     const [known] = dataOf(await tx.get(usersIn(db).where('email', '==', email).limit(1)));
     if (known) return known;
 
-    const legacy = await readInheritedRestrictions(tx, backend, email);
+    const inherited = await readInheritedRestrictions(tx, backend, email);
     const companyId = await findOrCreateCompany(tx, db, domainOf(email));
     const ref = usersIn(db).doc();
     const user = {
       ...newUser({ id: ref.id, email, companyId, createdAt: now() }),
-      ...legacy.standing,
+      ...inherited.restrictions,
     };
     tx.create(ref, user);
-    legacy.passTo(user.id);
+    inherited.passTo(user.id);
     return user;
   });
 }

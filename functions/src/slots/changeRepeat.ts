@@ -1,9 +1,9 @@
 import { Refusal } from '@/core/refusal';
+import { matchSavedSlots } from '@/functions/src/matching/matchSlots';
 import { memberCall } from '@/functions/src/platform/calls';
 
 import { repeatsIn } from './ownSlots';
 import { renewRepeat } from './renewRepeat';
-import { matchSaved } from './saveSlots';
 
 export const changeRepeat = memberCall('changeRepeat', async (backend, member, input) => {
   const ref = repeatsIn(backend.db).doc(input.repeatId);
@@ -16,5 +16,5 @@ export const changeRepeat = memberCall('changeRepeat', async (backend, member, i
   }
   if (!isOwn) throw new Refusal('not-found', 'This repeat has been stopped.');
   await ref.update({ renewsAt: backend.now(), startedAt: backend.now() });
-  await matchSaved(backend, await renewRepeat(backend, repeat));
+  await matchSavedSlots(backend, await renewRepeat(backend, repeat));
 });

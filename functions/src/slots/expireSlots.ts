@@ -2,6 +2,7 @@ import { chunk, uniq } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { Slot } from '@/core/model/slot';
+import { endSlot } from '@/core/slots/transitions';
 import { DAY } from '@/core/time/durations';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -21,7 +22,7 @@ function expire({ db, now }: Backend, refs: DocumentReference<Slot>[]): Promise<
     const ownerRefs = uniq(ended.map(({ userId }) => userId)).map((id) => usersIn(db).doc(id));
     const owners = await readAll(tx, ownerRefs);
 
-    for (const { id } of ended) tx.update(slotsIn(db).doc(id), { state: 'expired', dueAt: null });
+    for (const slot of ended) tx.set(slotsIn(db).doc(slot.id), endSlot(slot, 'unmatched'));
     for (const { id } of owners) tx.update(usersIn(db).doc(id), { leftOutAt: now() });
   });
 }

@@ -1,8 +1,8 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
-import { cancelMatch } from './cancelMatch';
 import { changeRepeat } from './changeRepeat';
-import { deleteSlot, editSlot } from './editSlot';
+import { deleteSlot } from './deleteSlot';
+import { editSlot } from './editSlot';
 import { eraseOldSlots, expireSlots } from './expireSlots';
 import { postSlots } from './postSlots';
 import { readSpotClock } from './readSpotClock';
@@ -11,7 +11,7 @@ import { setAway } from './setAway';
 import { slotsFollowMember } from './slotsFollowMember';
 
 export const slots = {
-  calls: { postSlots, editSlot, deleteSlot, cancelMatch, changeRepeat, setAway, readSpotClock },
+  calls: { postSlots, editSlot, deleteSlot, changeRepeat, setAway, readSpotClock },
   triggers: { slotsFollowMember },
   jobs: [expireSlots, eraseOldSlots, renewDueRepeats],
 } satisfies Feature;

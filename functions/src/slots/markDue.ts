@@ -1,20 +1,24 @@
-import { dueAgain } from '@/core/matching/nextLook';
-import { hasSpot } from '@/core/model/user';
-import { placement } from '@/core/slots/placement';
+import { canBeMatched } from '@/core/model/user';
+import { relocateSlot } from '@/core/slots/transitions';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 
-import { readOpenSlots } from './ownSlots';
+import { readCurrentSlots } from './ownSlots';
 
-/** Has the next sweep look at a member's open slots again, at the spot where they are now. */
-export function markOpenSlotsDue({ db, now }: Backend, userId: string): Promise<void> {
+/** Has the next sweep check a member's open slots again, at the spot where they are now. */
+export function markOpenSlotsDue(backend: Backend, userId: string): Promise<void> {
+  const { db, now } = backend;
+
   return db.runTransaction(async (tx) => {
     const owner = (await tx.get(usersIn(db).doc(userId))).data();
-    if (owner?.status !== 'active' || !hasSpot(owner)) return;
+    if (!canBeMatched(owner)) return;
 
-    for (const slot of await readOpenSlots(tx, db, userId)) {
-      const dueAt = dueAgain(slot, now());
-      tx.update(slotsIn(db).doc(slot.id), { ...placement(slot, owner), dueAt });
+    const slots = await readCurrentSlots(tx, backend, userId);
+    const placed = slots.filter(({ state }) => state === 'matched');
+    for (const slot of slots.filter(({ state }) => state === 'open')) {
+      const moved = relocateSlot(slot, owner, placed, now());
+      tx.set(slotsIn(db).doc(slot.id), moved);
+      placed.push(moved);
     }
   });
 }

@@ -1,21 +1,24 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
-import { hasSpot, type Spot, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import type { Backend } from '@/functions/src/platform/backend';
-import { requireActive } from '@/functions/src/platform/calls';
+import { requireActive, requireSetUp } from '@/functions/src/platform/calls';
 import { collection, slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 
 export const repeatsIn = collection<Repeat>('repeats');
 
-export function requireSpot(member: User): User & Spot {
-  if (!hasSpot(member)) throw new Refusal('failed-precondition', 'Set your spot first.');
-  return member;
+export const JUST_MATCHED = 'This slot has just been matched, so it stays as it was.';
+
+/** Somebody else's slot gets the same answer as one that doesn't exist. */
+export function findSlot(ownSlots: Slot[], slotId: string): Slot {
+  const slot = ownSlots.find(({ id }) => id === slotId);
+  if (!slot) throw new Refusal('not-found', 'This slot is no longer available.');
+  return slot;
 }
 
-/** The slots that a member can see, and those that they have deleted. */
+/** A member's slots in any state, apart from those that ended more than a day ago. */
 export async function readCurrentSlots(
   tx: Transaction,
   { db, now }: Backend,
@@ -31,13 +34,7 @@ export async function readOwnerAndSlots(tx: Transaction, backend: Backend, userI
     tx.get(usersIn(backend.db).doc(userId)),
     readCurrentSlots(tx, backend, userId),
   ]);
-  return { owner: requireSpot(requireActive(user.data())), stored };
-}
-
-export async function readOpenSlots(tx: Transaction, db: Firestore, userId: string) {
-  return dataOf(
-    await tx.get(slotsIn(db).where('userId', '==', userId).where('state', '==', 'open')),
-  );
+  return { owner: requireSetUp(requireActive(user.data())), stored };
 }
 
 export async function readRepeats(tx: Transaction, db: Firestore, userId: string) {

@@ -1,12 +1,13 @@
 import type { Match } from '@/core/model/match';
 import { readMarkId } from '@/core/model/message';
-import type { Repeat } from '@/core/model/slot';
+import { isActive, type Repeat } from '@/core/model/slot';
+import { withdrawSlot } from '@/core/slots/transitions';
 import { readMarksIn } from '@/functions/src/chat/readMarks';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn, slotsIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 
-import { readOpenSlots, repeatsIn } from './ownSlots';
+import { readCurrentSlots, repeatsIn } from './ownSlots';
 
 const UNOPENED_IN_A_ROW = 2;
 
@@ -33,15 +34,19 @@ async function readLastUnopened({ db, now }: Backend, { userId, startedAt }: Rep
   return marks.length === 0 ? unanswered[0] : undefined;
 }
 
-/** Its open slots go too, as each would stand somebody up. Resuming posts them again. */
-function pause({ db }: Backend, { id, userId, startedAt }: Repeat): Promise<void> {
+/** Its slots end too, as their owner would not come. Resuming posts them again. */
+function pause(backend: Backend, { id, userId, startedAt }: Repeat): Promise<void> {
+  const { db } = backend;
+
   return db.runTransaction(async (tx) => {
     const stored = await tx.get(repeatsIn(db).doc(id));
     const wasStoppedOrResumed = stored.data()?.startedAt !== startedAt;
     if (wasStoppedOrResumed) return;
 
-    const slots = (await readOpenSlots(tx, db, userId)).filter(({ seriesId }) => seriesId === id);
-    for (const slot of slots) tx.delete(slotsIn(db).doc(slot.id));
+    const slots = await readCurrentSlots(tx, backend, userId);
+    for (const slot of slots.filter((own) => own.seriesId === id && isActive(own))) {
+      tx.set(slotsIn(db).doc(slot.id), withdrawSlot(slot, 'paused'));
+    }
     tx.update(stored.ref, { renewsAt: null });
   });
 }

@@ -1,9 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 
-import { memberCall } from '@/functions/src/platform/calls';
-
-import { requireSpot } from './ownSlots';
+import { memberCall, requireSetUp } from '@/functions/src/platform/calls';
 
 export const readSpotClock = memberCall('readSpotClock', ({ now }, member) =>
-  Promise.resolve({ utcOffsetMinutes: tzOffset(requireSpot(member).timeZone, new Date(now())) }),
+  Promise.resolve({ utcOffsetMinutes: tzOffset(requireSetUp(member).timeZone, new Date(now())) }),
 );

@@ -2,16 +2,17 @@ import { flatMapAsync } from 'es-toolkit';
 
 import { Refusal } from '@/core/refusal';
 import { isAwayOn } from '@/core/slots/away';
-import { afterCancellation } from '@/core/slots/ban';
+import { endSlot } from '@/core/slots/transitions';
 import type { CalendarDate } from '@/core/time/types';
 import { dateAt } from '@/core/time/zones';
+import { readUpcomingMatches } from '@/functions/src/matches/history';
+import { leaveMatches } from '@/functions/src/matches/leaveMatches';
+import { matchSavedSlots } from '@/functions/src/matching/matchSlots';
 import { memberCall } from '@/functions/src/platform/calls';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 
-import { leaveMatches, readUpcomingMatches } from './leaveMatches';
 import { readOwnerAndSlots, readRepeats } from './ownSlots';
 import { renewRepeat } from './renewRepeat';
-import { matchSaved } from './saveSlots';
 
 export const setAway = memberCall('setAway', async (backend, { id: userId }, { away }) => {
   const { db, now } = backend;
@@ -30,16 +31,14 @@ export const setAway = memberCall('setAway', async (backend, { id: userId }, { a
     const matches = upcoming.filter(isCleared);
     const slots = stored.filter((slot) => slot.state === 'open' && isCleared(slot));
 
-    await leaveMatches(tx, backend, { matches, leaverId: userId });
-    // These leave no record, so a repeat fills their dates again if the member is back early.
-    for (const { id } of slots) tx.delete(slotsIn(db).doc(id));
-    const standing = matches.length > 0 ? afterCancellation(owner, now()) : {};
-    tx.update(usersIn(db).doc(userId), { away, ...standing });
+    await leaveMatches(tx, backend, { leaverId: userId, reason: 'away', matches });
+    for (const slot of slots) tx.set(slotsIn(db).doc(slot.id), endSlot(slot, 'away'));
+    tx.update(usersIn(db).doc(userId), { away });
     return repeats;
   });
 
   const refilled = await flatMapAsync(repeats, (repeat) => renewRepeat(backend, repeat), {
     concurrency: 1,
   });
-  await matchSaved(backend, refilled);
+  await matchSavedSlots(backend, refilled);
 });

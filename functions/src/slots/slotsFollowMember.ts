@@ -1,4 +1,4 @@
-import type { User } from '@/core/model/user';
+import { hasProfile, type User } from '@/core/model/user';
 import { onWrite } from '@/functions/src/platform/feature';
 
 import { markOpenSlotsDue } from './markDue';
@@ -8,7 +8,9 @@ const MATCHED_ON = ['lat', 'lng', 'timeZone', 'team', 'companyId', 'status'] as 
 export const slotsFollowMember = onWrite<User>(
   'users/{userId}',
   async (backend, { before, after }) => {
-    if (before && after && MATCHED_ON.some((field) => before[field] !== after[field])) {
+    if (!before || !after) return;
+    const hasChanged = MATCHED_ON.some((field) => before[field] !== after[field]);
+    if (hasChanged || hasProfile(before) !== hasProfile(after)) {
       await markOpenSlotsDue(backend, after.id);
     }
   },

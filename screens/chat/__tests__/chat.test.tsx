@@ -46,18 +46,28 @@ test('a chat is unread, in the list and on the tab, until it is opened', async (
   expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen();
 });
 
-test('after a restart offline, the chat has its history, its unsent message and its draft', async () => {
-  await openChat();
-  await setAirplaneMode(true);
-  await send('Yes!');
-  await type('Message', 'Or maybe');
+describe('after a restart offline, the chat has', () => {
+  beforeEach(async () => {
+    await openChat();
+    await setAirplaneMode(true);
+    await send('Yes!');
+    await type('Message', 'Or maybe');
 
-  await restartApp();
-  await openChat();
+    await restartApp();
+    await openChat();
+  });
 
-  expect(screen.getByLabelText('Lee: Ramen?')).toBeOnTheScreen();
-  expect(screen.getByText('Yes!')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Or maybe');
+  test('its history', () => {
+    expect(screen.getByLabelText('Lee: Ramen?')).toBeOnTheScreen();
+  });
+
+  test('its unsent message', () => {
+    expect(screen.getByText('Yes!')).toBeOnTheScreen();
+  });
+
+  test('its draft', () => {
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Or maybe');
+  });
 });
 
 test('a waiting message goes out on reconnecting, with its chat closed', async () => {

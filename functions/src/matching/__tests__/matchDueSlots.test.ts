@@ -7,9 +7,9 @@ import { daysAfter } from '@/core/time/wallClock';
 import { metresNorth, MONDAY } from '@/dev/testing/fixtures';
 import { markOpenSlotsDue } from '@/functions/src/slots/markDue';
 
-import { markLookedAt } from '../markLookedAt';
+import { markChecked } from '../markChecked';
 import { matchDueSlots } from '../matchDueSlots';
-import { matchSlots } from '../matchSlots';
+import { matchSavedSlots } from '../matchSlots';
 
 const FRIDAY = daysAfter(MONDAY, 4);
 
@@ -28,7 +28,7 @@ test('plans the due slots as one pool, not in the order they came', async () => 
   expect(await server.list('matches')).toHaveLength(2);
 });
 
-test('reads nothing but its list once every slot has been looked at', async () => {
+test('reads nothing but its list once every slot has been checked', async () => {
   await addPerson();
   await addPerson(metresNorth(800));
   await sweep();
@@ -39,14 +39,14 @@ test('reads nothing but its list once every slot has been looked at', async () =
 test.each([
   ['a change to its owner', (kim) => markOpenSlotsDue(server.backend, kim.id)],
   ['a cancellation', (kim, match) => server.call(kim, 'cancelMatch', { matchId: match.id })],
-])('%s during a look keeps a slot due, even in the same millisecond', async (_, wake) => {
+])('%s during a check keeps a slot due, even in the same millisecond', async (_, wake) => {
   const { now } = server.clock;
   const kim = await server.addMember();
   const match = await server.addMatch([kim, await server.addMember()]);
   const seen = await server.addSlot(kim, { date: FRIDAY, waitsForNew: true, dueAt: now });
   await wake(kim, match);
 
-  await markLookedAt(server.backend, [seen], { meetings: [], lookedAt: now });
+  await markChecked(server.backend, [seen], { meetings: [], checkedAt: now });
 
   expect((await stored(seen)).dueAt).toBeLessThanOrEqual(now);
 });
@@ -66,8 +66,8 @@ test('a sweep that runs out of time goes on in the next', async () => {
 test('a booking that fails is reported, and holds up no other', async () => {
   const [broken] = await Promise.all([addPerson(), addPerson()]);
   const sound = await Promise.all(range(2).map(() => addPerson({}, { date: FRIDAY })));
-  const { displayName, ...nameless } = await server.read(`users/${broken.userId}`);
-  await server.backend.db.doc(`users/${broken.userId}`).set(nameless);
+  const { title, ...incomplete } = await server.read(`users/${broken.userId}`);
+  await server.backend.db.doc(`users/${broken.userId}`).set(incomplete);
 
   await expect(sweep()).rejects.toThrow('Some bookings failed.');
   expect(await stored(sound[0])).toMatchObject({ state: 'matched' });
@@ -122,7 +122,7 @@ describe('a slot that waits for someone new', () => {
 test.each([2, 4])('twenty saves for %i racing a sweep seat everybody once', async (groupSize) => {
   const members = await Promise.all(range(20).map(() => server.addMember()));
   const save = async (member) =>
-    matchSlots(server.backend, [await server.addSlot(member, { groupSize })]);
+    matchSavedSlots(server.backend, [await server.addSlot(member, { groupSize })]);
 
   await Promise.all([...members.map(save), sweep()]);
 

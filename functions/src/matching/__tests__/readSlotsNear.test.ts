@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { server } from '@/__tests__/support/server';
 import { daysAfter } from '@/core/time/wallClock';
 import { aSlot, aUser, metresNorth, MONDAY } from '@/dev/testing/fixtures';
@@ -19,10 +21,11 @@ test('reads the slots of each date that is asked for', async () => {
   expect(await readOn(dates)).toHaveLength(3);
 });
 
-test('reads dates with more days between them than one filter can skip', async () => {
-  const slot = await server.addSlot(aUser(), { date: daysAfter(MONDAY, 28) });
+test('reads more dates than one filter takes', async () => {
+  const dates = range(31).map((days) => daysAfter(MONDAY, days));
+  const slot = await server.addSlot(aUser(), { date: dates.at(-1) });
 
-  expect(await readOn([MONDAY, slot.date])).toEqual([slot]);
+  expect(await readOn(dates)).toEqual([slot]);
 });
 
 test('a search that is open to all reads, of other companies, only what is open too', async () => {

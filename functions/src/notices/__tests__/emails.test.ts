@@ -64,7 +64,8 @@ test('a confirmed plan gives its time and place', async () => {
 
 test('a cancellation goes to everybody but the canceller', async () => {
   await server.call(lee, 'cancelMatch', { matchId: match.id });
-  const line = await server.read(`matches/${match.id}/messages/cancelled`);
+  const messages = await server.list(`matches/${match.id}/messages`);
+  const line = messages.find(({ type }) => type === 'system');
 
   await announceMessage(server.backend, { after: line });
 

@@ -15,8 +15,9 @@ beforeEach(async () => {
 
 const update = (path, fields) => backend.db.doc(path).update(fields);
 
-async function deliver(messageId) {
-  const after = await server.read(`matches/${match.id}/messages/${messageId}`);
+async function deliver(event) {
+  const messages = await server.list(`matches/${match.id}/messages`);
+  const after = messages.find(({ payload }) => payload.event === event);
   await announceMessage(backend, { after });
 }
 
@@ -25,10 +26,10 @@ function post(fields = {}) {
   return announceMessage(backend, { after: message });
 }
 
-const systemLine = (event) => ({ type: 'system', payload: { event } });
+const systemLine = (event) => ({ type: 'system', senderId: 'system', payload: { event } });
 
 const EVENTS = {
-  matched: () => deliver(match.timeProposal.id),
+  matched: () => deliver('matched'),
   message: () => post(),
   confirmed: () => post(systemLine('confirmed')),
   cancelled: async () => {

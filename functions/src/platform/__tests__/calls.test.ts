@@ -1,24 +1,27 @@
 import { server } from '@/__tests__/support/server';
 
-import { memberTransaction } from '../calls';
+import { memberCall } from '../calls';
 
-const leaveMark = memberTransaction('listTeams', async (tx, { db }, { userId }) => {
-  tx.set(db.doc('marks/one'), { userId });
+let handler;
+
+const callAs = ({ id }, data = {}) =>
+  memberCall('listTeams', handler)(server.backend, { userId: id, data });
+
+beforeEach(() => {
+  handler = jest.fn();
 });
 
-const callAs = ({ id }, data = {}) => leaveMark(server.backend, { userId: id, data });
-
-test('a member’s transaction writes nothing for somebody who was removed', async () => {
+test('a member’s call does not start for somebody who was removed', async () => {
   const removed = await server.addMember({ status: 'removed' });
 
   await expect(callAs(removed)).rejects.toMatchObject({ code: 'permission-denied' });
-  expect(await server.list('marks')).toEqual([]);
+  expect(handler).not.toHaveBeenCalled();
 });
 
-test('a member’s transaction runs as the caller, whoever the input names', async () => {
+test('a member’s call runs as the caller, whoever the input names', async () => {
   const kim = await server.addMember();
 
   await callAs(kim, { userId: 'lee' });
 
-  expect(await server.list('marks')).toEqual([{ userId: kim.id }]);
+  expect(handler).toHaveBeenCalledWith(server.backend, kim, {});
 });

@@ -1,4 +1,6 @@
+import { block } from '@/__tests__/faults/support/phoneWrites';
 import { server } from '@/__tests__/support/server';
+import { HOUR, MINUTE } from '@/core/time/durations';
 import { forgetRater } from '@/functions/src/ratings/forgetRater';
 
 import { addMeal, rate } from './meals';
@@ -28,6 +30,39 @@ test('a cancelled match cannot be rated', async () => {
   const cancelled = await addMeal([kim, lee], { state: 'cancelled' });
 
   await expect(rate(kim, cancelled)).rejects.toThrow('This match was cancelled');
+});
+
+describe('when Kim leaves a match without an accepted time', () => {
+  async function leaveAfter(minutes) {
+    const left = await server.addMatch([kim, lee]);
+    server.clock.now = left.window.startsAt + minutes * MINUTE;
+    await server.call(kim, 'cancelMatch', { matchId: left.id });
+    server.clock.now = left.window.endsAt + HOUR;
+    return left;
+  }
+
+  test('before its proposed time, Lee cannot rate it', async () => {
+    await expect(rate(lee, await leaveAfter(-1))).rejects.toThrow('was cancelled');
+  });
+
+  test('after its proposed time, Lee can rate it', async () => {
+    await rate(lee, await leaveAfter(55));
+
+    expect(await server.list('ratings')).toMatchObject([{ raterId: 'lee' }]);
+  });
+
+  test('after its proposed time, Kim cannot rate it', async () => {
+    await expect(rate(kim, await leaveAfter(55))).rejects.toThrow('was cancelled');
+  });
+
+  test('after its proposed time, Kim can rate it if she has blocked Lee', async () => {
+    const left = await leaveAfter(55);
+    await block(server.backend, { blockerId: 'kim', blockedId: 'lee' }, left.id);
+
+    await rate(kim, left);
+
+    expect(await server.list('ratings')).toMatchObject([{ raterId: 'kim' }]);
+  });
 });
 
 test('somebody else’s match cannot be rated', async () => {

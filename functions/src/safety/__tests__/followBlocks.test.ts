@@ -42,10 +42,20 @@ test('a block cancels the upcoming match of the two', async () => {
   });
 });
 
-test('the blocked member gets their slot back', async () => {
+test('both get their slots back', async () => {
   await block();
 
-  expect(await stateOf(`slots/${match.slotIds[1]}`)).toBe('open');
+  expect(await server.list('slots')).toMatchObject([{ state: 'open' }, { state: 'open' }]);
+});
+
+test('the match reads the same as after a cancellation', async () => {
+  const other = await server.addMatch([kim, await server.addMember()], { date: '2027-01-12' });
+  await server.call(kim, 'cancelMatch', { matchId: other.id });
+  const { state, endReason, cancelledBy } = await server.read(`matches/${other.id}`);
+
+  await block();
+
+  expect(await server.read(`matches/${match.id}`)).toMatchObject({ state, endReason, cancelledBy });
 });
 
 test('a match with somebody else stays', async () => {
@@ -56,7 +66,7 @@ test('a match with somebody else stays', async () => {
   expect(await stateOf(`matches/${other.id}`)).toBe('proposed');
 });
 
-test('a block that stands counts against nobody', async () => {
+test('a block that is kept counts against nobody', async () => {
   await block();
 
   expect(await server.list('users')).toMatchObject([{ cancellations: [] }, { cancellations: [] }]);

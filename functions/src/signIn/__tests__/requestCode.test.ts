@@ -57,11 +57,17 @@ test('stores neither the code nor the address', async () => {
   expect(stored).not.toMatch(new RegExp(`kim|\\b${newestCode(server.mailer.sent)}\\b`));
 });
 
-test('gives a known and an unknown address the same reply', async () => {
-  const member = await server.addMember();
+test.each(['active', 'removed'])(
+  'treats the address of a member who is %s like an unknown one',
+  async (status) => {
+    await request((await server.addMember({ status })).email);
+    await request('nobody@acme.test');
 
-  expect(await request(member.email)).toEqual(await request('nobody@acme.test'));
-});
+    const [known, unknown] = server.mailer.sent.map(({ text }) => text.replace(/\d{6}/, 'CODE'));
+    expect(known).toContain('CODE');
+    expect(known).toBe(unknown);
+  },
+);
 
 test('refuses a resend during the cooldown, also through an alias', async () => {
   await request();

@@ -1,7 +1,7 @@
 import { server } from '@/__tests__/support/server';
 import { LUNCH } from '@/dev/testing/slots';
 
-import { kim, lee, openDaysOf, post, slotsOf, statesOf } from './support';
+import { kim, lee, openDaysOf, post, slotsOf, statesOf } from '@/__tests__/support/colleagues';
 
 let slotId;
 
@@ -83,6 +83,17 @@ test('deleting the series ends its dates and its repeat', async () => {
 
   expect(await openDaysOf(kim)).toEqual([]);
   expect(await server.list('repeats')).toEqual([]);
+});
+
+test('a deleted series stays deleted when the partner of a matched date cancels', async () => {
+  await server.addSlot(lee, { date: '2027-01-12' });
+  await server.sweep();
+  const [{ id: matchId }] = await server.list('matches');
+  await remove('series');
+
+  await server.call(lee, 'cancelMatch', { matchId });
+
+  expect(await openDaysOf(kim)).toEqual([]);
 });
 
 test('a delete that loses the race with a match cancels nothing', async () => {

@@ -1,7 +1,7 @@
 import { server } from '@/__tests__/support/server';
 import { DAY } from '@/core/time/durations';
 
-import { kim, lee, statesOf } from './support';
+import { kim, lee, statesOf } from '@/__tests__/support/colleagues';
 
 function sweepAt(instant) {
   server.clock.now = instant;

@@ -3,7 +3,7 @@ import { DAY } from '@/core/time/durations';
 import { MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
 import { SEOUL } from '@/dev/testing/slots';
 
-import { kim, lee, openDaysOf, post, slotsOf, statesOf } from './support';
+import { kim, lee, openDaysOf, post, slotsOf, statesOf } from '@/__tests__/support/colleagues';
 
 test('weekdays become open slots for the next 14 days', async () => {
   await post(kim, { weekdays: [1, 3] });
@@ -87,6 +87,15 @@ test('a member without a spot is asked for one', async () => {
 
   await expect(post(newcomer)).rejects.toThrow('Set your spot first.');
 });
+
+test.each([{ displayName: '' }, { team: '' }, { team: '\u200b' }])(
+  'a member with %j is asked for their profile',
+  async (profile) => {
+    await expect(post(await server.addMember(profile))).rejects.toThrow(
+      'Enter your name and team first.',
+    );
+  },
+);
 
 test('two colleagues who post at the same moment are matched without a sweep', async () => {
   await Promise.all([post(kim), post(lee)]);

@@ -3,7 +3,7 @@ import { readMarkId } from '@/core/model/message';
 import { DAY } from '@/core/time/durations';
 import { MONDAY_MORNING } from '@/dev/testing/fixtures';
 
-import { kim, lee, openDaysOf, post, slotsOf } from './support';
+import { kim, lee, openDaysOf, post, slotsOf } from '@/__tests__/support/colleagues';
 
 let repeatId;
 
@@ -87,6 +87,10 @@ test('nobody else can stop it', async () => {
   expect(await server.list('repeats')).toHaveLength(1);
 });
 
+test('nobody else can resume it', async () => {
+  await expect(change(lee, 'resume')).rejects.toMatchObject({ code: 'not-found' });
+});
+
 describe('after two matches', () => {
   let lastMatch;
 
@@ -118,6 +122,33 @@ describe('after two matches', () => {
     await sweepOnJanuary(15);
 
     expect(await openDaysOf(kim)).toEqual([18, 25]);
+  });
+
+  describe('a date that was matched before the pause', () => {
+    let cancelOnKim;
+
+    beforeEach(async () => {
+      const { id } = await server.addSlot(lee, { date: '2027-01-18' });
+      await server.sweep();
+      const { matchId } = await server.read(`slots/${id}`);
+      await server.call(kim, 'proposeTime', { matchId, proposalId: 'time', time: '12:15' });
+      cancelOnKim = () => server.call(lee, 'cancelMatch', { matchId });
+      await sweepOnJanuary(14);
+    });
+
+    test('does not reopen while the repeat is paused', async () => {
+      await cancelOnKim();
+
+      expect(await openDaysOf(kim)).toEqual([]);
+    });
+
+    test('reopens once the repeat is resumed', async () => {
+      await change(kim, 'resume');
+
+      await cancelOnKim();
+
+      expect(await openDaysOf(kim)).toEqual([18, 25]);
+    });
   });
 
   test.each([

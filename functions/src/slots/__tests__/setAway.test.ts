@@ -1,7 +1,7 @@
 import { server } from '@/__tests__/support/server';
 import { DAY } from '@/core/time/durations';
 
-import { kim, lee, openDaysOf, post } from './support';
+import { kim, lee, openDaysOf, post } from '@/__tests__/support/colleagues';
 
 const beAway = (from, to) =>
   server.call(kim, 'setAway', { away: { from: `2027-01-${from}`, to: `2027-01-${to}` } });
@@ -46,7 +46,7 @@ test('a repeat leaves them out and goes on after them', async () => {
   server.clock.now += 8 * DAY;
   await server.sweep();
 
-  expect(await server.list('slots')).toMatchObject([{ date: '2027-02-01', state: 'open' }]);
+  expect(await openDaysOf(kim)).toEqual([1]);
 });
 
 test('coming back early fills a repeat again', async () => {

@@ -3,7 +3,7 @@ import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 import { LOS_ANGELES } from '@/dev/testing/slots';
 import { slotsFollowMember } from '@/functions/src/slots/slotsFollowMember';
 
-import { kim, lee, slotsOf, statesOf } from './support';
+import { kim, lee, slotsOf, statesOf } from '@/__tests__/support/colleagues';
 
 /** Changes Kim, and returns a function that delivers the event. */
 async function changeKim(fields) {
@@ -53,7 +53,7 @@ test('an event that comes late does not move a slot back', async () => {
 });
 
 test.each([{ team: 'Legal' }, { companyId: 'other' }])(
-  '%o asks for another look',
+  '%o asks for another check',
   async (change) => {
     await changeAndDeliver(change);
 

@@ -11,10 +11,10 @@ beforeEach(async () => {
   [kim, lee] = [await server.addMember(), await server.addMember()];
   kimsSlot = await server.addSlot(kim, { date: '2027-01-15', waitsForNew: true });
   const slots = [kimsSlot, await server.addSlot(lee, { date: '2027-01-15' })];
-  group = candidatesIn({ slots, users: [kim, lee], blocks: [], meetings: [] });
+  group = candidatesIn({ slots, users: [kim, lee], blocks: [], meetings: [], cancellations: [] });
 });
 
-const book = () => bookGroup(server.backend, group, { openBatch: async () => 'batch' });
+const book = () => bookGroup(server.backend, group, 'batch');
 const write = (path, fields) => server.backend.db.doc(path).set(fields, { merge: true });
 
 test('books a group for which nothing has changed', async () => {
@@ -29,6 +29,15 @@ test.each([
   ['a member joined the other’s team', () => write(`users/${kim.id}`, { team: lee.team })],
   ['a member moved away', () => write(`users/${kim.id}`, metresNorth(900))],
   ['they were matched for another date', () => server.addMatch([kim, lee])],
+  [
+    'one cancelled on the other for that date',
+    () =>
+      server.addMatch(
+        [kim, lee],
+        { date: kimsSlot.date },
+        { state: 'cancelled', cancelledBy: lee.id },
+      ),
+  ],
   ['the window passed', () => (server.clock.now = kimsSlot.endsAt)],
   [
     'one blocked the other',

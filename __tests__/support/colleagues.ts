@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { server } from '@/__tests__/support/server';
+import { server } from './server';
 import { aPost } from '@/dev/testing/slots';
 
 /** Colleagues on different teams, at one spot. */

@@ -2,8 +2,8 @@ import { server } from '@/__tests__/support/server';
 import { MINUTE, SECOND } from '@/core/time/durations';
 import { announceBatch } from '@/functions/src/notices/announce';
 
-import { inOneRun } from '../batches';
-import { matchAround } from '../matchAround';
+import { matchSlots } from '../matchSlots';
+import { inOneRun } from '../run';
 
 /** A run that books a pair, and then never goes on. */
 beforeEach(async () => {
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
   await new Promise((onBooked) => {
     void inOneRun(server.backend, 8 * SECOND, async (run) => {
-      await matchAround(server.backend, slots, run);
+      await matchSlots(server.backend, slots, run);
       onBooked();
       await forever;
     });

@@ -7,7 +7,7 @@ import { withdrawMember } from '@/functions/src/slots/withdrawMember';
 const photosIn = collection<Photo>('photos');
 
 /** Ends a member's matches, then erases their photos and their slots, which hold positions. */
-export async function clearOut(backend: Backend, userId: string): Promise<void> {
+export async function withdrawAndErase(backend: Backend, userId: string): Promise<void> {
   await withdrawMember(backend, userId);
   await Promise.all([
     deleteAll(slotsIn(backend.db).where('userId', '==', userId)),

@@ -4,7 +4,7 @@ import { metresNorth } from '@/dev/testing/fixtures';
 import { SEOUL } from '@/dev/testing/slots';
 import { withdrawMember } from '@/functions/src/slots/withdrawMember';
 
-import { kim, lee, post, slotsOf, statesOf } from './support';
+import { kim, lee, post, slotsOf, statesOf } from '@/__tests__/support/colleagues';
 
 let match;
 
@@ -30,6 +30,45 @@ test('the sweep does not seat the same two again', async () => {
   await server.sweep();
 
   expect([await statesOf(kim), await statesOf(lee)]).toEqual([['cancelled'], ['open']]);
+});
+
+describe('after Kim has cancelled on Lee', () => {
+  const COFFEE = { kind: 'coffee', startTime: '15:00', endTime: '15:30' };
+
+  beforeEach(() => cancel(kim));
+
+  test('posting the same lunch again does not match them', async () => {
+    await post(kim);
+
+    expect(await statesOf(lee)).toEqual(['open']);
+  });
+
+  test('they are not matched for coffee that day', async () => {
+    await server.addSlot(kim, COFFEE);
+
+    await post(lee, {}, COFFEE);
+
+    expect(await statesOf(kim)).toEqual(['cancelled', 'open']);
+  });
+
+  test('they are matched on another date', async () => {
+    await server.addSlot(lee, { date: '2027-01-12' });
+
+    await post(kim, { weekdays: [2] });
+
+    expect(await statesOf(lee)).toEqual(['open', 'matched']);
+  });
+});
+
+test('the rest of a group can be matched again without the one who cancelled', async () => {
+  const [max, noa] = [await server.addMember(), await server.addMember()];
+  const tuesday = { date: '2027-01-12', groupSize: 3 };
+  await cancel(kim, await server.addMatch([kim, lee, max], tuesday));
+  await server.addSlot(noa, tuesday);
+
+  await server.sweep();
+
+  expect(await statesOf(noa)).toEqual(['matched']);
 });
 
 test('the sweep seats the other member with somebody who was waiting', async () => {
@@ -65,7 +104,7 @@ test('the slot of a removed member stays shut', async () => {
   expect(await statesOf(lee)).toEqual(['cancelled']);
 });
 
-test('slots that wait for someone new get another look', async () => {
+test('slots that wait for someone new get another check', async () => {
   const { id } = await server.addSlot(lee, { date: '2027-01-18', waitsForNew: true, dueAt: null });
 
   await cancel(kim);
@@ -121,6 +160,12 @@ describe('withdrawing a member', () => {
 
   test('gives their partners their slots back', async () => {
     expect(await statesOf(lee)).toEqual(['open']);
+  });
+
+  test('does not say in the chat who left', async () => {
+    expect(await server.list(`matches/${match.id}/messages`)).toContainEqual(
+      expect.objectContaining({ senderId: 'system', body: 'The match was cancelled' }),
+    );
   });
 
   test('counts against nobody', async () => {

@@ -1,0 +1,107 @@
+import { differenceBy, uniq } from 'es-toolkit';
+
+import type { Match } from '@/core/model/match';
+import { SYSTEM_SENDER } from '@/core/model/message';
+import type { Slot, SlotEndReason } from '@/core/model/slot';
+import type { User } from '@/core/model/user';
+import { afterCancellation } from '@/core/slots/ban';
+import { endSlot, markDue, reopenSlot } from '@/core/slots/transitions';
+import type { Instant } from '@/core/time/types';
+
+import { postMessage, updateMatch, updateSlot, updateUser, type Effect } from './effects';
+import { correctFirstMeetings } from './firstMeetings';
+
+type Consequences = {
+  /** Why the leaver's own slot ends, or null if they get it back like the others. */
+  ownSlotEnds: SlotEndReason | null;
+  countsTowardsBan: boolean;
+  namesLeaver: boolean;
+};
+
+const CONSEQUENCES = {
+  cancelled: { ownSlotEnds: 'cancelled', countsTowardsBan: true, namesLeaver: true },
+  away: { ownSlotEnds: 'away', countsTowardsBan: true, namesLeaver: true },
+  // To the others, a block must look like any cancellation.
+  blocked: { ownSlotEnds: null, countsTowardsBan: false, namesLeaver: true },
+  lostAccess: { ownSlotEnds: 'lostAccess', countsTowardsBan: false, namesLeaver: false },
+} satisfies Record<string, Consequences>;
+
+/** One member leaves some upcoming matches, which counts as one decision. */
+export type Departure = { leaverId: string; reason: keyof typeof CONSEQUENCES; matches: Match[] };
+
+/** What is stored about the members of those matches. */
+type Context = {
+  members: User[];
+  /** All their slots that are not over. */
+  slots: Slot[];
+  /** Their upcoming matches that say "Meeting again". */
+  reunions: Match[];
+  /** The matches that any two members of those reunions share. */
+  history: Match[];
+  now: Instant;
+};
+
+function cancelMatch(
+  { id: matchId }: Match,
+  { leaverId, reason }: Departure,
+  now: Instant,
+): Effect[] {
+  const cancelledBy = CONSEQUENCES[reason].namesLeaver ? leaverId : null;
+  const endReason = cancelledBy ? 'memberLeft' : 'withdrawn';
+  return [
+    updateMatch(matchId, { state: 'cancelled', endReason, cancelledBy, cancelledAt: now }),
+    postMessage({
+      matchId,
+      senderId: cancelledBy ?? SYSTEM_SENDER,
+      type: 'system',
+      body: cancelledBy ? 'Cancelled the match' : 'The match was cancelled',
+      payload: { event: 'cancelled' },
+    }),
+  ];
+}
+
+function releaseSlotsOf(
+  userId: string,
+  departure: Departure,
+  { members, slots, now }: Context,
+): Slot[] {
+  const owner = members.find(({ id }) => id === userId);
+  const ownSlots = slots.filter((slot) => slot.userId === userId);
+  const endReason = userId === departure.leaverId && CONSEQUENCES[departure.reason].ownSlotEnds;
+
+  const released = ownSlots
+    .filter(({ matchId }) => departure.matches.some(({ id }) => id === matchId))
+    .map((slot) => (endReason ? endSlot(slot, endReason) : reopenSlot(slot, owner, ownSlots, now)));
+  // The members may count as new to each other again.
+  const waiting = ownSlots.filter(({ state, waitsForNew }) => state === 'open' && waitsForNew);
+  return [...released, ...waiting.map((slot) => markDue(slot, now))];
+}
+
+function countTowardsBan({ leaverId, reason }: Departure, { members, now }: Context): Effect[] {
+  const leaver = members.find(({ id }) => id === leaverId);
+  if (!leaver || !CONSEQUENCES[reason].countsTowardsBan) return [];
+  return [updateUser(leaverId, afterCancellation(leaver, now))];
+}
+
+export function leave(departure: Departure, context: Context): Effect[] {
+  const { matches } = departure;
+  const memberIds = uniq(matches.flatMap((match) => match.memberIds));
+  const remaining = (all: Match[]) => differenceBy(all, matches, ({ id }) => id);
+
+  return [
+    ...matches.flatMap((match) => cancelMatch(match, departure, context.now)),
+    ...memberIds.flatMap((id) => releaseSlotsOf(id, departure, context)).map(updateSlot),
+    ...countTowardsBan(departure, context),
+    ...correctFirstMeetings(remaining(context.reunions), remaining(context.history)),
+  ];
+}
+
+/** Without this, blocking and unblocking would be a way to cancel for free. */
+export function countLiftedBlock(blocker: User, endedMatchIds: string[], now: Instant): Effect[] {
+  const { cancellations, bannedUntil } = blocker;
+  const record = endedMatchIds.reduce((before) => afterCancellation(before, now), {
+    cancellations,
+    bannedUntil,
+  });
+  return [updateUser(blocker.id, record)];
+}

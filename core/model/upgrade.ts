@@ -1,0 +1,37 @@
+// Documents of an earlier format are upgraded as they are read, on the server and on the phone.
+
+import type { Match } from './match';
+import { SYSTEM_SENDER, type Message } from './message';
+import type { Slot } from './slot';
+
+/** A document that lacks these fields if it was stored in format 1. */
+type Stored<Doc, Added extends keyof Doc> = Omit<Doc, Added> & Partial<Pick<Doc, Added>>;
+
+export function upgradeSlot(
+  slot: Stored<Slot, 'endReason' | 'pendingEndReason' | 'revision'>,
+): Slot {
+  const endReasons = {
+    open: null,
+    matched: null,
+    expired: 'unmatched',
+    cancelled: slot.matchId ? 'cancelled' : 'deleted',
+  } as const;
+  return { endReason: endReasons[slot.state], pendingEndReason: null, revision: 0, ...slot };
+}
+
+export function upgradeMatch(
+  match: Stored<Match, 'endReason' | 'cancelledBy' | 'cancelledAt'>,
+): Match {
+  const endReasons = {
+    proposed: null,
+    confirmed: null,
+    done: 'finished',
+    cancelled: 'memberLeft',
+  } as const;
+  return { endReason: endReasons[match.state], cancelledBy: null, cancelledAt: null, ...match };
+}
+
+export function upgradeMessage<Time>(message: Message<Time>): Message<Time> {
+  const isOpening = message.type === 'time' && message.senderId === SYSTEM_SENDER;
+  return isOpening ? { ...message, payload: { ...message.payload, event: 'matched' } } : message;
+}

@@ -1,0 +1,92 @@
+import { compact } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { book } from '@/core/matches/lifecycle/book';
+import { candidatesIn, type Candidate } from '@/core/matching/pool';
+import { groupFits, isWaitingForNew, pairsIn, sharedWindow } from '@/core/matching/rules';
+import { blockId } from '@/core/model/block';
+import type { Slot } from '@/core/model/slot';
+import { canBeMatched } from '@/core/model/user';
+import type { Backend } from '@/functions/src/platform/backend';
+import {
+  blocksIn,
+  companiesIn,
+  matchesIn,
+  slotsIn,
+  usersIn,
+} from '@/functions/src/platform/collections';
+import { readAll } from '@/functions/src/platform/documents';
+import { readQueries } from '@/functions/src/platform/queries';
+import { unlessChanged } from '@/functions/src/platform/unlessChanged';
+
+import { applyEffects } from './applyEffects';
+import { readRecentMatches, readSharedMatches } from './history';
+
+/**
+ * Saves that race plan the same groups, and would deadlock if they locked these slots. So they are
+ * read outside the transaction, which then commits only if they are unchanged.
+ */
+async function readOpenSlots(db: Firestore, group: Candidate[]) {
+  const snapshots = await db.getAll(...group.map(({ slot }) => slotsIn(db).doc(slot.id)));
+  const stored = compact(snapshots.map((snapshot) => snapshot.data() as Slot | undefined));
+  return {
+    slots: stored.filter(({ state }) => state === 'open'),
+    updateTimes: new Map(snapshots.map(({ id, updateTime }) => [id, updateTime])),
+  };
+}
+
+function readBlocksAmong(tx: Transaction, db: Firestore, group: Candidate[]) {
+  const refs = pairsIn(group.map(({ member }) => member.id))
+    .flatMap(([a, b]) => [blockId(a, b), blockId(b, a)])
+    .map((id) => blocksIn(db).doc(id));
+  return readAll(tx, refs);
+}
+
+function readCancellationsBy(db: Firestore, group: Candidate[]) {
+  const queries = group.map(({ slot }) =>
+    matchesIn(db).where('cancelledBy', '==', slot.userId).where('date', '==', slot.date),
+  );
+  return readQueries(queries);
+}
+
+/** Books a planned group if every rule still holds on live data, and says whether it did. */
+export function bookGroup(backend: Backend, group: Candidate[], batchId: string): Promise<boolean> {
+  const { db } = backend;
+  const members = group.map(({ member }) => member);
+  const userRefs = members.map(({ id }) => usersIn(db).doc(id));
+  const companyRefs = members.map(({ companyId }) => companiesIn(db).doc(companyId));
+
+  const booking = db.runTransaction(async (tx) => {
+    const [users, blocks, open, companies, sharedMatches, cancellations] = await Promise.all([
+      readAll(tx, userRefs),
+      readBlocksAmong(tx, db, group),
+      readOpenSlots(db, group),
+      readAll(db, companyRefs),
+      readSharedMatches(db, [members]),
+      readCancellationsBy(db, group),
+    ]);
+    const seats = open.slots.flatMap((slot) => {
+      const user = users.find(({ id }) => id === slot.userId);
+      const company = companies.find(({ id }) => id === user?.companyId);
+      if (!canBeMatched(user) || !company) return [];
+      // Just after a move, the slot still has its owner's earlier spot.
+      return { slot: { ...slot, lat: user.lat, lng: user.lng }, user, company };
+    });
+    const slots = seats.map(({ slot }) => slot);
+
+    const now = backend.now();
+    const waitingIds = slots
+      .filter((slot) => isWaitingForNew(slot, now))
+      .map(({ userId }) => userId);
+    const { meetings } = await readRecentMatches(backend, waitingIds, tx);
+    const candidates = candidatesIn({ slots, users, blocks, meetings, cancellations });
+    if (!groupFits(candidates, now)) return false;
+
+    const { id } = matchesIn(db).doc();
+    const window = sharedWindow(slots, now);
+    const effects = book({ id, batchId, seats, window, sharedMatches, now });
+    applyEffects(tx, db, effects, open.updateTimes);
+    return true;
+  });
+  return unlessChanged(booking);
+}

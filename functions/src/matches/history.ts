@@ -1,0 +1,54 @@
+import { partition, uniqBy } from 'es-toolkit';
+import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+
+import { MET_LASTS, pairsIn } from '@/core/matching/rules';
+import { isUpcoming, type Match } from '@/core/model/match';
+import type { User } from '@/core/model/user';
+import type { Backend } from '@/functions/src/platform/backend';
+import { matchesIn } from '@/functions/src/platform/collections';
+import { dataOf } from '@/functions/src/platform/documents';
+import { filterLists, readQueries } from '@/functions/src/platform/queries';
+
+type CardHolder = Pick<User, 'id' | 'companyId'>;
+
+export async function readUpcomingMatches(tx: Transaction, { db, now }: Backend, userId: string) {
+  const ahead = matchesIn(db)
+    .where('memberIds', 'array-contains', userId)
+    .where('meetsAt', '>', now())
+    .orderBy('meetsAt', 'desc');
+  return dataOf(await tx.get(ahead)).filter((match) => isUpcoming(match, now()));
+}
+
+/** The users' recent and upcoming matches, as a pool takes them. */
+export async function readRecentMatches({ db, now }: Backend, userIds: string[], tx?: Transaction) {
+  const recent = matchesIn(db)
+    .where('meetsAt', '>', now() - MET_LASTS)
+    .orderBy('meetsAt', 'desc');
+  const queries = filterLists(userIds).map((ids) =>
+    recent.where('memberIds', 'array-contains-any', ids),
+  );
+  const matches = uniqBy(await readQueries(queries, tx), ({ id }) => id);
+  const [cancellations, meetings] = partition(matches, ({ state }) => state === 'cancelled');
+  return { meetings, cancellations };
+}
+
+/** A query can look for only one value in `memberIds`, so the two are found by their cards. */
+function matchesOfPair(db: Firestore, [a, b]: [CardHolder, CardHolder]) {
+  return matchesIn(db)
+    .where(new FieldPath('cards', a.id, 'companyId'), '==', a.companyId)
+    .where(new FieldPath('cards', b.id, 'companyId'), '==', b.companyId);
+}
+
+/** For each pair within a group, their unfinished matches and one finished one, however old. */
+export async function readSharedMatches(
+  db: Firestore,
+  groups: CardHolder[][],
+  tx?: Transaction,
+): Promise<Match[]> {
+  const pairs = uniqBy(groups.flatMap(pairsIn), ([a, b]) => [a.id, b.id].sort().join());
+  const queries = pairs.flatMap((pair) => [
+    matchesOfPair(db, pair).where('state', 'in', ['proposed', 'confirmed']),
+    matchesOfPair(db, pair).where('state', '==', 'done').limit(1),
+  ]);
+  return uniqBy(await readQueries(queries, tx), ({ id }) => id);
+}

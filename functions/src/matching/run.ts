@@ -1,0 +1,32 @@
+import type { Instant } from '@/core/time/types';
+import { matchBatchesIn, newBatch } from '@/functions/src/notices/matchBatches';
+import type { Backend } from '@/functions/src/platform/backend';
+
+/** One run of the matcher. After its deadline it books no more, and leaves the rest due. */
+export type Run = {
+  deadline: Instant;
+  /** Stores the run's batch when it is first called, and gives its id. */
+  openBatch: () => Promise<string>;
+  failures: unknown[];
+};
+
+/** Does the work as one run. It closes the batch at the end, and then throws any failures. */
+export async function inOneRun(
+  { db, now }: Backend,
+  timeBudgetMs: number,
+  work: (run: Run) => Promise<void>,
+): Promise<void> {
+  const batch = matchBatchesIn(db).doc();
+  const deadline = now() + timeBudgetMs;
+  let opening: Promise<string> | undefined;
+  const openBatch = () =>
+    (opening ??= batch.set(newBatch(batch.id, deadline)).then(() => batch.id));
+  const run: Run = { deadline, openBatch, failures: [] };
+
+  try {
+    await work(run);
+  } finally {
+    if (opening) await batch.update({ closesAt: null });
+  }
+  if (run.failures.length > 0) throw new AggregateError(run.failures, 'Some bookings failed.');
+}
