@@ -23,11 +23,11 @@ const LAYERS = {
 const SERVER_FOLDERS = [
   'platform',
   'chat',
-  'venues',
   'notices',
   'matches',
   'matching',
   'slots',
+  'venues',
   'games',
   'ratings',
   'safety',

@@ -1,11 +1,11 @@
 import { useOutboxDelivery } from '@/domains/chat/useOutboxDelivery';
 import { useDiagnostics } from '@/domains/diagnostics/useDiagnostics';
-import { useSpotRefresh } from '@/domains/location/useSpotRefresh';
+import { useLocationRefresh } from '@/domains/location/useLocationRefresh';
 import { useNotices } from '@/domains/notices/useNotices';
 
 /** What goes on for a member who has finished set-up, whichever screen is open. */
 export function MemberTasks() {
-  useSpotRefresh();
+  useLocationRefresh();
   useOutboxDelivery();
   useNotices();
   useDiagnostics();

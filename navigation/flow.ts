@@ -1,4 +1,4 @@
-import { hasProfile, hasSpot, type User } from '@/core/model/user';
+import { hasProfile, hasLocation, type User } from '@/core/model/user';
 
 export type Flow = 'signIn' | 'loading' | 'lockedOut' | 'profileSetup' | 'locationSetup' | 'main';
 
@@ -12,5 +12,5 @@ export function flowOf(session: Session): Flow {
   if (user === undefined) return 'loading';
   if (user?.status !== 'active') return 'lockedOut';
   if (!hasProfile(user)) return 'profileSetup';
-  return hasSpot(user) ? 'main' : 'locationSetup';
+  return hasLocation(user) ? 'main' : 'locationSetup';
 }

@@ -14,7 +14,7 @@ export type Routes = {
   LockedOut: undefined;
   ProfileSetup: undefined;
   LocationSetup: undefined;
-  SpotPicker: { start?: Position; problem?: LocationProblem } | undefined;
+  LocationPicker: { start?: Position; problem?: LocationProblem } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SlotEditor: { editId?: string; copyId?: string } | undefined;
   Slot: { slotId: string };

@@ -13,8 +13,8 @@ import { OfficesScreen } from '@/screens/company/offices-screen';
 import { BalanceScreen } from '@/screens/games/balance-screen';
 import { LadderScreen } from '@/screens/games/ladder-screen';
 import { LocationSetupScreen } from '@/screens/location/location-setup-screen';
-import { SpotPickerScreen } from '@/screens/location/spot-picker-screen';
-import { SpotScreen } from '@/screens/location/spot-screen';
+import { LocationPickerScreen } from '@/screens/location/location-picker-screen';
+import { LocationScreen } from '@/screens/location/location-screen';
 import { VenueSearchScreen } from '@/screens/plans/venue-search-screen';
 import { EditProfileScreen } from '@/screens/profile/edit-profile-screen';
 import { ProfileSetupScreen } from '@/screens/profile/profile-setup-screen';
@@ -44,11 +44,11 @@ const BRAND_HEADER = { header: () => <BrandHeader /> };
 const privacy = (
   <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
 );
-const spotPicker = (
+const locationPicker = (
   <Stack.Screen
-    name="SpotPicker"
-    component={SpotPickerScreen}
-    options={{ title: 'Pick your spot' }}
+    name="LocationPicker"
+    component={LocationPickerScreen}
+    options={{ title: 'Pick your location' }}
   />
 );
 const deleteAccount = (
@@ -85,7 +85,7 @@ const SCREENS: Record<Flow, ReactNode> = {
   locationSetup: (
     <>
       <Stack.Screen name="LocationSetup" component={LocationSetupScreen} options={NO_HEADER} />
-      {spotPicker}
+      {locationPicker}
       {privacy}
       {deleteAccount}
     </>
@@ -100,7 +100,7 @@ const SCREENS: Record<Flow, ReactNode> = {
       />
       <Stack.Screen name="Slot" component={SlotScreen} options={{ title: 'Your slot' }} />
       <Stack.Screen name="Away" component={AwayScreen} options={{ title: 'I’m away' }} />
-      <Stack.Screen name="Spot" component={SpotScreen} options={{ title: 'Your spot' }} />
+      <Stack.Screen name="Spot" component={LocationScreen} options={{ title: 'Your location' }} />
       <Stack.Screen name="Chat" component={ChatScreen} options={{ title: 'Chat' }} />
       <Stack.Screen
         name="VenueSearch"
@@ -143,7 +143,7 @@ const SCREENS: Record<Flow, ReactNode> = {
         component={OfficeEditorScreen}
         options={{ title: 'Office' }}
       />
-      {spotPicker}
+      {locationPicker}
       {privacy}
     </>
   ),

@@ -20,7 +20,7 @@ export type Locator = {
   requestAccess: () => Promise<Access>;
   /** Null when the phone finds no position in time. */
   readFix: () => Promise<Fix | null>;
-  /** Opens the page of the system's settings that is nearest to the cure. */
+  /** Opens the page of the system's settings where the problem can be fixed. */
   openSettings: (problem: LocationProblem) => Promise<void>;
 };
 

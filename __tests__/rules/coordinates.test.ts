@@ -11,7 +11,7 @@ import { keepDirectory } from '@/functions/src/company/directory';
 import { announceBatch, announceMessage } from '@/functions/src/notices/announce';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
 
-const KIMS_SPOT = { lat: 60.171234, lng: 24.941812 };
+const KIMS_LOCATION = { lat: 60.171234, lng: 24.941812 };
 const LUNCH = {
   kind: 'lunch',
   startTime: '12:00',
@@ -25,9 +25,9 @@ const LUNCH = {
 const pin = (member, position) => server.call(member, 'setSpot', { ...position, source: 'manual' });
 
 describe('Kim’s coordinates', () => {
-  /** The fields that tell her spot to within a few metres: as a number, in a text or as a geohash. */
+  /** The fields that tell her location to within a few metres: as a number, in a text or as a geohash. */
   function fieldsThatTell(data) {
-    const { lat, lng } = KIMS_SPOT;
+    const { lat, lng } = KIMS_LOCATION;
     const telltales = [lat.toFixed(4), lng.toFixed(4), geohashForLocation([lat, lng], 8)];
     return Object.entries(flattenObject(data))
       .filter(([, value]) => telltales.some((telltale) => String(value).includes(telltale)))
@@ -60,7 +60,7 @@ describe('Kim’s coordinates', () => {
     const ask = async (member, name, input) =>
       replies[member.id].push(await server.call(member, name, input));
     const [venue] = await addVenues(server.backend.db, [{ name: 'Nokka' }]);
-    await pin(kim, KIMS_SPOT);
+    await pin(kim, KIMS_LOCATION);
 
     for (const member of [kim, lee, oli]) {
       await ask(member, 'countFits', { settings: LUNCH, dates: [MONDAY] });
@@ -125,7 +125,7 @@ describe('Kim’s coordinates', () => {
   test('are not in the admin’s list of members', async () => {
     await server.addCompany({ verified: true });
     const admin = await server.addMember({ isAdmin: true });
-    await pin(kim, KIMS_SPOT);
+    await pin(kim, KIMS_LOCATION);
     await keepDirectory(server.backend.db, { after: kim });
 
     const reply = await server.call(admin, 'listMembers', {

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { server } from './server';
 import { aPost } from '@/dev/testing/slots';
 
-/** Colleagues on different teams, at one spot. */
+/** Colleagues on different teams, at one location. */
 export let kim, lee;
 
 beforeEach(async () => {

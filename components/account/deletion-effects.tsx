@@ -9,7 +9,7 @@ export function DeletionEffects({ erasesMessages }: { erasesMessages: boolean })
           <InfoRow
             icon="person"
             tone="danger"
-            label="Your email, profile and spot"
+            label="Your email, profile and location"
             detail="Also your photo, blocks and rating notes."
           />
           <InfoRow

@@ -7,7 +7,7 @@ import { useColors } from '@/constants/theme';
 import { space } from '@/constants/tokens';
 import type { OlderItems } from '@/core/pages';
 
-/** Stands where a list goes on: a spinner, or a way to try again. */
+/** Shown where a list has more to load: a spinner, or a way to try again. */
 export function MoreToLoad({ what, load, hasFailed }: OlderItems & { what: string }) {
   const colors = useColors();
   if (!hasFailed) {

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { tint } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
-import { ROUND_LENGTH } from '@/core/games/balance';
+import { ROUND_LENGTH_MS } from '@/core/games/balance';
 import { SECOND } from '@/core/time/durations';
 
 const SIZE = 56;
@@ -26,7 +26,7 @@ export function CountdownRing({ timeLeft }: { timeLeft: number }) {
           stroke={color}
           strokeLinecap="round"
           strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-          strokeDashoffset={CIRCUMFERENCE * (1 - timeLeft / ROUND_LENGTH)}
+          strokeDashoffset={CIRCUMFERENCE * (1 - timeLeft / ROUND_LENGTH_MS)}
         />
       </Svg>
       <Text

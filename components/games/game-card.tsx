@@ -10,7 +10,7 @@ import { GAMES } from './gameLook';
 
 type Props = { game: keyof typeof GAMES; title: string; aside?: ReactNode; children: ReactNode };
 
-/** A game as it stands in the chat. */
+/** A game's card in the chat. */
 export function GameCard({ game, title, aside, children }: Props) {
   return (
     <Card>

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import type { CalendarDate, Instant } from '@/core/time/types';
 
-// The date is a margin note, which must leave the slots their room at any text size.
+// The date grows only a little with the text size, so that the slots keep their room.
 const MAX_SCALE = 1.2;
 
 type Props = { date: CalendarDate; now: Instant; children: ReactNode };

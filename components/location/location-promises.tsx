@@ -6,7 +6,7 @@ export function LocationPromises() {
       <InfoRow
         icon="eye-off"
         tone="coffee"
-        label="Nobody sees your spot"
+        label="Nobody sees your location"
         detail="Not your matches, nor your company."
       />
       <InfoRow

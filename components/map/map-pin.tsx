@@ -7,7 +7,7 @@ import type { Cover } from '@/core/map/labels';
 export const isUnderPin: Cover = ({ x, y }, { width, height }) =>
   Math.abs(x - width / 2) < 22 && y > height / 2 - 48 && y < height / 2 + 18;
 
-/** Its tip is the middle of its drawing, so centring the drawing puts the tip on the spot. */
+/** Its tip is the middle of its drawing, so centring the drawing puts the tip on the location. */
 export function MapPin() {
   const colors = useColors();
   return (

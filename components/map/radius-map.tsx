@@ -19,18 +19,18 @@ const HEIGHT = 248;
 /** In points: enough to fill the view while the map zooms in by one step. */
 const MARGIN = 48;
 
-const SPOT_SIZE = 18;
+const LOCATION_SIZE = 18;
 
-function underRingOrSpot(ringSize: number): Cover {
+function underRingOrLocation(ringSize: number): Cover {
   return ({ x, y }, { width, height }) => {
-    const fromSpot = Math.hypot(x - width / 2, y - height / 2);
-    return fromSpot < SPOT_SIZE || Math.abs(fromSpot - ringSize / 2) < 7;
+    const fromLocation = Math.hypot(x - width / 2, y - height / 2);
+    return fromLocation < LOCATION_SIZE || Math.abs(fromLocation - ringSize / 2) < 7;
   };
 }
 
 type Props = { center: Position; radiusM: number };
 
-/** A ring around a spot, true to scale. */
+/** A ring around a location, true to scale. */
 export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
   const styles = useStyles();
   const ringSize = ringShare(radiusM) * HEIGHT;
@@ -38,7 +38,7 @@ export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
   const view = useMemo(
     () => ({
       camera: cameraAt({ lat, lng }, metresPerPoint),
-      isCovered: underRingOrSpot(ringSize),
+      isCovered: underRingOrLocation(ringSize),
     }),
     [lat, lng, metresPerPoint, ringSize],
   );
@@ -52,7 +52,7 @@ export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
 
   return (
     <MapFrame
-      aria-label={`Map with a ring of ${describeDistance(radiusM)} around your spot`}
+      aria-label={`Map with a ring of ${describeDistance(radiusM)} around your location`}
       metresPerPoint={metresPerPoint}
       style={styles.map}
     >
@@ -60,7 +60,7 @@ export function RadiusMap({ center: { lat, lng }, radiusM }: Props) {
         <>
           <MovingMap live={live} {...drawn} size={size} margin={MARGIN} />
           <Animated.View testID="radius-ring" style={[styles.ring, ring]} />
-          <View style={styles.spot} />
+          <View style={styles.location} />
         </>
       )}
     </MapFrame>
@@ -77,10 +77,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.primary,
     backgroundColor: tint(colors.primary, 0.06),
   },
-  spot: {
+  location: {
     position: 'absolute',
-    width: SPOT_SIZE,
-    height: SPOT_SIZE,
+    width: LOCATION_SIZE,
+    height: LOCATION_SIZE,
     borderRadius: radius.pill,
     borderWidth: 3,
     borderColor: colors.knob,

@@ -3,7 +3,7 @@ import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-n
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { distanceM, type Position } from '@/core/geo/position';
-import { cameraAt, hasOutrun, type Camera } from '@/core/map/camera';
+import { cameraAt, needsRedraw, type Camera } from '@/core/map/camera';
 import { toPosition } from '@/core/map/mercator';
 
 /** In points: how far beyond the view the map is drawn, so that a drag uncovers no blank. */
@@ -13,10 +13,10 @@ const OPENING_METRES_PER_POINT = 1.2;
 
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
 
-const isSameSpot = (a: Position, b: Position) => distanceM(a, b) < 1;
+const isSameLocation = (a: Position, b: Position) => distanceM(a, b) < 1;
 
 /**
- * The `live` camera changes with every frame of a gesture, on the UI thread. React hears of it, and
+ * The `live` camera changes with every frame of a gesture, on the UI thread. React is told of it, and
  * draws for it, only when it comes to rest or nears the edge of what is `drawn`.
  */
 export function useMapCamera(center: Position, onCenterChange: (center: Position) => void) {
@@ -26,10 +26,10 @@ export function useMapCamera(center: Position, onCenterChange: (center: Position
   const live = useSharedValue(placed);
 
   const [lastCenter, setLastCenter] = useState(center);
-  if (!isSameSpot(center, lastCenter)) {
+  if (!isSameLocation(center, lastCenter)) {
     setLastCenter(center);
-    // A parent that hands back what it was told hasn't asked for a move.
-    if (!isSameSpot(center, toPosition(rested))) {
+    // A parent that passes back the position that it was given has not asked for a move.
+    if (!isSameLocation(center, toPosition(rested))) {
       const camera = cameraAt(center, OPENING_METRES_PER_POINT);
       setPlaced(camera);
       setRested(camera);
@@ -39,7 +39,7 @@ export function useMapCamera(center: Position, onCenterChange: (center: Position
   useEffect(() => live.set(placed), [live, placed]);
 
   useAnimatedReaction(
-    () => (hasOutrun(live.get(), drawn, MARGIN * 0.6) ? drawn : null),
+    () => (needsRedraw(live.get(), drawn, MARGIN * 0.6) ? drawn : null),
     (outrun, before) => {
       if (outrun && outrun !== before) scheduleOnRN(setDrawn, live.get());
     },
@@ -48,7 +48,7 @@ export function useMapCamera(center: Position, onCenterChange: (center: Position
   function rest(camera: Camera) {
     setRested(camera);
     setDrawn(camera);
-    if (!isSameSpot(toPosition(camera), center)) onCenterChange(toPosition(camera));
+    if (!isSameLocation(toPosition(camera), center)) onCenterChange(toPosition(camera));
   }
 
   function glideTo(camera: Camera) {

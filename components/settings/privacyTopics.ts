@@ -25,9 +25,9 @@ export const PRIVACY_TOPICS: Topic[] = [
   {
     icon: 'location',
     tone: 'coffee',
-    title: 'Your spot',
+    title: 'Your location',
     paragraphs: [
-      'Noonish uses your spot to find people within your radius, and never locates you in the background. A slot holds the spot that it was for, and is erased 30 days after its date.',
+      'Noonish uses your location to find people within your radius, and never locates you in the background. A slot holds the location that it was for, and is erased 30 days after its date.',
       'No member is given your position. Meeting points, counts and hints are worked out from positions rounded to about 250 m. A match does show that you are within each other’s radius.',
     ],
   },
@@ -45,7 +45,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     tone: 'sky',
     title: 'What your company sees',
     paragraphs: [
-      'Its admin sees your name, team, photo and email, and can remove you. They never see your slots, matches, chats, spot or ratings.',
+      'Its admin sees your name, team, photo and email, and can remove you. They never see your slots, matches, chats, location or ratings.',
       'Emails about a match name who is in it, and go to your work inbox. You can switch them off.',
     ],
   },
@@ -63,7 +63,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     tone: 'danger',
     title: 'When you delete your account',
     paragraphs: [
-      'Your email, profile, photo, spot, slots, blocks and rating notes are erased. Your messages stay under “Former member”, unless you erase them too. Stars and reports stay without your name.',
+      'Your email, profile, photo, location, slots, blocks and rating notes are erased. Your messages stay under “Former member”, unless you erase them too. Stars and reports stay without your name.',
       'A scrambled form of your address stays for 30 days, so that leaving and coming back escapes no ban. It stays longer if you were removed, suspended, blocked, reported or rated low.',
     ],
   },

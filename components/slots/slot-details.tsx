@@ -20,7 +20,7 @@ export function SlotDetails({ slot, repeat }: { slot: Slot; repeat: Repeat | und
         icon="walk"
         tone={tone}
         label={describeRadius(slot.radiusM)}
-        detail="From your spot."
+        detail="From your location."
       />
       <InfoRow {...TARGETS[slot.target]} tone={tone} />
       {slot.waitsForNew && <InfoRow {...WAIT_FOR_NEW} tone={tone} />}

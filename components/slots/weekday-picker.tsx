@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { WEEKDAYS, type SlotSettings } from '@/core/model/slot';
 import { isAwayOn, type Away } from '@/core/slots/away';
-import { datesAhead, type SpotClock } from '@/core/slots/dates';
+import { datesAhead, type LocalClock } from '@/core/slots/dates';
 import { nameOfWeekday } from '@/core/slots/wording';
 
 import { Tile } from './tile';
@@ -15,7 +15,7 @@ type Props = {
   weekdays: number[];
   onChange: (weekdays: number[]) => void;
   settings: SlotSettings;
-  clock: SpotClock;
+  clock: LocalClock;
   away: Away | null;
 };
 

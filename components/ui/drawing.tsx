@@ -9,7 +9,7 @@ import { Icon, type IconName } from './icon';
 const WIDTH = 184;
 const HEIGHT = 136;
 
-/** A laid place in the sun, with an icon served on the plate. */
+/** A drawing of a plate in the sun, with an icon on it. */
 export function Drawing({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }) {
   const colors = useColors();
   const line = {

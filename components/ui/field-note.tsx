@@ -3,7 +3,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 type Props = { error?: string; hint?: string };
 
-/** What stands beneath an input: its error, or else its hint. */
+/** What shows beneath an input: its error, or else its hint. */
 export function FieldNote({ error, hint }: Props) {
   useAnnouncement(error);
   const note = error ?? hint;

@@ -13,7 +13,7 @@ type Props = { onClose: () => void; children: ReactNode };
 
 /**
  * Dims the app. A tap outside and Android's back button close it. Sheets and dialogs that lead to
- * each other share one by standing inside it, as iOS can't show a modal while another is leaving.
+ * each other share one by being rendered inside it, as iOS can't show a modal while another is leaving.
  */
 export function OverlayWindow({ onClose, children }: Props) {
   const colors = useColors();

@@ -9,7 +9,7 @@ import { OverlayWindow } from './overlay-window';
 
 type Props = { onClose: () => void; align: 'center' | 'flex-end'; children: ReactNode };
 
-/** What a sheet or a dialog stands on, clear of the status bar and the keyboard. */
+/** The container of a sheet or a dialog, clear of the status bar and the keyboard. */
 export function Overlay({ onClose, align, children }: Props) {
   const insets = useSafeAreaInsets();
 

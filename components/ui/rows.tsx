@@ -28,7 +28,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 type ListRowProps = Pick<RowProps, 'label' | 'detail'> & { lead: ReactNode; children?: ReactNode };
 
-/** Its children stand at its end. */
+/** Its children go at its end. */
 export function ListRow({ lead, label, detail, children }: ListRowProps) {
   const styles = useStyles();
   return (

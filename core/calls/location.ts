@@ -5,7 +5,7 @@ import { positionSchema } from '@/core/geo/position';
 import { takes } from './contract';
 
 export const locationCalls = {
-  /** Pins the spot or lets it follow the phone. Sending the spot as it stands confirms it. */
+  /** Pins the location or lets it follow the phone. Sending the stored position confirms it. */
   setSpot: takes(
     positionSchema.extend({
       source: z.enum(['gps', 'manual']),

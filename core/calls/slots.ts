@@ -47,6 +47,6 @@ export const slotCalls = {
     z.object({ repeatId: idSchema, change: z.enum(['stop', 'resume']) }),
   ).returns(),
   setAway: takes(z.object({ away: awaySchema.nullable() })).returns(),
-  /** Lets the phone read the wall clock at the spot without knowing any time zone's rules. */
+  /** Lets the phone read the wall clock at the location without knowing any time zone's rules. */
   readSpotClock: takes(z.object({})).returns<{ utcOffsetMinutes: number }>(),
 };

@@ -27,7 +27,7 @@ type Thread = {
 };
 
 /** A longer silence starts a new group of bubbles. */
-const GROUP_GAP = 5 * MINUTE;
+const GROUP_GAP_MS = 5 * MINUTE;
 
 const ALONE = { startsGroup: true, endsGroup: true };
 
@@ -57,7 +57,7 @@ function withDays(rows: ChatRow[]): ChatRow[] {
   let lastDate = '';
   return rows.flatMap((row): ChatRow[] => {
     const date = formatISO(row.at, { representation: 'date' });
-    // An unsent message from yesterday stands last, and must not bring yesterday back.
+    // An unsent message from yesterday comes last, and must not add yesterday's separator again.
     if (date <= lastDate) return [row];
     lastDate = date;
     return [{ type: 'day', id: `day/${date}`, at: row.at, date }, row];
@@ -69,9 +69,9 @@ function isBubble(row: ChatRow | undefined) {
 }
 
 function areGrouped(above: ChatRow | undefined, below: ChatRow | undefined): boolean {
-  if (!isBubble(above) || !isBubble(below) || below.at - above.at > GROUP_GAP) return false;
+  if (!isBubble(above) || !isBubble(below) || below.at - above.at > GROUP_GAP_MS) return false;
   if (above.type === 'outgoing' && below.type === 'outgoing') {
-    // One mark speaks for a whole group, and each failed message needs its own Retry.
+    // A group shows one status, and each failed message needs its own Retry.
     return above.status === below.status && above.status !== 'failed';
   }
   return above.senderId === below.senderId;

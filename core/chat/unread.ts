@@ -10,7 +10,7 @@ export function isUnread(match: Match, reader: Reader, now: Instant): boolean {
 
   const { senderId, sentAt } = match.lastMessage;
   if (senderId === reader.userId || reader.blockedIds.includes(senderId)) return false;
-  // What Noonish said about a plan is no news once its time has passed.
+  // A system message stops counting as unread once the meal's time has passed.
   if (senderId === SYSTEM_SENDER && now >= match.meetsAt) return false;
   return !mark || mark.readUpTo < sentAt;
 }

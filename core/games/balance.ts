@@ -2,7 +2,7 @@ import type { BalanceAnswer, BalanceOptions, BalanceRound, Side } from '@/core/m
 import { MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
-export const ROUND_LENGTH = 2 * MINUTE;
+export const ROUND_LENGTH_MS = 2 * MINUTE;
 
 /** How long a round still takes answers. One can run out before anything has closed it. */
 export function timeLeftIn(round: BalanceRound, now: Instant): number {

@@ -35,7 +35,7 @@ function decoyRungs(seed: number, gaps: number): number[] {
 
 /**
  * Random rungs favour the lanes near the start. So the seed first picks who arrives where, and
- * after the decoys come the rungs that take each of them there, filling the feet from the left.
+ * after the decoys come the rungs that take each of them there, filling the lanes' ends from the left.
  */
 function drawRungs(seed: number, laneCount: number): number[] {
   const rungs = decoyRungs(seed, laneCount - 1);

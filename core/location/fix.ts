@@ -8,13 +8,13 @@ export type LocationProblem = AccessProblem | 'noFix' | 'poorFix';
 /** What the phone measured. `accuracyM` is null where it doesn't say. */
 export type Fix = { position: Position; accuracyM: number | null };
 
-/** `near` is too rough for a spot, but good enough to open a map on. */
+/** `near` is too rough for a location, but good enough to open a map on. */
 export type Miss = { problem: LocationProblem; near?: Position };
 export type Located = { position: Position } | Miss;
 
 const WORST_ACCURACY_M = 150;
 
-export function judgeFix(fix: Fix | null): Located {
+export function checkAccuracy(fix: Fix | null): Located {
   if (!fix) return { problem: 'noFix' };
   const { position, accuracyM } = fix;
   const isPrecise = accuracyM !== null && accuracyM <= WORST_ACCURACY_M;

@@ -5,7 +5,7 @@ import { MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
 import type { LocationProblem } from './fix';
-import type { OwnSpot } from './spot';
+import type { OwnLocation } from './ownLocation';
 
 export const SOURCE_NAMES: Record<LocationSource, string> = {
   manual: 'Pinned',
@@ -22,7 +22,7 @@ export const PROBLEM_MESSAGES: Record<LocationProblem, string> = {
 };
 
 /** As "Confirmed 3 days ago" or "Updated just now". */
-export function describeAge({ source, locatedAt }: OwnSpot, now: Instant): string {
+export function describeAge({ source, locatedAt }: OwnLocation, now: Instant): string {
   const verb = source === 'gps' ? 'Updated' : 'Confirmed';
   if (now - locatedAt < MINUTE) return `${verb} just now`;
   return `${verb} ${formatDistanceStrict(locatedAt, now, { roundingMethod: 'floor' })} ago`;

@@ -46,7 +46,7 @@ export function zoomed(camera: Camera, factor: number, focus: Point): Camera {
 }
 
 /** Whether a drawing made for one camera, with `margin` points to spare, no longer serves another. */
-export function hasOutrun(live: Camera, drawn: Camera, margin: number): boolean {
+export function needsRedraw(live: Camera, drawn: Camera, margin: number): boolean {
   'worklet';
   const drift = Math.max(Math.abs(live.x - drawn.x), Math.abs(live.y - drawn.y)) * live.scale;
   const zoom = live.scale / drawn.scale;

@@ -6,7 +6,7 @@ import type { Size } from './camera';
 import type { Point } from './mercator';
 import type { LabelKind } from './region';
 
-/** A name and a spot for it, in screen points. */
+/** A name and a point for it, in screen points. */
 export type ScreenLabel = Point & {
   text: string;
   kind: LabelKind | 'distance';
@@ -26,7 +26,7 @@ const BY_IMPORTANCE: ScreenLabel['kind'][] = [
   'food',
 ];
 
-/** These get a badge at their spot, and their name beneath it. */
+/** These get a badge at their point, and their name beneath it. */
 export const BADGE_KINDS = ['station', 'landmark', 'food'] as const;
 export const BADGE_RADIUS = 8;
 

@@ -17,7 +17,7 @@ export type Scene = {
   frames: Frame[];
 };
 
-/** In metres per point: from further away, these would bury the streets. */
+/** In metres per point: from further away, these would hide the streets. */
 const SHOWN_WITHIN: Partial<Record<LabelKind, number>> = { food: 1.3, landmark: 2.4, district: 16 };
 
 /** It reaches `margin` points beyond the view, whose top left corner is 0, 0 on the screen. */

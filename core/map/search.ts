@@ -34,7 +34,7 @@ const KINDS: Record<NameKind | 'address', [MapResult['kind'], string]> = {
 /** Members look for their office, and eateries are often named after its street or station. */
 const BONUS: Partial<Record<MapResult['kind'], number>> = { address: 1, food: -0.5 };
 
-/** Folding every name takes far longer than a search, so it happens once, on the first one. */
+/** Normalising every name takes far longer than a search, so it happens once, on the first one. */
 const indexOf = memoize((region: Region) => {
   const { places, addresses } = region.names();
   return {
@@ -89,7 +89,7 @@ function findIn(region: Region, typed: string[]): Found[] {
   // The number comes first or follows the street. What follows both is a stair or a floor.
   const streetWords = at === 0 ? typed.slice(1) : typed.slice(0, at);
   const found = [...findHouses(region, number, streetWords), ...findPlaces(region, typed)];
-  // The street is the next best thing to a house that isn't on the map.
+  // If the house isn't on the map, its street is offered.
   return found.length === 0 && streetWords.length > 0 ? findPlaces(region, streetWords) : found;
 }
 

@@ -4,7 +4,7 @@ import type { SlotSettings } from '@/core/model/slot';
 export type FitBand = 'none' | 'few' | 'several' | 'many';
 
 export type OpenReason =
-  /** The matcher has yet to look at the slot as it is now. */
+  /** The matcher has yet to check the slot as it is now. */
   | 'searching'
   /** Too little of the window is left for a meal. */
   | 'tooLate'

@@ -2,7 +2,7 @@ import type { Match } from '@/core/model/match';
 import type { Instant } from '@/core/time/types';
 
 import type { PoolSlot } from './pool';
-import { isWaitingForNew, MET_LASTS, waitEndsAt } from './rules';
+import { isWaitingForNew, RECENTLY_MET_MS, waitEndsAt } from './rules';
 
 export type Meeting = Pick<Match, 'memberIds' | 'meetsAt'>;
 
@@ -14,6 +14,6 @@ export function nextCheckAt(slot: PoolSlot, meetings: Meeting[], now: Instant): 
   if (!isWaitingForNew(slot, now)) return null;
   const lapses = meetings
     .filter(({ memberIds }) => memberIds.includes(slot.userId))
-    .map(({ meetsAt }) => meetsAt + MET_LASTS);
+    .map(({ meetsAt }) => meetsAt + RECENTLY_MET_MS);
   return Math.min(waitEndsAt(slot), ...lapses);
 }

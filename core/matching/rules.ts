@@ -8,7 +8,7 @@ import type { Instant } from '@/core/time/types';
 import type { Candidate, Member, PoolSlot } from './pool';
 
 /** For how long after a meal its members count as having met. */
-export const MET_LASTS = 30 * DAY;
+export const RECENTLY_MET_MS = 30 * DAY;
 
 function nextQuarterHour(now: Instant): Instant {
   return Math.ceil(now / QUARTER_HOUR) * QUARTER_HOUR;

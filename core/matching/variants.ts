@@ -10,7 +10,7 @@ import type { OpenReason } from './hints';
 /** `effort` ranks what a change asks of the member, in about the minutes that it costs them. */
 type Suggestion = { reason: OpenReason; change: Partial<SlotSettings>; effort: number };
 
-// Fixed steps: a radius or a time that was made to measure would describe one colleague.
+// Fixed steps: a radius or a time that was fitted exactly would describe one colleague.
 const RADIUS_STEPS_M = [500, 800, 1200, 2000, 3000];
 const TIME_STEPS_MINUTES = [15, 30, 60];
 

@@ -13,7 +13,7 @@ export type Block<Time = Instant> = {
 };
 
 /** The matches that a block ended count as cancellations if it is lifted sooner than this. */
-export const BLOCK_SETTLES_AFTER = 30 * DAY;
+export const BLOCK_SETTLES_AFTER_MS = 30 * DAY;
 
 export function blockId(blockerId: string, blockedId: string): string {
   return `${blockerId}_${blockedId}`;

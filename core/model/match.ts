@@ -42,7 +42,7 @@ export type Match = {
   timeZone: string;
   /** The time that all the slots share. */
   window: { startTime: ClockTime; endTime: ClockTime; startsAt: Instant; endsAt: Instant };
-  /** Worked out from snapped positions, so it gives nobody's spot away. */
+  /** Worked out from snapped positions, so it gives nobody's location away. */
   midpoint: Position;
   /** The newest proposals. An agreed plan holds until everyone accepts its replacement. */
   timeProposal: Proposal<ClockTime>;
@@ -61,11 +61,11 @@ export type Match = {
   createdAt: Instant;
 };
 
-export const DONE_AFTER = HOUR;
+export const DONE_AFTER_MS = HOUR;
 
 /** The stored state turns `done` only at the next sweep, so this goes by the clock. */
 export function stateAt(match: Match, now: Instant): MatchState {
-  const isOver = match.state !== 'cancelled' && now >= match.meetsAt + DONE_AFTER;
+  const isOver = match.state !== 'cancelled' && now >= match.meetsAt + DONE_AFTER_MS;
   return isOver ? 'done' : match.state;
 }
 

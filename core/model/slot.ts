@@ -101,4 +101,4 @@ export function isActive({ state }: Slot): boolean {
 }
 
 /** For how long its owner still sees a slot that is over. */
-export const LISTED_AFTER_END = DAY;
+export const LISTED_AFTER_END_MS = DAY;

@@ -39,9 +39,9 @@ export type Preferences = {
 
 export type LocationSource = 'gps' | 'manual';
 
-export type Spot = Position & {
+export type MemberLocation = Position & {
   timeZone: string;
-  /** When the spot was last measured, pinned or confirmed. */
+  /** When the location was last measured, pinned or confirmed. */
   locatedAt: Instant;
 };
 
@@ -71,7 +71,7 @@ export type User = Profile &
     createdAt: Instant;
   };
 
-export function hasSpot(user: User): user is User & Spot {
+export function hasLocation(user: User): user is User & MemberLocation {
   return user.lat !== null;
 }
 
@@ -79,8 +79,8 @@ export function hasProfile({ displayName, team }: Profile): boolean {
   return isVisible(displayName) && isVisible(team);
 }
 
-export function canBeMatched(user: User | undefined): user is User & Spot {
-  return user?.status === 'active' && hasProfile(user) && hasSpot(user);
+export function canBeMatched(user: User | undefined): user is User & MemberLocation {
+  return user?.status === 'active' && hasProfile(user) && hasLocation(user);
 }
 
 export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'createdAt'>): User {

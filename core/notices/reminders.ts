@@ -6,15 +6,15 @@ import { MINUTE } from '@/core/time/durations';
 
 import type { Reminder } from './banner';
 
-const AHEAD = 15 * MINUTE;
+const REMINDER_LEAD_MS = 15 * MINUTE;
 
 function reminderOf(match: Match, reader: Reader): Reminder {
-  const showsAt = match.meetsAt - AHEAD;
+  const showsAt = match.meetsAt - REMINDER_LEAD_MS;
   const plan = compact([describeWhen(match, { ...reader, now: showsAt }), match.venueName]);
   return {
     id: `reminder/${match.id}`,
     title: describeMeal(match, reader.userId),
-    // A closed app hears of no cancellation, so the reminder can't vouch for the plan.
+    // A closed app learns of no cancellation, so the reminder can't promise that the plan still holds.
     body: `${plan.join(' · ')}. Check that the plan still stands before you go.`,
     destination: { screen: 'Chat', matchId: match.id },
     showsAt,

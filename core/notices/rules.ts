@@ -16,12 +16,12 @@ const TOGGLES: Record<MatchEvent, keyof NotificationToggles> = {
   rate: 'ratings',
 };
 
-export function wantsToHear(user: User, event: MatchEvent): boolean {
+export function wantsNotice(user: User, event: MatchEvent): boolean {
   return user.status === 'active' && user.notifications[TOGGLES[event]];
 }
 
-/** Events run late and phones stay closed, so a notice is held against the match as it is now. */
-export function isStillNews(event: MatchEvent, match: Match, now: Instant): boolean {
+/** A notice can arrive late, so it is checked against the match as it is now. */
+export function isStillRelevant(event: MatchEvent, match: Match, now: Instant): boolean {
   switch (event) {
     case 'matched':
     case 'confirmed':

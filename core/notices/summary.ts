@@ -8,9 +8,9 @@ import { countOf } from '@/core/text/countOf';
 import { listWords } from '@/core/text/listWords';
 
 import type { Banner } from './banner';
-import { isStillNews } from './rules';
+import { isStillRelevant } from './rules';
 
-/** A notice, with what its ids stand for. */
+/** A notice, with the documents that its ids point to. */
 export type News =
   | { type: 'matched' | 'confirmed' | 'cancelled' | 'rate'; match: Match }
   | { type: 'message'; match: Match; message: Pick<Message, 'senderId' | 'body'> }
@@ -86,7 +86,7 @@ function bannerOfSeveral(news: News[]): Banner {
 /** One banner for all that arrives together, such as what has waited while the app was closed. */
 export function bannerFor(arrived: News[], reader: Reader): Banner | null {
   const news = arrived.filter(
-    (one) => one.type === 'repeatPaused' || isStillNews(one.type, one.match, reader.now),
+    (one) => one.type === 'repeatPaused' || isStillRelevant(one.type, one.match, reader.now),
   );
   const [first] = news;
   if (!first) return null;

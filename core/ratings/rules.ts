@@ -1,4 +1,4 @@
-import { DONE_AFTER, partnersOf, type Match } from '@/core/model/match';
+import { DONE_AFTER_MS, partnersOf, type Match } from '@/core/model/match';
 import type { Rating } from '@/core/model/rating';
 import { Refusal } from '@/core/refusal';
 import { DAY } from '@/core/time/durations';
@@ -6,7 +6,7 @@ import type { Instant } from '@/core/time/types';
 
 export const LOW_RATINGS_TO_FLAG = 3;
 
-const ASKED_FOR = 7 * DAY;
+const PROMPT_PERIOD_MS = 7 * DAY;
 
 export function isLow(stars: number): boolean {
   return stars === 1 || stars === 2;
@@ -29,7 +29,7 @@ export function whyNotRatable(match: Match, rater: Rater, now: Instant): string 
   if (match.state === 'cancelled' && !canRateCancelled(match, rater)) {
     return 'This match was cancelled, so there is nothing to rate.';
   }
-  const isOver = match.state === 'done' || now >= match.meetsAt + DONE_AFTER;
+  const isOver = match.state === 'done' || now >= match.meetsAt + DONE_AFTER_MS;
   return isOver ? null : 'Rating opens an hour after you meet.';
 }
 
@@ -53,6 +53,6 @@ export function matchesToRate(
   const ratedIds = new Set(ratings.map(({ matchId }) => matchId));
   return matches
     .filter((match) => whyNotRatable(match, rater, now) === null && !ratedIds.has(match.id))
-    .filter(({ meetsAt }) => now - meetsAt < ASKED_FOR)
+    .filter(({ meetsAt }) => now - meetsAt < PROMPT_PERIOD_MS)
     .sort((a, b) => b.meetsAt - a.meetsAt);
 }

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { MINUTE, SECOND } from '@/core/time/durations';
 
 export const CODE_LENGTH = 6;
-export const CODE_LIFETIME = 10 * MINUTE;
+export const CODE_LIFETIME_MS = 10 * MINUTE;
 export const MAX_ATTEMPTS = 5;
-export const RESEND_COOLDOWN = 30 * SECOND;
+export const RESEND_COOLDOWN_MS = 30 * SECOND;
 export const MAX_CODES_AN_HOUR = 5;
 
 const MALFORMED = `Enter the ${CODE_LENGTH} digits from the email.`;

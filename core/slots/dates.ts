@@ -16,10 +16,10 @@ import { daysAfter } from '@/core/time/wallClock';
 
 const DAYS_AHEAD = 14;
 
-/** What the calendar and the clock on the wall say at a member's spot. */
-export type SpotClock = { date: CalendarDate; time: ClockTime };
+/** What the calendar and the clock on the wall say at a member's location. */
+export type LocalClock = { date: CalendarDate; time: ClockTime };
 
-export function clockAtOffset(instant: Instant, utcOffsetMinutes: number): SpotClock {
+export function clockAtOffset(instant: Instant, utcOffsetMinutes: number): LocalClock {
   const shifted = new Date(instant + utcOffsetMinutes * MINUTE).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
 }
@@ -35,7 +35,7 @@ export function weekdayOf(date: CalendarDate): number {
 export function datesAhead(
   weekdays: number[],
   startTime: ClockTime,
-  clock: SpotClock,
+  clock: LocalClock,
 ): CalendarDate[] {
   const firstDay = startTime > clock.time ? 0 : 1;
   return range(firstDay, firstDay + DAYS_AHEAD)

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { LISTED_AFTER_END, type Slot, type SlotEndReason } from '@/core/model/slot';
+import { LISTED_AFTER_END_MS, type Slot, type SlotEndReason } from '@/core/model/slot';
 import type { Instant } from '@/core/time/types';
 
 import { endSlot } from './transitions';
@@ -17,7 +17,7 @@ function expireIfOver(slot: Slot, now: Instant): Slot {
 export function listedSlots(stored: Slot[], now: Instant): Slot[] {
   const listed = stored.filter(
     ({ endReason, endsAt }) =>
-      !UNLISTED_REASONS.includes(endReason) && now < endsAt + LISTED_AFTER_END,
+      !UNLISTED_REASONS.includes(endReason) && now < endsAt + LISTED_AFTER_END_MS,
   );
   return sortBy(listed, ['date', 'startTime']).map((slot) => expireIfOver(slot, now));
 }

@@ -3,27 +3,27 @@
 import { geohashForLocation } from 'geofire-common';
 
 import type { Repeat, Slot } from '@/core/model/slot';
-import type { Spot, User } from '@/core/model/user';
+import type { MemberLocation, User } from '@/core/model/user';
 import type { CalendarDate, Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
 import { dateAt, instantAt, instantsOfWindow, timeAt } from '@/core/time/zones';
 
 import { isAwayOn } from './away';
-import { datesAhead, type SpotClock } from './dates';
+import { datesAhead, type LocalClock } from './dates';
 
 // One time for everybody, so that a day's renewals reach the matcher as one pool.
 const RENEWAL_TIME = '07:00';
 
 type Series = Pick<Repeat, 'id' | 'settings' | 'weekdays' | 'skippedDates'>;
 
-function clockAt({ timeZone }: Spot, now: Instant): SpotClock {
+function clockAt({ timeZone }: MemberLocation, now: Instant): LocalClock {
   return { date: dateAt(now, timeZone), time: timeAt(now, timeZone) };
 }
 
-/** The fields of a slot that follow from its owner's spot and company. */
+/** The fields of a slot that follow from its owner's location and company. */
 export function placement(
   window: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
-  { companyId, lat, lng, timeZone }: User & Spot,
+  { companyId, lat, lng, timeZone }: User & MemberLocation,
 ) {
   return {
     companyId,
@@ -36,7 +36,7 @@ export function placement(
 }
 
 /** The dates on which a series asks for a slot in the next 14 days. */
-function datesOf(series: Series, owner: User & Spot, now: Instant): CalendarDate[] {
+function datesOf(series: Series, owner: User & MemberLocation, now: Instant): CalendarDate[] {
   const { settings, weekdays, skippedDates } = series;
   return datesAhead(weekdays, settings.startTime, clockAt(owner, now)).filter(
     (date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away),
@@ -44,7 +44,7 @@ function datesOf(series: Series, owner: User & Spot, now: Instant): CalendarDate
 }
 
 /** An open slot for each of those dates. */
-export function slotsAhead(series: Series, owner: User & Spot, now: Instant): Slot[] {
+export function slotsAhead(series: Series, owner: User & MemberLocation, now: Instant): Slot[] {
   const { id: seriesId, settings } = series;
   return datesOf(series, owner, now).map((date) => ({
     ...settings,
@@ -63,7 +63,7 @@ export function slotsAhead(series: Series, owner: User & Spot, now: Instant): Sl
   }));
 }
 
-export function nextRenewalAt(spot: Spot, now: Instant): Instant {
-  const { date, time } = clockAt(spot, now);
-  return instantAt(daysAfter(date, time < RENEWAL_TIME ? 0 : 1), RENEWAL_TIME, spot.timeZone);
+export function nextRenewalAt(location: MemberLocation, now: Instant): Instant {
+  const { date, time } = clockAt(location, now);
+  return instantAt(daysAfter(date, time < RENEWAL_TIME ? 0 : 1), RENEWAL_TIME, location.timeZone);
 }

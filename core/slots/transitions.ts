@@ -1,5 +1,5 @@
 import type { Slot, SlotEndReason } from '@/core/model/slot';
-import { canBeMatched, type Spot, type User } from '@/core/model/user';
+import { canBeMatched, type MemberLocation, type User } from '@/core/model/user';
 import type { Instant } from '@/core/time/types';
 
 import { overlapsAny } from './overlap';
@@ -34,7 +34,12 @@ export function markDue(slot: Slot, now: Instant): Slot {
 }
 
 /** Moves an open slot to where its owner is now, with the same times on the clock there. */
-export function relocateSlot(slot: Slot, owner: User & Spot, ownSlots: Slot[], now: Instant): Slot {
+export function relocateSlot(
+  slot: Slot,
+  owner: User & MemberLocation,
+  ownSlots: Slot[],
+  now: Instant,
+): Slot {
   const moved = { ...slot, ...placement(slot, owner) };
   return overlapsAny(moved, ownSlots) ? endSlot(moved, 'overlap') : markDue(moved, now);
 }

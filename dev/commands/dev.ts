@@ -16,7 +16,7 @@ import type { Backend } from '@/functions/src/platform/backend';
 type Options = { app: boolean; lan: boolean };
 
 // Sooner than production's five minutes, as somebody is waiting to see it.
-const SWEEP_EVERY = 30 * SECOND;
+const SWEEP_INTERVAL_MS = 30 * SECOND;
 
 const HOW_TO_SIGN_IN = `
 Backend ready
@@ -33,7 +33,7 @@ const HOW_TO_OPEN = `  In a browser: http://localhost:${ports.expo}
 /** The emulator never fires a schedule. */
 async function keepSweeping(backend: Backend) {
   for (;;) {
-    await delay(SWEEP_EVERY);
+    await delay(SWEEP_INTERVAL_MS);
     await sweep(backend).catch(console.error);
   }
 }
@@ -51,7 +51,7 @@ async function start({ app, lan }: Options) {
     const code = codeIn(mail);
     if (!code) return;
     console.log(`Code for ${mail.to}: ${code}`);
-    // Whoever signs in as a test login speaks for it from then on.
+    // Once somebody signs in as a test login, it no longer answers by itself.
     const login = testLogins.find(({ email }) => email === mail.to);
     if (login) playedIds.delete(login.id);
   });

@@ -19,7 +19,7 @@ import { deliverMessage } from '@/services/repositories/messages';
 
 type Turn = { backend: Backend; phone: Firebase; userId: string; match: Match };
 
-const THINKING_TIME = 1.5 * SECOND;
+const REPLY_DELAY_MS = 1.5 * SECOND;
 const REPLIES = ['Sounds good to me!', 'Looking forward to it.', 'Great. Pick any place you like.'];
 
 async function acceptWhatIsProposed({ backend, phone, userId, match }: Turn) {
@@ -67,7 +67,7 @@ export function playAlong(backend: Backend, playedIds: Set<string>): void {
 
   matchesIn(backend.db).onSnapshot((snapshot) => {
     for (const { doc } of snapshot.docChanges()) {
-      delay(THINKING_TIME)
+      delay(REPLY_DELAY_MS)
         .then(() => takeTurns(doc.id))
         .catch(console.error);
     }

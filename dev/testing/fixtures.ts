@@ -47,7 +47,7 @@ export function aUser(fields: Partial<User> = {}): User {
   };
 }
 
-/** An open lunch for two at the owner's spot, on `MONDAY` from 12:00 to 13:00. */
+/** An open lunch for two at the owner's location, on `MONDAY` from 12:00 to 13:00. */
 export function aSlot(owner: User, fields: Partial<Slot> = {}): Slot {
   const { date = MONDAY, startTime = '12:00', endTime = '13:00' } = fields;
   const lat = owner.lat ?? HELSINKI.lat;

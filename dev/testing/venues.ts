@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Venue } from '@/core/model/venue';
-import { venuesIn, withTerms } from '@/functions/src/venues/venues';
+import { venuesIn } from '@/functions/src/platform/collections';
+import { withTerms } from '@/functions/src/venues/venues';
 
 import { HELSINKI } from './fixtures';
 import { storeAll } from './records';

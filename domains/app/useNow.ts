@@ -6,7 +6,7 @@ import type { Instant } from '@/core/time/types';
 import { useOnReturn } from './appState';
 import { useServices } from './services';
 
-/** The time, read again at each interval and on return from the background, where timers rest. */
+/** The time, read again at each interval and on return from the background, where timers stop. */
 export function useNow(interval = 15 * SECOND): Instant {
   const { now } = useServices();
   const [instant, setInstant] = useState(now);

@@ -8,7 +8,7 @@ import type { StoredValue } from '@/storage/storedValue';
 const MAX_UNSENT = 250;
 
 /** How long a sent message waits for its chat to be opened online again. */
-const KEEP_SENT_FOR = 14 * DAY;
+const SENT_RETENTION_MS = 14 * DAY;
 
 export function countUnsent(entries: OutboxEntry[]): number {
   return entries.filter(({ status }) => status !== 'sent').length;
@@ -30,7 +30,7 @@ export function createOutbox(stored: StoredValue<OutboxEntry[]>) {
           const reason = `${MAX_UNSENT} messages are still unsent. Connect to send those first.`;
           throw new Refusal('resource-exhausted', reason);
         }
-        const longAgo = message.writtenAt - KEEP_SENT_FOR;
+        const longAgo = message.writtenAt - SENT_RETENTION_MS;
         const kept = entries.filter(
           ({ status, writtenAt }) => status !== 'sent' || writtenAt > longAgo,
         );

@@ -8,7 +8,7 @@ type Transport = {
   onError: (error: unknown) => void;
 };
 
-const RETRY_AFTER = 5 * SECOND;
+const RETRY_DELAY_MS = 5 * SECOND;
 
 /** Sends what waits in the outbox, one message at a time, so that none overtakes another. */
 export function createOutboxSender(outbox: Outbox, { deliver, onError }: Transport) {
@@ -29,7 +29,7 @@ export function createOutboxSender(outbox: Outbox, { deliver, onError }: Transpo
       }
     } catch (error) {
       onError(error);
-      retryTimer = setTimeout(() => void flush(), RETRY_AFTER);
+      retryTimer = setTimeout(() => void flush(), RETRY_DELAY_MS);
     } finally {
       isBusy = false;
     }

@@ -13,7 +13,7 @@ import type { Pages } from '@/services/repositories/pages';
 
 import { useOutbox } from './useOutbox';
 
-/** The outbox lets go of a sent message only when the chat has it, so its bubble never blinks. */
+/** The outbox drops a sent message only when the chat has it, so its bubble never blinks. */
 function useMessagePages(matchId: string): Pages<Message> {
   const { outbox } = useOutbox();
   const { latest, readAfter } = messagePages(useServices().firebase, matchId);

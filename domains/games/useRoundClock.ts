@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 
-import { ROUND_LENGTH } from '@/core/games/balance';
+import { ROUND_LENGTH_MS } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
 import { SECOND } from '@/core/time/durations';
 import { useIsOnline } from '@/domains/app/connection';
@@ -9,7 +9,7 @@ import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';
 import { call } from '@/services/firebase/requests';
 
-const ASK_AGAIN_AFTER = 3 * SECOND;
+const RETRY_DELAY_MS = 3 * SECOND;
 
 /**
  * The time left in an open round. It asks the server, as the phone's clock can be wrong, and asks
@@ -24,9 +24,9 @@ export function useRoundClock({ id: roundId, matchId, closesAt }: BalanceRound):
       return { timeLeft, endsAt: now() + timeLeft };
     },
     refetchInterval: ({ state }) =>
-      state.data?.timeLeft && !state.error ? state.data.timeLeft : ASK_AGAIN_AFTER,
+      state.data?.timeLeft && !state.error ? state.data.timeLeft : RETRY_DELAY_MS,
     enabled: useIsOnline(),
   });
 
-  return clamp((data?.endsAt ?? closesAt) - useNow(SECOND), 0, ROUND_LENGTH);
+  return clamp((data?.endsAt ?? closesAt) - useNow(SECOND), 0, ROUND_LENGTH_MS);
 }

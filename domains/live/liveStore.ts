@@ -19,13 +19,13 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
     const fail = () => store.setState({ hasFailed: true });
     const timer = setTimeout(fail, LOAD_TIMEOUT_MS);
     const releaseCache = cache.hold();
-    let hasHeardFromServer = false;
+    let hasServerData = false;
     let saved: Data | undefined;
 
     function onData(snapshot: Snapshot<Data>) {
-      hasHeardFromServer ||= snapshot.isCurrent;
+      hasServerData ||= snapshot.isCurrent;
       // Until then an empty snapshot means "offline", and must not wipe what the phone has saved.
-      if (!hasHeardFromServer) return;
+      if (!hasServerData) return;
       clearTimeout(timer);
       // What has not changed keeps its identity, so its rows don't render again.
       const data = replaceEqualDeep(store.getState().data, feed.upgrade(snapshot.data));

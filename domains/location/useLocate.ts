@@ -6,13 +6,13 @@ import { useOnReturn } from '@/domains/app/appState';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 
-import { useSpotTracker } from './useSpotTracker';
+import { useLocationTracker } from './useLocationTracker';
 
 type Outcomes = { onFound: (position: Position) => void; onMiss: (miss: Miss) => void };
 
 /** Finds the phone at the member's request, asking for permission where it has to. */
 export function useLocate({ onFound, onMiss }: Outcomes) {
-  return useAction(useSpotTracker().locate, {
+  return useAction(useLocationTracker().locate, {
     onDone: (located) => ('problem' in located ? onMiss(located) : onFound(located.position)),
   });
 }

@@ -4,13 +4,13 @@ import type { LocationProblem } from '@/core/location/fix';
 import type { LocationSource } from '@/core/model/user';
 
 import { useLocate } from './useLocate';
-import { useSaveSpot, useSpot } from './useSpot';
+import { useSaveLocation, useOwnLocation } from './useOwnLocation';
 
-/** Pins the spot where it is, or lets it follow the phone once the phone has a good fix. */
+/** Pins the location where it is, or lets it follow the phone once the phone has a good fix. */
 export function useSourceSwitch() {
-  const spot = useSpot();
+  const location = useOwnLocation();
   const [problem, setProblem] = useState<LocationProblem>();
-  const save = useSaveSpot();
+  const save = useSaveLocation();
   const locate = useLocate({
     onFound: (position) => save.run({ position, source: 'gps' }),
     onMiss: (miss) => setProblem(miss.problem),
@@ -21,7 +21,7 @@ export function useSourceSwitch() {
     if (isPending) return;
     setProblem(undefined);
     if (source === 'gps') locate.run();
-    else save.run({ position: spot.position, source });
+    else save.run({ position: location.position, source });
   }
 
   return { switchTo, isPending, problem };

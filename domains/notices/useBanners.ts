@@ -13,7 +13,7 @@ import { useDestinations } from './useDestinations';
 import { useReader } from './useReader';
 
 /** Notices that follow each other this closely make one banner. */
-const GATHERING_MS = 800;
+const DEBOUNCE_MS = 800;
 
 async function loadNews(firebase: Firebase, payload: PushPayload): Promise<News | undefined> {
   if (payload.type === 'repeatPaused') return payload;
@@ -46,7 +46,7 @@ export function useBanners(isAllowed: boolean): void {
       if (banner && isListening) await notifier.show(banner);
     }
 
-    const showSoon = debounce(() => void showGathered().catch(reportUnlessDenied), GATHERING_MS);
+    const showSoon = debounce(() => void showGathered().catch(reportUnlessDenied), DEBOUNCE_MS);
     const stop = push.onMessage((payload) => {
       if (isInSight(payload)) return;
       gathered.push(payload);

@@ -15,7 +15,7 @@ import { useReminders } from './useReminders';
 function useSavedToken(token: string | null | undefined) {
   const { firebase } = useServices();
   const member = useMember();
-  // Only a change on this phone saves it, or a member's two phones would take turns for ever.
+  // Only a change on this phone saves it, or two phones would overwrite each other's token for ever.
   const save = useEffectEvent((pushToken: string | null) => {
     if (pushToken === member.pushToken) return;
     savePushToken(firebase, member.id, pushToken).catch(reportUnlessDenied);
@@ -35,7 +35,7 @@ function useTaps() {
 export function useNotices(): void {
   const { data: matches } = useMatches();
   const { data: slots } = useSlots();
-  // The phone asks once there is something to hear about, when the reason is plain.
+  // The phone asks once there is something to notify of, so that the reason is clear.
   const token = usePushToken(Boolean(slots?.length || matches?.length));
 
   useSavedToken(token);

@@ -10,7 +10,7 @@ import { useMember } from '@/domains/session/member';
 
 import { useReader } from './useReader';
 
-/** Keeps the phone's reminders equal to the confirmed plans. Unknown matches leave them be. */
+/** Keeps the phone's reminders equal to the confirmed plans. It changes nothing until the matches have loaded. */
 export function useReminders(matches: Match[] | undefined, token: string | null | undefined) {
   const { notifier } = useServices();
   const isWanted = useMember().notifications.reminders;

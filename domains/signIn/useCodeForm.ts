@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { Refusal } from '@/core/refusal';
-import { CODE_LENGTH, digitsOf, RESEND_COOLDOWN } from '@/core/signIn/code';
+import { CODE_LENGTH, digitsOf, RESEND_COOLDOWN_MS } from '@/core/signIn/code';
 import { SECOND } from '@/core/time/durations';
 import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';
@@ -18,7 +18,7 @@ export function useCodeForm(email: string) {
   const [{ code, error }, setEntry] = useState<{ code: string; error?: string }>({ code: '' });
   const showRefusal = ({ message }: Refusal) => setEntry({ code: '', error: message });
 
-  // A code works once, so a retry goes on with the token that it has already earned.
+  // A code works once, so a retry goes on with the token that the first try got.
   const token = useRef<string>(null);
   const verify = useAction(
     async (code: string) => {
@@ -52,6 +52,6 @@ export function useCodeForm(email: string) {
     isPending: verify.isPending,
     resend: () => resend.run({ email }),
     isResending: resend.isPending,
-    secondsToResend: Math.max(0, Math.ceil((sentAt + RESEND_COOLDOWN - now) / SECOND)),
+    secondsToResend: Math.max(0, Math.ceil((sentAt + RESEND_COOLDOWN_MS - now) / SECOND)),
   };
 }

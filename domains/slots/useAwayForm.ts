@@ -11,7 +11,7 @@ import { useCall } from '@/domains/feedback/useCall';
 import { useMatches } from '@/domains/matches/useMatches';
 
 import { useSlots } from './useSlots';
-import { useSpotClock } from './useSpotClock';
+import { useLocalClock } from './useLocalClock';
 import { useAway } from './useAvailability';
 
 export function useAwayForm(onSaved: () => void) {
@@ -30,7 +30,7 @@ export function useAwayForm(onSaved: () => void) {
   });
 
   return {
-    today: useSpotClock(now).date,
+    today: useLocalClock(now).date,
     away,
     pick: (date: CalendarDate) => setAway(withDayPicked(away, date)),
     hasChanges: !isEqual(away, saved),

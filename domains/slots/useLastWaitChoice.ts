@@ -14,7 +14,7 @@ const useChoiceStore = perAccount(({ storage }) => {
   return store;
 });
 
-/** How "Wait for someone new" stood when the member last posted. */
+/** The value of "Wait for someone new" when the member last posted. */
 export function useLastWaitChoice() {
   const store = useChoiceStore();
   return { waitsForNew: useStore(store), remember: store.setState };

@@ -14,7 +14,7 @@ import { useCall } from '@/domains/feedback/useCall';
 import { useMember } from '@/domains/session/member';
 
 import { useLastWaitChoice } from './useLastWaitChoice';
-import { useSpotClock } from './useSpotClock';
+import { useLocalClock } from './useLocalClock';
 
 type Draft = SlotSettings & { weekdays: number[]; repeats: boolean };
 
@@ -22,7 +22,7 @@ type Draft = SlotSettings & { weekdays: number[]; repeats: boolean };
 export function usePostForm(original: Slot | null, onPosted: () => void) {
   const { newId } = useServices();
   const member = useMember();
-  const clock = useSpotClock(useNow());
+  const clock = useLocalClock(useNow());
   const lastChoice = useLastWaitChoice();
   const [changes, setChanges] = useState<Partial<Draft>>({});
   const [seriesId, setSeriesId] = useState(newId);
@@ -57,7 +57,7 @@ export function usePostForm(original: Slot | null, onPosted: () => void) {
     ),
     change: (change: Partial<Draft>) => {
       setChanges((earlier) => ({ ...earlier, ...change }));
-      // Only the very same draft is a retry. Under the old id, a changed one could pass for saved.
+      // Only the very same draft is a retry. Under the old id, a changed one could be reported as saved.
       setSeriesId(newId());
     },
     hasChanges: !isEqual(draft, initial),

@@ -14,7 +14,7 @@ export function RemoveDialog({ member, onClose }: Props) {
   return (
     <Dialog
       title={`Remove ${nameOf(member)}?`}
-      message={`${member.email} will be locked out at once. Their slots and matches end, and their spot and photo are erased. You can restore their access later.`}
+      message={`${member.email} will be locked out at once. Their slots and matches end, and their location and photo are erased. You can restore their access later.`}
       confirm={{ label: 'Remove', onPress: () => remove.run(member.id), pending: remove.isPending }}
       destructive
       closeLabel="Keep them"
@@ -32,7 +32,7 @@ export function RestoreDialog({ member, onClose }: Props) {
   return (
     <Dialog
       title={`Restore ${nameOf(member)}?`}
-      message={`${member.email} will be able to sign in again, pick a spot and post new slots.`}
+      message={`${member.email} will be able to sign in again, pick a location and post new slots.`}
       confirm={{
         label: 'Restore',
         onPress: () => restore.run(member.id),

@@ -36,7 +36,7 @@ export function OfficeCard({ office, onEdit }: { office: Office; onEdit: () => v
       {isAsking && (
         <Dialog
           title={`Delete ${office.name}?`}
-          message="Members who picked it keep their spot."
+          message="Members who picked it keep their location."
           confirm={{
             label: 'Delete office',
             onPress: () => deletion.run({ officeId: office.id }),

@@ -21,7 +21,7 @@ export function OfficesScreen({ navigation }: ScreenProps<'Offices'>) {
               <Heading
                 eyebrow={company.name}
                 title="Where you work"
-                message="One tap makes an office a member’s spot."
+                message="One tap makes an office a member’s location."
               />
               <Column gap="md">
                 {company.offices.map((office) => (
@@ -33,7 +33,7 @@ export function OfficesScreen({ navigation }: ScreenProps<'Offices'>) {
             <EmptyState
               icon="business"
               title="No offices yet"
-              message="Add them once, and members pick theirs as their spot in one tap."
+              message="Add them once, and members pick theirs as their location in one tap."
             />
           )
         }

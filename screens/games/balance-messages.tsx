@@ -52,7 +52,7 @@ function OpenRoundCard({ round }: { round: BalanceRound }) {
   );
 }
 
-/** It folds to one line when the round closes, as the split then has a message of its own. */
+/** It collapses to one line when the round closes, as the split then has a message of its own. */
 export function QuestionMessage({
   match,
   message,

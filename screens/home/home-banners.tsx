@@ -7,7 +7,7 @@ import { useIsOnline } from '@/domains/app/connection';
 import { useRepeatChange } from '@/domains/slots/useRepeatChange';
 import { useRepeats } from '@/domains/slots/useSlots';
 import { useAway, useBanNotice } from '@/domains/slots/useAvailability';
-import { SpotBanners } from '@/screens/location/spot-banners';
+import { LocationBanners } from '@/screens/location/location-banners';
 
 function PausedBanner({ repeat }: { repeat: Repeat }) {
   const resume = useRepeatChange(repeat, 'resume');
@@ -32,7 +32,7 @@ export function HomeBanners() {
       {!isOnline && (
         <Banner tone="muted" icon="cloud-offline" message="Offline. This may be out of date." />
       )}
-      <SpotBanners />
+      <LocationBanners />
       {banNotice && <Banner tone="danger" icon="pause-circle" message={banNotice} />}
       {away && (
         <Banner

@@ -9,14 +9,14 @@ import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import type { Position } from '@/core/geo/position';
 import { usePlaceName } from '@/domains/location/places';
-import { useSaveSpot } from '@/domains/location/useSpot';
+import { useSaveLocation } from '@/domains/location/useOwnLocation';
 import { SetupBar } from '@/screens/session/setup-bar';
 
-/** People often sign up at home, so the first fix becomes the spot only when they say so. */
+/** People often sign up at home, so the first fix becomes the location only when they say so. */
 export function FirstFix({ position }: { position: Position }) {
   const navigation = useNavigation();
   const { title, area } = usePlaceName(position);
-  const save = useSaveSpot();
+  const save = useSaveLocation();
   const pin = () => save.run({ position, source: 'manual' });
 
   return (
@@ -25,7 +25,7 @@ export function FirstFix({ position }: { position: Position }) {
       footer={<Button label="Yes, pin it here" pending={save.isPending} onPress={pin} />}
     >
       <SetupBar step={2} />
-      <Heading eyebrow="Your spot" title="Is this where you work?" />
+      <Heading eyebrow="Your location" title="Is this where you work?" />
       <Card>
         <PlaceMap position={position} height={200} />
         <PlaceSummary title={title} detail={area} />
@@ -33,9 +33,9 @@ export function FirstFix({ position }: { position: Position }) {
       <RowGroup>
         <LinkRow
           icon="map"
-          label="Pick another spot"
+          label="Pick another location"
           detail="If you aren’t at work right now."
-          onPress={() => navigation.navigate('SpotPicker', { start: position })}
+          onPress={() => navigation.navigate('LocationPicker', { start: position })}
         />
         <LinkRow
           icon="navigate"

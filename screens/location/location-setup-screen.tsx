@@ -20,7 +20,7 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
   const locate = useLocate({
     onFound: setFirstFix,
     onMiss({ problem, near }) {
-      if (navigation.isFocused()) navigation.navigate('SpotPicker', { problem, start: near });
+      if (navigation.isFocused()) navigation.navigate('LocationPicker', { problem, start: near });
     },
   });
 
@@ -35,10 +35,10 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
         onPress={locate.run}
       />
       <Button
-        label="Pick a spot on the map"
+        label="Pick a location on the map"
         variant="plain"
         compact
-        onPress={() => navigation.navigate('SpotPicker')}
+        onPress={() => navigation.navigate('LocationPicker')}
       />
     </>
   );
@@ -47,7 +47,7 @@ export function LocationSetupScreen({ navigation }: ScreenProps<'LocationSetup'>
     <Screen edges={['top', 'bottom']} footer={footer}>
       <SetupBar step={2} />
       <Heading
-        eyebrow="Your spot"
+        eyebrow="Your location"
         title="Where do you work?"
         message="Your location is used only to match you with people inside your radius."
       />

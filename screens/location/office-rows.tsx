@@ -3,12 +3,12 @@ import { Pill } from '@/components/ui/pill';
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import type { Office } from '@/core/model/company';
-import { useSaveSpot } from '@/domains/location/useSpot';
+import { useSaveLocation } from '@/domains/location/useOwnLocation';
 import { useMember } from '@/domains/session/member';
 
 function OfficeRow({ office }: { office: Office }) {
   const { lat, lng, locationSource } = useMember();
-  const save = useSaveSpot();
+  const save = useSaveLocation();
   const isPinned = locationSource === 'manual' && lat === office.lat && lng === office.lng;
 
   return (

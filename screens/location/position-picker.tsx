@@ -28,7 +28,7 @@ type Props = {
   confirmLabel: string;
   pending?: boolean;
   onPick: (position: Position) => void;
-  /** Stands above the button, such as a field for the place's name. */
+  /** Shown above the button, such as a field for the place's name. */
   children?: ReactNode;
 };
 

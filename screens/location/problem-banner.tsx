@@ -11,7 +11,7 @@ type Props = {
   onBackFromSettings?: () => void;
 };
 
-/** Says why the phone wasn't found, with a way to its settings where the cure lies there. */
+/** Says why the phone wasn't found, with a way to its settings if the problem can be fixed there. */
 export function ProblemBanner({ problem, advice, actions, onBackFromSettings }: Props) {
   const settings = useLocationSettings(onBackFromSettings);
   const openSettings = { label: 'Open settings', onPress: () => settings.run(problem) };

@@ -22,7 +22,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
   const rater = useRater();
   const now = useNow();
 
-  // In an effect, so that the form's leave guard has let go by then.
+  // In an effect, so that the form's leave guard is off by then.
   useEffect(() => {
     if (form.isSaved && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Home' });
   }, [form.isSaved, navigation]);

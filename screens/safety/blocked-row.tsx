@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { PersonRow } from '@/components/settings/person-row';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { BLOCK_SETTLES_AFTER, type Block } from '@/core/model/block';
+import { BLOCK_SETTLES_AFTER_MS, type Block } from '@/core/model/block';
 import { personIn } from '@/core/model/match';
 import { useNow } from '@/domains/app/useNow';
 import { useMatch } from '@/domains/matches/useMatches';
@@ -18,7 +18,7 @@ export function BlockedRow({ block: { blockedId, matchId, createdAt } }: { block
   const person = match
     ? personIn(match, blockedId)
     : { id: blockedId, displayName: 'A member', photoUrl: null };
-  const isSettled = useNow() >= createdAt + BLOCK_SETTLES_AFTER;
+  const isSettled = useNow() >= createdAt + BLOCK_SETTLES_AFTER_MS;
   const [isAsking, setAsking] = useState(false);
   const unblock = useUnblock(person);
 

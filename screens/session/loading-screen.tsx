@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { useStoredUser } from '@/domains/session/member';
 import { useSignOut } from '@/domains/session/useSignOut';
 
-/** Shown between signing in and the first word on who the member is. */
+/** Shown after signing in, until the member's document has loaded. */
 export function LoadingScreen() {
   const user = useStoredUser();
   const signOut = useSignOut();

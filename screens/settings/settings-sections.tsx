@@ -9,7 +9,7 @@ import { useMember } from '@/domains/session/member';
 import { chooseAppearance, useAppearance } from '@/domains/settings/appearance';
 import { useSavePreferences } from '@/domains/settings/useSavePreferences';
 import { useSupport } from '@/domains/settings/useSupport';
-import { SpotRow } from '@/screens/location/spot-row';
+import { LocationRow } from '@/screens/location/location-row';
 
 const APPEARANCES = [
   { value: 'auto', label: 'System', icon: 'phone-portrait-outline' },
@@ -24,7 +24,7 @@ export function PreferencesSection() {
   return (
     <Section title="Preferences">
       <RowGroup>
-        <SpotRow />
+        <LocationRow />
         <LinkRow
           icon="options"
           tone="coffee"

@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/heading';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { useSpot } from '@/domains/location/useSpot';
+import { useOwnLocation } from '@/domains/location/useOwnLocation';
 import { useMember } from '@/domains/session/member';
 import { useSavePreferences } from '@/domains/settings/useSavePreferences';
 import { LeaveGuard, useLeaveSaved } from '@/navigation/leave-guard';
 
 export function SlotDefaultsScreen() {
   const member = useMember();
-  const { position } = useSpot();
+  const { position } = useOwnLocation();
   const [defaultRadiusM, setRadiusM] = useState(member.defaultRadiusM);
   const [defaultTarget, setTarget] = useState(member.defaultTarget);
   const save = useSavePreferences(useLeaveSaved());

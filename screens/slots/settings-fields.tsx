@@ -9,18 +9,18 @@ import { WindowField } from '@/components/slots/window-field';
 import { RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { isActive } from '@/core/model/slot';
-import { useSpot } from '@/domains/location/useSpot';
+import { useOwnLocation } from '@/domains/location/useOwnLocation';
 import type { SlotForm } from '@/domains/slots/useEditForm';
 import { useSlots } from '@/domains/slots/useSlots';
 import { LeaveGuard } from '@/navigation/leave-guard';
-import { SpotRow } from '@/screens/location/spot-row';
+import { LocationRow } from '@/screens/location/location-row';
 
 type Props = { form: SlotForm; repeatSwitch?: ReactNode };
 
 /** All that the editor has from the time down, for new slots and for an edit. */
 export function SettingsFields({ form, repeatSwitch }: Props) {
   const { settings, change, clashes } = form;
-  const { position } = useSpot();
+  const { position } = useOwnLocation();
   const slots = useSlots().data ?? [];
 
   return (
@@ -37,7 +37,7 @@ export function SettingsFields({ form, repeatSwitch }: Props) {
         />
       </Section>
       <RowGroup>
-        <SpotRow />
+        <LocationRow />
       </RowGroup>
       <Section title="Match with">
         <TargetControl target={settings.target} onChange={(target) => change({ target })} />

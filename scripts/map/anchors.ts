@@ -9,7 +9,7 @@ import { positionAt, type Line } from './feature';
 import { endsOf, joinLines } from './lines';
 import type { Site, Street } from './survey';
 
-/** A spot where a name may be written. The point and the room are in units of the world. */
+/** A point where a name may be written. The point and the room are in units of the world. */
 export type Anchor = Point & { text: string; kind: LabelKind; angle: number; room: number };
 
 type Run = [Point, Point];

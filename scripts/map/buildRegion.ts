@@ -27,7 +27,7 @@ function isNamelessVenue({ geometry, properties: tags }: OsmFeature): boolean {
   return isVenue && geometry.type !== 'LineString' && !namesOf(tags).name;
 }
 
-/** Lets go of each needless feature as it comes, so that memory follows the region, not the file. */
+/** Drops each needless feature as it comes, so that memory follows the region, not the file. */
 async function sift(features: Features, bounds: Bounds | undefined) {
   const kept: OsmFeature[] = [];
   const buildings: Bounds[] = [];

@@ -16,7 +16,7 @@ function isSame(a: Site, b: Site): boolean {
   );
 }
 
-function mergeNamesakes(namesakes: Site[]): Site[] {
+function mergeSameNames(namesakes: Site[]): Site[] {
   const kept: Site[] = [];
   for (const site of namesakes) {
     const twin = kept.find((other) => isSame(site, other));
@@ -34,5 +34,5 @@ function mergeNamesakes(namesakes: Site[]): Site[] {
 /** A place is often mapped twice, as a point and as its building. What either knows is kept. */
 export function mergeDuplicates(sites: Site[]): Site[] {
   const byName = groupBy(sites, ({ kind, name }) => `${kind} ${nameKey(name)}`);
-  return Object.values(byName).flatMap(mergeNamesakes);
+  return Object.values(byName).flatMap(mergeSameNames);
 }

@@ -1,8 +1,9 @@
 import { differenceBy, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { venuesIn } from '@/functions/src/platform/collections';
 import { writeInBatches } from '@/functions/src/platform/writeInBatches';
-import { venuesIn, withTerms } from '@/functions/src/venues/venues';
+import { withTerms } from '@/functions/src/venues/venues';
 
 import { MAPS_FOLDER, readVenues } from './regionFiles';
 

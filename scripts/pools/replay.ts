@@ -4,7 +4,7 @@ import type { Pool } from '@/core/matching/pool';
 import type { PoolFile } from './poolFile';
 
 /** The time of a replay, at which every slot is still ahead. */
-export const LONG_AGO = 0;
+export const REPLAY_TIME = 0;
 
 /** A file names no time zone, so all its times are read in one. */
 export function toPool({ users, slots, blocks, recentlyMet }: PoolFile): Pool {
@@ -33,7 +33,7 @@ export function toPool({ users, slots, blocks, recentlyMet }: PoolFile): Pool {
 /** Runs the production matcher on a pool file, and times it. */
 export function replay(file: PoolFile): { groups: string[][]; ms: number } {
   const start = performance.now();
-  const groups = planGroups(toPool(file), LONG_AGO).map((group) =>
+  const groups = planGroups(toPool(file), REPLAY_TIME).map((group) =>
     group.map(({ slot }) => slot.id),
   );
   return { groups, ms: performance.now() - start };

@@ -34,7 +34,7 @@ function readBlock(snapshot: QueryDocumentSnapshot): Block {
   return { ...block, createdAt: block.createdAt.toMillis() };
 }
 
-/** The rules refuse to make or lift a block twice, so a refused retry looks at how things stand. */
+/** The rules refuse to make or lift a block twice, so a refused retry checks what is stored. */
 async function isStored(db: Firestore, { blockerId, blockedId }: Pair): Promise<boolean> {
   const ofPair = query(blocksBy(db, blockerId), where('blockedId', '==', blockedId));
   return !(await getDocsFromServer(ofPair)).empty;

@@ -1,6 +1,6 @@
 import { collection, query, where } from 'firebase/firestore';
 
-import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
+import { LISTED_AFTER_END_MS, type Repeat, type Slot } from '@/core/model/slot';
 import { upgradeSlot } from '@/core/model/upgrade';
 import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
@@ -8,7 +8,7 @@ import { queryFeed } from '@/services/firebase/feeds';
 
 export function slotsFeed({ db }: Firebase, userId: string, now: Instant) {
   const own = where('userId', '==', userId);
-  const current = where('endsAt', '>', now - LISTED_AFTER_END);
+  const current = where('endsAt', '>', now - LISTED_AFTER_END_MS);
   return queryFeed<Slot>('slots', query(collection(db, 'slots'), own, current), {
     upgrade: upgradeSlot,
   });

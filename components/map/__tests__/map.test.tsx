@@ -104,7 +104,7 @@ describe('the movable map', () => {
     jest.clearAllMocks();
   });
 
-  test('reports the spot under the pin once a drag ends', async () => {
+  test('reports the location under the pin once a drag ends', async () => {
     const letGo = await dragDown(100);
     expect(onCenterChange).not.toHaveBeenCalled();
 
@@ -150,7 +150,7 @@ describe('the movable map', () => {
     expect(onCenterChange).not.toHaveBeenCalled();
   });
 
-  test('keeps its zoom when the parent hands the reported spot back', async () => {
+  test('keeps its zoom when the parent hands the reported location back', async () => {
     await fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
     await comeToRest();
     const letGo = await dragDown(100);

@@ -10,8 +10,8 @@ test.each([
   expect(describeAge({ source, locatedAt: MONDAY_MORNING }, MONDAY_MORNING + age)).toBe(words);
 });
 
-test('gives no age to a spot that is ahead of the phone’s clock', () => {
-  const spot = { source: 'gps', locatedAt: MONDAY_MORNING + 5 * MINUTE };
+test('gives no age to a location that is ahead of the phone’s clock', () => {
+  const location = { source: 'gps', locatedAt: MONDAY_MORNING + 5 * MINUTE };
 
-  expect(describeAge(spot, MONDAY_MORNING)).toBe('Updated just now');
+  expect(describeAge(location, MONDAY_MORNING)).toBe('Updated just now');
 });

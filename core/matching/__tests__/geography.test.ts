@@ -68,7 +68,7 @@ test('exactly one query reads a slot on the edge of the radius, anywhere on Eart
   });
 });
 
-test('more dates at one spot take no more queries', () => {
+test('more dates at one location take no more queries', () => {
   const dates = ['2027-01-11', '2027-01-18'];
 
   expect(searchAreas(dates.map((date) => ({ ...slot, date })))).toEqual(

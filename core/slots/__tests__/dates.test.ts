@@ -11,9 +11,9 @@ import { LOS_ANGELES, LUNCH, SEOUL } from '@/dev/testing/slots';
 
 const iso = (instant) => new Date(instant).toISOString().replace(':00.000', '');
 
-function slotsFor(spot, now, weekdays, settings = {}) {
+function slotsFor(location, now, weekdays, settings = {}) {
   const series = { id: 'series', settings: { ...LUNCH, ...settings }, weekdays, skippedDates: [] };
-  return slotsAhead(series, aUser(spot), new Date(now).getTime());
+  return slotsAhead(series, aUser(location), new Date(now).getTime());
 }
 
 const datesAndStarts = (slots) => slots.map(({ date, startsAt }) => [date, iso(startsAt)]);

@@ -15,7 +15,7 @@ export const settingUpLocation: Scene = async ({ page, stage, signIn, tap, type,
   await tap('Use my location');
   await see('Is this where you work?');
   await snap('location-first-fix');
-  await tap('Pick another spot');
+  await tap('Pick another location');
   await snap('location-picker');
   await page.mouse.move(100, 560);
   await page.mouse.down();
@@ -55,18 +55,18 @@ export const movingWithThePhone: Scene = async ({ stage, signIn, tap, see, snap 
   await stage.addCompany({ offices: OFFICES });
   const yesterday = { ...metresNorth(4200), locatedAt: Date.now() - DAY };
   await signIn(await stage.addMember({ ...yesterday, locationSource: 'gps' }));
-  await see('Pin earlier spot');
+  await see('Pin earlier location');
   await snap('location-moved');
   await tap('Settings');
-  await tap('Your spot');
+  await tap('Your location');
   await see('Follow my phone');
-  await snap('location-spot');
+  await snap('location-location');
   await tap('Pin Headquarters');
   await see('Confirmed just now');
-  await snap('location-spot-pinned');
+  await snap('location-location-pinned');
 };
 
-export const confirmingAnOldSpot: Scene = async ({ stage, signIn, see, snap }) => {
+export const confirmingAnOldLocation: Scene = async ({ stage, signIn, see, snap }) => {
   await signIn(await stage.addMember({ locatedAt: Date.now() - 9 * DAY }));
   await see('Yes, still here');
   await snap('location-stale');

@@ -106,7 +106,7 @@ test('a sheet that was open does not cover the chat that a tap opens', async () 
 
 test('a tap on a summary asks about a changed form, also one beneath another screen', async () => {
   await open();
-  await tapEach('New slot', 'Monday', /Your spot/);
+  await tapEach('New slot', 'Monday', /Your location/);
 
   await act(() => notifier.tap({ screen: 'Matches' }));
 

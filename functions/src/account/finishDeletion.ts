@@ -16,7 +16,7 @@ import { endingsIn } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';
 
 import { deletionsIn } from './deletions';
-import { REMEMBERED_FOR } from './formerMembers';
+import { FORMER_MEMBER_RETENTION_MS } from './formerMembers';
 import { leaveChats } from './leaveChats';
 
 async function eraseOwnRecords(db: Firestore, userId: string) {
@@ -69,7 +69,7 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
         bannedUntil: user.bannedUntil,
       },
       successorId: null,
-      reviewAt: now() + REMEMBERED_FOR,
+      reviewAt: now() + FORMER_MEMBER_RETENTION_MS,
     });
     tx.delete(usersIn(db).doc(userId));
     tx.delete(directoryIn(db).doc(userId));

@@ -14,7 +14,7 @@ import { blocksOn, moveBlock } from '@/functions/src/safety/blocks';
 import { reportsIn } from '@/functions/src/safety/reports';
 
 /** As long as a cancellation counts, which is also time enough for a late block or report. */
-export const REMEMBERED_FOR = BAN.withinDays * DAY;
+export const FORMER_MEMBER_RETENTION_MS = BAN.withinDays * DAY;
 
 const REVIEWS_A_SWEEP = 100;
 
@@ -54,7 +54,7 @@ export async function forgetFormerMembers({ db, now }: Backend): Promise<void> {
   const due = await formerMembersIn(db).where('reviewAt', '<=', now()).limit(REVIEWS_A_SWEEP).get();
   await attemptEach(due.docs, async (doc) => {
     if (await isStillNeeded(db, doc.data()))
-      await doc.ref.update({ reviewAt: now() + REMEMBERED_FOR });
+      await doc.ref.update({ reviewAt: now() + FORMER_MEMBER_RETENTION_MS });
     else await doc.ref.delete();
   });
 }

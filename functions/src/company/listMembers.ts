@@ -15,7 +15,7 @@ const PAGE_SIZE = 40;
 const LIMIT = {
   name: 'listMembers',
   uses: 1000,
-  per: HOUR,
+  windowMs: HOUR,
   message: 'That was too many searches. Try again in an hour.',
 };
 

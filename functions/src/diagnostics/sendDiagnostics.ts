@@ -11,8 +11,13 @@ import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 import { errorReportsIn, usageIn } from './collections';
 
-const LIMIT = { name: 'sendDiagnostics', uses: 30, per: HOUR, message: 'Try again in an hour.' };
-const KEPT_FOR = 90 * DAY;
+const LIMIT = {
+  name: 'sendDiagnostics',
+  uses: 30,
+  windowMs: HOUR,
+  message: 'Try again in an hour.',
+};
+const RETENTION_MS = 90 * DAY;
 
 // A day's counts are spread out, as one document takes only about a write a second.
 const SHARDS = 20;
@@ -26,7 +31,7 @@ export const sendDiagnostics = memberCall(
     const { db, now } = backend;
     const date = dateAt(now(), 'UTC');
     // Only the day is stored, as an exact time could be traced to whoever was active then.
-    const today = { date, ...expiringAt(Date.parse(date) + KEPT_FOR) };
+    const today = { date, ...expiringAt(Date.parse(date) + RETENTION_MS) };
     const batch = db.batch();
 
     // Merging an empty map would replace the stored one.

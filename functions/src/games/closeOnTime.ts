@@ -10,7 +10,7 @@ import { dataOf, required } from '@/functions/src/platform/documents';
 import { roundsIn } from './collections';
 import { closeRound, readOwnRound } from './rounds';
 
-/** Every phone that is watching asks at the same moment, and only the first one closes it. */
+/** Every phone that shows the round asks at the same moment, and only the first one closes it. */
 function closeOnce(db: Firestore, { matchId, id }: BalanceRound): Promise<void> {
   return db.runTransaction(async (tx) => {
     const round = required(await tx.get(roundsIn(db, matchId).doc(id)));

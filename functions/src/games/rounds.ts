@@ -28,7 +28,7 @@ export function announceRound(tx: Transaction, db: Firestore, round: BalanceRoun
   tx.set(roundsIn(db, matchId).doc(roundId), round);
   addMessage(tx, db, {
     matchId,
-    // Also of the split, so that whoever has blocked the starter sees nothing of the round.
+    // The result has the same sender, so that whoever has blocked the starter sees nothing of the round.
     senderId: round.startedBy,
     type: 'balance',
     body: `${isOpen ? 'Balance game' : 'The split is in'}: ${describeQuestion(round)}`,

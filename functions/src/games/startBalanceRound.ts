@@ -1,4 +1,4 @@
-import { ROUND_LENGTH, timeLeftIn } from '@/core/games/balance';
+import { ROUND_LENGTH_MS, timeLeftIn } from '@/core/games/balance';
 import { memberCall } from '@/functions/src/platform/calls';
 import { claimId } from '@/functions/src/platform/claimId';
 import { dataOf } from '@/functions/src/platform/documents';
@@ -36,7 +36,7 @@ export const startBalanceRound = memberCall(
         playerIds,
         answeredIds: [],
         answers: [],
-        closesAt: now() + ROUND_LENGTH,
+        closesAt: now() + ROUND_LENGTH_MS,
       });
       return { roundId };
     }),

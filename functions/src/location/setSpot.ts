@@ -2,25 +2,26 @@ import { invariant } from 'es-toolkit';
 import { find as findTimeZones } from 'geo-tz';
 
 import type { Position } from '@/core/geo/position';
-import { effectOf, spotOf } from '@/core/location/spot';
+import { effectOf, locationOf } from '@/core/location/ownLocation';
 import { DAY } from '@/core/time/durations';
 import { memberCall, requireActive } from '@/functions/src/platform/calls';
 import { usersIn } from '@/functions/src/platform/collections';
 import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 // Moving about is how somebody would probe where others are. Refreshes are counted apart, so that
-// a day of travel leaves the member free to pin their spot.
+// a day of travel leaves the member free to pin their location.
 const CHOSEN_MOVES = {
   name: 'moveSpot',
   uses: 20,
-  per: DAY,
-  message: 'You’ve moved your spot a lot today. Try again tomorrow.',
+  windowMs: DAY,
+  message: 'You’ve moved your location a lot today. Try again tomorrow.',
 };
 const FOLLOWED_MOVES = {
   name: 'refreshSpot',
   uses: 30,
-  per: DAY,
-  message: 'Your spot has moved a lot today, so it stays put until tomorrow. You can still pin it.',
+  windowMs: DAY,
+  message:
+    'Your location has moved a lot today, so it stays put until tomorrow. You can still pin it.',
 };
 
 function timeZoneAt({ lat, lng }: Position): string {
@@ -32,7 +33,7 @@ function timeZoneAt({ lat, lng }: Position): string {
 export const setSpot = memberCall('setSpot', async (backend, member, input) => {
   const { source, isRefresh, ...position } = input;
   const request = { position, isRefresh };
-  const intended = effectOf(request, spotOf(member));
+  const intended = effectOf(request, locationOf(member));
   if (intended === 'none') return;
   if (intended === 'move') {
     await enforceRateLimit(backend, member.id, isRefresh ? FOLLOWED_MOVES : CHOSEN_MOVES);
@@ -40,7 +41,7 @@ export const setSpot = memberCall('setSpot', async (backend, member, input) => {
 
   const ref = usersIn(backend.db).doc(member.id);
   await backend.db.runTransaction(async (tx) => {
-    const effect = effectOf(request, spotOf(requireActive((await tx.get(ref)).data())));
+    const effect = effectOf(request, locationOf(requireActive((await tx.get(ref)).data())));
     if (effect === 'none') return;
     const move = effect === 'move' && { ...position, timeZone: timeZoneAt(position) };
     tx.update(ref, { ...move, locationSource: source, locatedAt: backend.now() });

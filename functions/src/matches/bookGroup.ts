@@ -69,7 +69,7 @@ export function bookGroup(backend: Backend, group: Candidate[], batchId: string)
       const user = users.find(({ id }) => id === slot.userId);
       const company = companies.find(({ id }) => id === user?.companyId);
       if (!canBeMatched(user) || !company) return [];
-      // Just after a move, the slot still has its owner's earlier spot.
+      // Just after a move, the slot still has its owner's earlier location.
       return { slot: { ...slot, lat: user.lat, lng: user.lng }, user, company };
     });
     const slots = seats.map(({ slot }) => slot);

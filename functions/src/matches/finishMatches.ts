@@ -1,5 +1,5 @@
 import { finish } from '@/core/matches/lifecycle/finish';
-import { DONE_AFTER } from '@/core/model/match';
+import { DONE_AFTER_MS } from '@/core/model/match';
 import { announce } from '@/functions/src/notices/announce';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -14,7 +14,7 @@ export async function finishMatches(backend: Backend): Promise<void> {
   const { db, now } = backend;
   const { docs } = await matchesIn(db)
     .where('state', 'in', ['proposed', 'confirmed'])
-    .where('meetsAt', '<=', now() - DONE_AFTER)
+    .where('meetsAt', '<=', now() - DONE_AFTER_MS)
     .select()
     .limit(MATCHES_A_SWEEP)
     .get();

@@ -1,7 +1,7 @@
 import { partition, uniqBy } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { MET_LASTS, pairsIn } from '@/core/matching/rules';
+import { RECENTLY_MET_MS, pairsIn } from '@/core/matching/rules';
 import { isUpcoming, type Match } from '@/core/model/match';
 import type { User } from '@/core/model/user';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -22,7 +22,7 @@ export async function readUpcomingMatches(tx: Transaction, { db, now }: Backend,
 /** The users' recent and upcoming matches, as a pool takes them. */
 export async function readRecentMatches({ db, now }: Backend, userIds: string[], tx?: Transaction) {
   const recent = matchesIn(db)
-    .where('meetsAt', '>', now() - MET_LASTS)
+    .where('meetsAt', '>', now() - RECENTLY_MET_MS)
     .orderBy('meetsAt', 'desc');
   const queries = filterLists(userIds).map((ids) =>
     recent.where('memberIds', 'array-contains-any', ids),

@@ -11,8 +11,8 @@ import { messagesIn } from '@/functions/src/chat/messages';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
 import { claimId } from '@/functions/src/platform/claimId';
+import { venuesIn } from '@/functions/src/platform/collections';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
-import { venuesIn } from '@/functions/src/venues/venues';
 
 import { applyEffects } from './applyEffects';
 import { readOwnMatch } from './readOwnMatch';
@@ -20,7 +20,7 @@ import { readOwnMatch } from './readOwnMatch';
 const PROPOSAL_LIMIT: RateLimit = {
   name: 'proposals',
   uses: 40,
-  per: 10 * MINUTE,
+  windowMs: 10 * MINUTE,
   message: 'That is a lot of proposals. Try again in a few minutes.',
 };
 

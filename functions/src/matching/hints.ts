@@ -19,8 +19,8 @@ import { readOwners } from './readOwners';
 import { readSlotsNear } from './readSlotsNear';
 
 const message = 'You’ve checked a lot just now. Try again in a few minutes.';
-const COUNT_LIMIT: RateLimit = { name: 'countFits', uses: 40, per: 10 * MINUTE, message };
-const EXPLAIN_LIMIT: RateLimit = { name: 'explainSlot', uses: 30, per: 10 * MINUTE, message };
+const COUNT_LIMIT: RateLimit = { name: 'countFits', uses: 40, windowMs: 10 * MINUTE, message };
+const EXPLAIN_LIMIT: RateLimit = { name: 'explainSlot', uses: 30, windowMs: 10 * MINUTE, message };
 
 // More than snapping moves anybody, so that a cell's members are found wherever in it they are.
 const SNAP_MARGIN_M = 200;
@@ -36,12 +36,12 @@ async function readHintPool(backend: Backend, ownSlots: PoolSlot[]) {
 }
 
 export const countFits = memberCall('countFits', async (backend, member, { settings, dates }) => {
-  const spot = requireSetUp(member);
+  const location = requireSetUp(member);
   await enforceRateLimit(backend, member.id, COUNT_LIMIT);
 
   const drafts = uniq(dates).map((date) => ({
     ...settings,
-    ...placement({ ...settings, date }, spot),
+    ...placement({ ...settings, date }, location),
     id: 'draft',
     userId: member.id,
     date,

@@ -7,7 +7,7 @@ import { matchSlots } from './matchSlots';
 import { inOneRun } from './run';
 
 // Leaves the sweep's other jobs time before the function is stopped.
-const TIME_BUDGET = 2 * MINUTE;
+const TIME_BUDGET_MS = 2 * MINUTE;
 
 const SLOTS_A_PAGE = 2000;
 
@@ -20,7 +20,7 @@ export function matchDueSlots(backend: Backend): Promise<void> {
     .orderBy('dueAt')
     .limit(SLOTS_A_PAGE);
 
-  return inOneRun(backend, TIME_BUDGET, async (run) => {
+  return inOneRun(backend, TIME_BUDGET_MS, async (run) => {
     while (now() < run.deadline) {
       const page = await query.get();
       await matchSlots(backend, dataOf(page), run);

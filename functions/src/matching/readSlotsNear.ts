@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { geohashRanges } from '@/core/geo/geohashRanges';
 import { searchAreas, type Area, type Search } from '@/core/matching/searchAreas';

@@ -10,7 +10,7 @@ import { matchesIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 import type { Change } from '@/functions/src/platform/feature';
 
-import { shouldHear } from './audience';
+import { shouldNotify } from './audience';
 import { emailOnce } from './emails';
 import type { MatchBatch } from './matchBatches';
 
@@ -26,7 +26,7 @@ export async function announce(backend: Backend, { payload, senderId }: Announce
   );
 
   const pushTo = async (user: User) => {
-    if (await shouldHear(backend, user, { event, match, senderId })) {
+    if (await shouldNotify(backend, user, { event, match, senderId })) {
       await push.send(user.id, payload);
     }
   };

@@ -9,9 +9,9 @@ import type { Backend } from '@/functions/src/platform/backend';
 import { collection, matchesIn, usersIn } from '@/functions/src/platform/collections';
 import { expiringAt, readAll, type Expiring } from '@/functions/src/platform/documents';
 
-import { shouldHear } from './audience';
+import { shouldNotify } from './audience';
 
-/** An email in ids. Its words are found at each try, so a late one says nothing stale. */
+/** Only ids are stored. The text is written at each try, so a late email is still correct. */
 type Email = { userId: string; event: EmailedEvent; matchIds: string[] };
 
 /** `dueAt` is null once the email has gone out, or has had its last try. */
@@ -19,22 +19,22 @@ type StoredEmail = Email & Expiring & { tries: number; dueAt: Instant | null };
 
 const emailsIn = collection<StoredEmail>('emails');
 
-const WAITS_AFTER_FAILURE = [2 * MINUTE, 10 * MINUTE, HOUR, 4 * HOUR];
+const RETRY_DELAYS_MS = [2 * MINUTE, 10 * MINUTE, HOUR, 4 * HOUR];
 // Longer than an event is retried, so that the record still stops a second email.
-const KEPT_FOR = 7 * DAY;
+const RETENTION_MS = 7 * DAY;
 const RETRIES_A_SWEEP = 100;
 
-/** Books the next try before this one starts, so that no two runs send the same email. */
-function claimTry({ db, now }: Backend, ref: DocumentReference<StoredEmail>, email: Email) {
+/** Schedules the next try before this one starts, so that no two runs send the same email. */
+function claimAttempt({ db, now }: Backend, ref: DocumentReference<StoredEmail>, email: Email) {
   return db.runTransaction(async (tx) => {
     const { tries, dueAt } = (await tx.get(ref)).data() ?? { tries: 0, dueAt: now() };
     if (dueAt === null || dueAt > now()) return false;
-    const wait = WAITS_AFTER_FAILURE[tries];
+    const wait = RETRY_DELAYS_MS[tries];
     tx.set(ref, {
       ...email,
       tries: tries + 1,
       dueAt: wait === undefined ? null : now() + wait,
-      ...expiringAt(now() + KEPT_FOR),
+      ...expiringAt(now() + RETENTION_MS),
     });
     return true;
   });
@@ -47,7 +47,7 @@ async function sendIfWanted(backend: Backend, { userId, event, matchIds }: Email
 
   const refs = matchIds.map((id) => matchesIn(db).doc(id));
   const matches = await filterAsync(await readAll(db, refs), (match) =>
-    shouldHear(backend, user, { event, match }),
+    shouldNotify(backend, user, { event, match }),
   );
   if (matches.length === 0) return;
   await mailer.send({ to: user.email, ...writeEmail(event, matches, userId) });
@@ -56,7 +56,7 @@ async function sendIfWanted(backend: Backend, { userId, event, matchIds }: Email
 /** Sends the email of this id, unless it has gone out or is waiting for its next try. */
 export async function emailOnce(backend: Backend, id: string, email: Email): Promise<void> {
   const ref = emailsIn(backend.db).doc(id);
-  if (!(await claimTry(backend, ref, email))) return;
+  if (!(await claimAttempt(backend, ref, email))) return;
   await sendIfWanted(backend, email);
   await ref.update({ dueAt: null });
 }

@@ -6,7 +6,7 @@ import type { Instant } from '@/core/time/types';
 import { collection } from '@/functions/src/platform/collections';
 import { expiringAt, type Expiring } from '@/functions/src/platform/documents';
 
-const KEPT_FOR = 30 * DAY;
+const RETENTION_MS = 30 * DAY;
 
 export const noticesIn = collection<Notice & Expiring>('notices');
 
@@ -23,7 +23,7 @@ export function createInboxPush(db: Firestore, now: () => Instant): PushSender {
           payload,
           read: false,
           createdAt,
-          ...expiringAt(createdAt + KEPT_FOR),
+          ...expiringAt(createdAt + RETENTION_MS),
         });
       });
     },

@@ -15,10 +15,10 @@ export type MatchBatch = Expiring & {
 export const matchBatchesIn = collection<MatchBatch>('matchBatches');
 
 // For a booking that began just before the deadline.
-const GRACE = 2 * MINUTE;
+const GRACE_MS = 2 * MINUTE;
 
 export function newBatch(id: string, deadline: Instant): MatchBatch {
-  return { id, closesAt: deadline + GRACE, ...expiringAt(deadline + 7 * DAY) };
+  return { id, closesAt: deadline + GRACE_MS, ...expiringAt(deadline + 7 * DAY) };
 }
 
 export async function closeAbandonedBatches({ db, now }: Backend): Promise<void> {

@@ -1,5 +1,5 @@
 import { contracts, type CallName, type CallOutput, type ParsedInput } from '@/core/calls';
-import { hasProfile, hasSpot, type Spot, type User } from '@/core/model/user';
+import { hasProfile, hasLocation, type MemberLocation, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 
 import type { Backend } from './backend';
@@ -38,10 +38,10 @@ export function requireActive(user: User | undefined): User {
   return user;
 }
 
-export function requireSetUp(member: User): User & Spot {
+export function requireSetUp(member: User): User & MemberLocation {
   if (!hasProfile(member))
     throw new Refusal('failed-precondition', 'Enter your name and team first.');
-  if (!hasSpot(member)) throw new Refusal('failed-precondition', 'Set your spot first.');
+  if (!hasLocation(member)) throw new Refusal('failed-precondition', 'Set your location first.');
   return member;
 }
 

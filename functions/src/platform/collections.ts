@@ -1,10 +1,5 @@
 import { identity } from 'es-toolkit';
-import type {
-  CollectionReference,
-  Firestore,
-  QueryDocumentSnapshot,
-  Timestamp,
-} from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
 import type { Block } from '@/core/model/block';
 import type { Company } from '@/core/model/company';
@@ -13,6 +8,7 @@ import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 import { upgradeMatch, upgradeSlot } from '@/core/model/upgrade';
 import type { User } from '@/core/model/user';
+import type { StoredVenue } from '@/core/model/venue';
 
 /**
  * Names a collection with the type of its documents, which pass through `upgrade` as they are read.
@@ -23,8 +19,7 @@ export function collection<Doc extends object>(path: string, upgrade = identity<
     toFirestore: identity<Doc>,
     fromFirestore: (snapshot: QueryDocumentSnapshot) => upgrade(snapshot.data() as Doc),
   };
-  return (db: Firestore) =>
-    db.collection(path).withConverter(converter) as CollectionReference<Doc, Doc>;
+  return (db: Firestore) => db.collection(path).withConverter<Doc, Doc>(converter);
 }
 
 export const usersIn = collection<User>('users');
@@ -33,3 +28,4 @@ export const slotsIn = collection<Slot>('slots', upgradeSlot);
 export const matchesIn = collection<Match>('matches', upgradeMatch);
 export const blocksIn = collection<Block<Timestamp>>('blocks');
 export const formerMembersIn = collection<FormerMember>('formerMembers');
+export const venuesIn = collection<StoredVenue>('venues');

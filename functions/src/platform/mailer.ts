@@ -8,7 +8,7 @@ export type Mail = { to: string; subject: string; text: string };
 export type Mailer = { send: (mail: Mail) => Promise<void> };
 
 // Short enough that the server gives up before the app does.
-const TIMEOUT = 8 * SECOND;
+const TIMEOUT_MS = 8 * SECOND;
 
 /** Nodemailer's errors name the recipient, and errors end up in the logs. */
 function throwWithoutAddress(error: unknown): never {
@@ -19,7 +19,7 @@ function throwWithoutAddress(error: unknown): never {
 export function createSmtpMailer(url: string, from: string): Mailer {
   const server = new URL(url);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    server.searchParams.set(option, String(TIMEOUT));
+    server.searchParams.set(option, String(TIMEOUT_MS));
   }
   // Mail holds sign-in codes, so it goes unencrypted only where the URL asks for that.
   if (!server.searchParams.has('requireTLS')) server.searchParams.set('requireTLS', 'true');

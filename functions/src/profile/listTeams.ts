@@ -9,7 +9,7 @@ import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
 const PAGE_SIZE = 10;
 const MAX_PAGES = 100;
-const LIMIT = { name: 'listTeams', uses: 30, per: HOUR, message: 'Try again in an hour.' };
+const LIMIT = { name: 'listTeams', uses: 30, windowMs: HOUR, message: 'Try again in an hour.' };
 
 /** Each page starts past the last team seen, so the cost follows the teams, not the headcount. */
 export const listTeams = memberCall('listTeams', async (backend, member) => {

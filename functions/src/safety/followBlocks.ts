@@ -1,7 +1,7 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import { countLiftedBlock } from '@/core/matches/lifecycle/leave';
-import { BLOCK_SETTLES_AFTER, blockId, type Block } from '@/core/model/block';
+import { BLOCK_SETTLES_AFTER_MS, blockId, type Block } from '@/core/model/block';
 import { applyEffects } from '@/functions/src/matches/applyEffects';
 import { readUpcomingMatches } from '@/functions/src/matches/history';
 import { leaveMatches } from '@/functions/src/matches/leaveMatches';
@@ -40,7 +40,7 @@ function enforceBlock(
     const ending = await tx.get(endingsIn(db).doc(id));
     await leaveMatches(tx, backend, { leaverId: blockerId, reason: 'blocked', matches });
     const matchIds = [...(ending.data()?.matchIds ?? []), ...matches.map((match) => match.id)];
-    const settlesAt = backend.now() + BLOCK_SETTLES_AFTER;
+    const settlesAt = backend.now() + BLOCK_SETTLES_AFTER_MS;
     tx.set(ending.ref, { blockerId, matchIds, settlesAt, ...expiringAt(settlesAt) });
     return 'active';
   });
@@ -67,7 +67,7 @@ export const followBlocks = onWrite<Block<Timestamp>>(
     if (!pair || (await enforceBlock(backend, pair)) === 'active') return;
 
     await countEndedMatches(backend, pair);
-    // Looking at the blocker's slots is enough to find the other's, which stay untouched.
+    // Checking the blocker's slots is enough to find the other's, which stay untouched.
     await markOpenSlotsDue(backend, pair.blockerId);
   },
 );

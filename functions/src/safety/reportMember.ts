@@ -13,7 +13,7 @@ import { reportsIn } from './reports';
 const LIMIT = {
   name: 'reportMember',
   uses: 20,
-  per: DAY,
+  windowMs: DAY,
   message: 'That is all the reports for today. If it is urgent, write to support.',
 };
 

@@ -22,7 +22,7 @@ type Report = Complaint & {
 export const reportsIn = collection<Report & Partial<Expiring>>('reports');
 
 const PAGE_SIZE = 100;
-const KEPT_ONCE_RESOLVED = 365 * DAY;
+const RESOLVED_RETENTION_MS = 365 * DAY;
 
 /** The open reports that have waited longest. */
 export async function listReports(db: Firestore) {
@@ -36,6 +36,6 @@ export function resolveReport(db: Firestore, id: string, now: Instant): Promise<
   return db.runTransaction(async (tx) => {
     const report = (await tx.get(ref)).data();
     if (report?.resolvedAt !== null) throw new Refusal('not-found', 'No open report has that id.');
-    tx.update(ref, { resolvedAt: now, ...expiringAt(now + KEPT_ONCE_RESOLVED) });
+    tx.update(ref, { resolvedAt: now, ...expiringAt(now + RESOLVED_RETENTION_MS) });
   });
 }

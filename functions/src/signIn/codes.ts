@@ -3,10 +3,10 @@ import { randomInt } from 'node:crypto';
 import { Refusal } from '@/core/refusal';
 import {
   CODE_LENGTH,
-  CODE_LIFETIME,
+  CODE_LIFETIME_MS,
   MAX_ATTEMPTS,
   MAX_CODES_AN_HOUR,
-  RESEND_COOLDOWN,
+  RESEND_COOLDOWN_MS,
 } from '@/core/signIn/code';
 import { HOUR } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
@@ -50,7 +50,7 @@ export async function issueCode(backend: Backend, address: string): Promise<stri
     if (issued.length >= MAX_CODES_AN_HOUR) {
       throw new Refusal('resource-exhausted', 'That was too many codes. Try again in an hour.');
     }
-    if (newest && !newest.used && backend.now() < newest.issuedAt + RESEND_COOLDOWN) {
+    if (newest && !newest.used && backend.now() < newest.issuedAt + RESEND_COOLDOWN_MS) {
       throw new Refusal('already-exists', 'A code is on its way. Ask again in half a minute.');
     }
     return [...issued, { hash, issuedAt: backend.now(), wrongGuesses: 0, used: false }];
@@ -69,7 +69,7 @@ export async function withdrawCode(backend: Backend, address: string, code: stri
 export async function redeemCode(backend: Backend, address: string, code: string) {
   const issued = await changeCodes(backend, address, (issued) => {
     const newest = issued.at(-1);
-    if (!newest || newest.used || backend.now() >= newest.issuedAt + CODE_LIFETIME) {
+    if (!newest || newest.used || backend.now() >= newest.issuedAt + CODE_LIFETIME_MS) {
       throw new Refusal('failed-precondition', 'That code has expired. Ask for a new one.');
     }
     if (newest.wrongGuesses >= MAX_ATTEMPTS) {

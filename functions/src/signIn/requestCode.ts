@@ -1,4 +1,4 @@
-import { CODE_LIFETIME } from '@/core/signIn/code';
+import { CODE_LIFETIME_MS } from '@/core/signIn/code';
 import { MINUTE } from '@/core/time/durations';
 import { publicCall } from '@/functions/src/platform/calls';
 import type { Mail } from '@/functions/src/platform/mailer';
@@ -12,7 +12,7 @@ function codeMail(to: string, code: string): Mail {
     subject: `${code} is your Noonish code`,
     text: [
       `Your code to sign in to Noonish is ${code}.`,
-      `It works once, for ${CODE_LIFETIME / MINUTE} minutes. If you didn't ask for it, ignore this email.`,
+      `It works once, for ${CODE_LIFETIME_MS / MINUTE} minutes. If you didn't ask for it, ignore this email.`,
     ].join('\n\n'),
   };
 }

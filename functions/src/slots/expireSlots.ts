@@ -12,7 +12,7 @@ import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 
 const SLOTS_A_SWEEP = 5000;
 const SLOTS_A_COMMIT = 100;
-const KEPT_FOR = 30 * DAY;
+const RETENTION_MS = 30 * DAY;
 
 /** Reads the slots again, as an edit or a match may have come since they were found. */
 function expire({ db, now }: Backend, refs: DocumentReference<Slot>[]): Promise<void> {
@@ -39,7 +39,7 @@ export async function expireSlots(backend: Backend): Promise<void> {
 
 /** Old slots would add up to a history of where a member has been. */
 export async function eraseOldSlots({ db, now }: Backend): Promise<void> {
-  const old = slotsIn(db).where('endsAt', '<=', now() - KEPT_FOR);
+  const old = slotsIn(db).where('endsAt', '<=', now() - RETENTION_MS);
   const { docs } = await old.limit(SLOTS_A_SWEEP).get();
   await writeInBatches(db, docs, (batch, { ref }) => batch.delete(ref));
 }

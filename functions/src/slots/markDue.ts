@@ -5,7 +5,7 @@ import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 
 import { readCurrentSlots } from './ownSlots';
 
-/** Has the next sweep check a member's open slots again, at the spot where they are now. */
+/** Has the next sweep check a member's open slots again, at the location where they are now. */
 export function markOpenSlotsDue(backend: Backend, userId: string): Promise<void> {
   const { db, now } = backend;
 

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { LISTED_AFTER_END, type Repeat, type Slot } from '@/core/model/slot';
+import { LISTED_AFTER_END_MS, type Repeat, type Slot } from '@/core/model/slot';
 import { Refusal } from '@/core/refusal';
 import type { Backend } from '@/functions/src/platform/backend';
 import { requireActive, requireSetUp } from '@/functions/src/platform/calls';
@@ -25,7 +25,7 @@ export async function readCurrentSlots(
   userId: string,
 ): Promise<Slot[]> {
   const own = slotsIn(db).where('userId', '==', userId);
-  return dataOf(await tx.get(own.where('endsAt', '>', now() - LISTED_AFTER_END)));
+  return dataOf(await tx.get(own.where('endsAt', '>', now() - LISTED_AFTER_END_MS)));
 }
 
 /** Reads the caller again, as a ban, a move or a removal may have come since the call began. */

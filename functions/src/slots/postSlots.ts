@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@/core/calls';
 import { scopedId } from '@/core/model/id';
 import type { Repeat } from '@/core/model/slot';
-import type { Spot, User } from '@/core/model/user';
+import type { MemberLocation, User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import { banEndsAt } from '@/core/slots/ban';
 import { clashingDates } from '@/core/slots/overlap';
@@ -19,7 +19,7 @@ import { slotsIn } from '@/functions/src/platform/collections';
 import { readOwnerAndSlots, repeatsIn } from './ownSlots';
 import { toReply, type SaveResult } from './saveResult';
 
-function refuseIfBanned(owner: User & Spot, now: Instant): void {
+function refuseIfBanned(owner: User & MemberLocation, now: Instant): void {
   const endsAt = banEndsAt(owner, now);
   if (endsAt === null) return;
   throw new Refusal('failed-precondition', describeBan(dateAt(endsAt, owner.timeZone)));

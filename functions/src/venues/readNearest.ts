@@ -5,10 +5,9 @@ import { boundsAround } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
 import type { Venue } from '@/core/model/venue';
 import { SEARCH_REACH_M } from '@/core/venues/rank';
+import { venuesIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { within } from '@/functions/src/platform/queries';
-
-import { venuesIn } from './venues';
 
 /** How many venues a search reads where there are plenty. */
 const VENUES_READ = { min: 60, max: 200 };

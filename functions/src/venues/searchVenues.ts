@@ -13,7 +13,7 @@ import { readNearest } from './readNearest';
 const SEARCHES: RateLimit = {
   name: 'searchVenues',
   uses: 60,
-  per: MINUTE,
+  windowMs: MINUTE,
   message: 'That is a lot of searches. Try again in a minute.',
 };
 

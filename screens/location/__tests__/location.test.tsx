@@ -38,7 +38,7 @@ describe('set-up', () => {
   test.each([
     ['Yes, pin it here', 'manual'],
     ['Follow my phone', 'gps'],
-  ])('"%s" stores the first fix as a %s spot', async (answer, locationSource) => {
+  ])('"%s" stores the first fix as a %s location', async (answer, locationSource) => {
     const kim = await openAsNewcomer();
 
     await tap(new RegExp(answer));
@@ -57,7 +57,7 @@ describe('set-up', () => {
     await openAsNewcomer(new FakeLocator({ access: 'denied' }));
 
     await tap('Headquarters');
-    await tap('Pin this spot');
+    await tap('Pin this location');
     await tap('New slot');
     await tap('Wednesday');
     await tap('Post 2 slots');
@@ -77,7 +77,7 @@ describe('set-up', () => {
 
     await type('Search or paste', '37,5° N, 127,0365° E');
     await tap(/Coordinates/);
-    await tap('Pin this spot');
+    await tap('Pin this location');
 
     await expectStored(kim, { lat: 37.5, lng: 127.0365, timeZone: 'Asia/Seoul' });
   });
@@ -94,7 +94,7 @@ describe('set-up', () => {
     await expectToSee('Near Ateneum');
   });
 
-  test('a spot that couldn’t be saved offline is saved by Retry', async () => {
+  test('a location that couldn’t be saved offline is saved by Retry', async () => {
     const kim = await openAsNewcomer();
 
     await setAirplaneMode(true);
@@ -114,7 +114,7 @@ describe('Home', () => {
     return member;
   }
 
-  test('offers the office back when the spot has followed the phone home', async () => {
+  test('offers the office back when the location has followed the phone home', async () => {
     let timeAway = 0;
     const locator = new FakeLocator({ fix: { position: HOME, accuracyM: 20 } });
     const kim = await openWith(
@@ -125,21 +125,21 @@ describe('Home', () => {
 
     timeAway = 10 * MINUTE;
     await returnToApp();
-    await expectToSee(/Your spot moved 5 km/);
-    await tap('Pin earlier spot');
+    await expectToSee(/Your location moved 5 km/);
+    await tap('Pin earlier location');
 
     await expectStored(kim, { ...OFFICE, locationSource: 'manual' });
   });
 
-  test('stops asking about an old spot once it is confirmed', async () => {
+  test('stops asking about an old location once it is confirmed', async () => {
     await openWith({ locatedAt: Date.now() - 8 * DAY });
 
     await tap('Yes, still here');
 
-    await expectGone(/Is this still your spot/);
+    await expectGone(/Is this still your location/);
   });
 
-  test('offers to pin a spot that has lost its permission', async () => {
+  test('offers to pin a location that has lost its permission', async () => {
     const locator = new FakeLocator({ access: 'blocked' });
     const kim = await openWith({ locationSource: 'gps' }, { locator });
 
@@ -149,40 +149,40 @@ describe('Home', () => {
   });
 });
 
-describe('the Spot screen', () => {
-  async function openSpot(locator = new FakeLocator()) {
+describe('the Location screen', () => {
+  async function openLocation(locator = new FakeLocator()) {
     const member = await stage.addMember(HOME);
     await openApp(member, { locator });
     await tap(/Settings/);
-    await tap(/Your spot/);
+    await tap(/Your location/);
     return member;
   }
 
-  test('switches a pinned spot to following the phone', async () => {
-    const kim = await openSpot();
+  test('switches a pinned location to following the phone', async () => {
+    const kim = await openLocation();
 
     await tap('Follow my phone');
 
     await expectStored(kim, { ...OFFICE, locationSource: 'gps' });
   });
 
-  test('says why the spot can’t follow the phone', async () => {
-    await openSpot(new FakeLocator({ fix: null }));
+  test('says why the location can’t follow the phone', async () => {
+    await openLocation(new FakeLocator({ fix: null }));
 
     await tap('Follow my phone');
 
     await expectToSee(/couldn’t find where it is/);
   });
 
-  test('shows a spot that was found by name', async () => {
-    await openSpot();
+  test('shows a location that was found by name', async () => {
+    await openLocation();
 
-    await tap('Pick another spot');
+    await tap('Pick another location');
     await type('Search or paste', 'ATENEUM');
     await tap(/Landmark/);
-    await tap('Pin this spot');
+    await tap('Pin this location');
 
-    await expectGone('Pin this spot');
+    await expectGone('Pin this location');
     await expectToSee('Near Ateneum');
   });
 });

@@ -107,7 +107,7 @@ test.each(['active', 'removed'])(
 
 describe.each([
   ['has no profile yet', { displayName: '' }],
-  ['has no spot yet', { lat: null, lng: null }],
+  ['has no location yet', { lat: null, lng: null }],
 ])('a newcomer who %s', (_, fields) => {
   beforeEach(async () => {
     await openApp(await stage.addMember(fields));

@@ -34,7 +34,7 @@ describe('the editor', () => {
     await expectToSee('1 to 4 people fit these settings');
   });
 
-  test('previews the dates at the spot, whatever zone the phone is in', async () => {
+  test('previews the dates at the location, whatever zone the phone is in', async () => {
     const mondayAtOneInSeoul = Date.parse('2027-01-11T04:00Z');
     await openApp(await stage.addMember(SEOUL), { now: () => mondayAtOneInSeoul });
 

@@ -13,7 +13,7 @@ async function moveAbout(move, member, times) {
   for (const step of range(times)) await move(member, metresNorth(100 * (step + 1)));
 }
 
-test('stores a newcomer’s first spot, and when it was set', async () => {
+test('stores a newcomer’s first location, and when it was set', async () => {
   const kim = await server.addMember({ lat: null, lng: null, timeZone: null, locatedAt: null });
 
   await server.call(kim, 'setSpot', { ...HELSINKI, source: 'gps' });
@@ -46,7 +46,7 @@ test('refuses a position that is not on Earth', async () => {
   await expect(pin(kim, { lat: 91, lng: 0 })).rejects.toMatchObject({ code: 'invalid-argument' });
 });
 
-test('a refresh moves a spot that follows the phone', async () => {
+test('a refresh moves a location that follows the phone', async () => {
   const kim = await server.addMember({ locationSource: 'gps' });
 
   await refresh(kim, metresNorth(26));
@@ -54,7 +54,7 @@ test('a refresh moves a spot that follows the phone', async () => {
   expect(await stored(kim)).toMatchObject(metresNorth(26));
 });
 
-test('a refresh within a phone’s drift only confirms the spot', async () => {
+test('a refresh within a phone’s drift only confirms the location', async () => {
   const kim = await server.addMember({ locationSource: 'gps' });
   server.clock.now += DAY;
 
@@ -63,7 +63,7 @@ test('a refresh within a phone’s drift only confirms the spot', async () => {
   expect(await stored(kim)).toEqual({ ...kim, locatedAt: server.clock.now });
 });
 
-test('a late refresh leaves a pinned spot alone', async () => {
+test('a late refresh leaves a pinned location alone', async () => {
   const kim = await server.addMember({ locationSource: 'manual' });
 
   await refresh(kim, metresNorth(5000));
@@ -88,7 +88,7 @@ describe('after 20 moves in a day', () => {
   });
 });
 
-describe('after 30 refreshes that moved the spot', () => {
+describe('after 30 refreshes that moved the location', () => {
   let kim;
 
   beforeEach(async () => {

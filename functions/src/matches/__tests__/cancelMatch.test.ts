@@ -88,7 +88,7 @@ test('a slot reopens where its owner is by now', async () => {
   expect(await slotsOf(lee)).toMatchObject([{ state: 'open', ...metresNorth(2000) }]);
 });
 
-test('a slot whose window is over at its new spot expires instead', async () => {
+test('a slot whose window is over at its new location expires instead', async () => {
   await updateLee(SEOUL);
 
   await cancel(kim);

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { server } from '@/__tests__/support/server';
-import { countReads } from '@/bench/countReads';
+import { countReads } from '@/bench/measureCost';
 import { DAY, MINUTE, SECOND } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { metresNorth, MONDAY } from '@/dev/testing/fixtures';

@@ -1,5 +1,5 @@
 import { server } from '@/__tests__/support/server';
-import { countReads } from '@/bench/countReads';
+import { countReads } from '@/bench/measureCost';
 import { DAY } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { aSlot, aUser, metresNorth, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
@@ -46,7 +46,7 @@ test('finds a partner across the date line', async () => {
 test.each([
   ['was removed', { status: 'removed' }],
   ['has no team', { team: '' }],
-  ['has lost their spot', { lat: null, lng: null }],
+  ['has lost their location', { lat: null, lng: null }],
 ])('passes over a member who %s for one who can come', async (_, fields) => {
   await server.addSlot(await server.addMember(fields), { createdAt: 0 });
   const [kim, lee] = await addMembers(2);

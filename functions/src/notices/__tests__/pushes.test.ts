@@ -1,5 +1,5 @@
 import { server } from '@/__tests__/support/server';
-import { DONE_AFTER } from '@/core/model/match';
+import { DONE_AFTER_MS } from '@/core/model/match';
 import { finishMatches } from '@/functions/src/matches/finishMatches';
 import { announceMessage } from '@/functions/src/notices/announce';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
@@ -36,10 +36,10 @@ const EVENTS = {
     await server.call({ id: 'kim' }, 'cancelMatch', { matchId: match.id });
     await deliver('cancelled');
   },
-  rate: () => finishMatches({ ...backend, now: () => match.meetsAt + DONE_AFTER }),
+  rate: () => finishMatches({ ...backend, now: () => match.meetsAt + DONE_AFTER_MS }),
 };
 
-const whoHeard = async () => (await server.list('notices')).map(({ userId }) => userId);
+const notifiedIds = async () => (await server.list('notices')).map(({ userId }) => userId);
 
 describe.each([
   ['matched', 'matches', ['kim', 'lee']],
@@ -62,7 +62,7 @@ describe.each([
 
     await EVENTS[type]();
 
-    expect(await whoHeard()).not.toContain('lee');
+    expect(await notifiedIds()).not.toContain('lee');
   });
 });
 
@@ -79,7 +79,7 @@ test('a replaced plan is announced anew', async () => {
   await post({ id: 'first', ...systemLine('confirmed') });
   await post({ id: 'second', ...systemLine('confirmed') });
 
-  expect(await whoHeard()).toEqual(['kim', 'kim', 'lee', 'lee']);
+  expect(await notifiedIds()).toEqual(['kim', 'kim', 'lee', 'lee']);
 });
 
 test('a notice to rate that fails is sent by the next sweep', async () => {
@@ -88,7 +88,7 @@ test('a notice to rate that fails is sent by the next sweep', async () => {
 
   await EVENTS.rate();
 
-  expect(await whoHeard()).toEqual(['kim', 'lee']);
+  expect(await notifiedIds()).toEqual(['kim', 'lee']);
 });
 
 test('a blocked sender’s message is not announced', async () => {
@@ -96,7 +96,7 @@ test('a blocked sender’s message is not announced', async () => {
 
   await post();
 
-  expect(await whoHeard()).toEqual([]);
+  expect(await notifiedIds()).toEqual([]);
 });
 
 test('a removed member hears nothing', async () => {
@@ -104,7 +104,7 @@ test('a removed member hears nothing', async () => {
 
   await EVENTS.matched();
 
-  expect(await whoHeard()).toEqual(['kim']);
+  expect(await notifiedIds()).toEqual(['kim']);
 });
 
 test('a match that is cancelled before its event runs is not announced as new', async () => {
@@ -112,7 +112,7 @@ test('a match that is cancelled before its event runs is not announced as new', 
 
   await EVENTS.matched();
 
-  expect(await whoHeard()).toEqual([]);
+  expect(await notifiedIds()).toEqual([]);
 });
 
 test('one failed push stops no other push and no email', async () => {
@@ -120,7 +120,7 @@ test('one failed push stops no other push and no email', async () => {
 
   await expect(EVENTS.confirmed()).rejects.toThrow('failed');
 
-  expect(await whoHeard()).toHaveLength(1);
+  expect(await notifiedIds()).toHaveLength(1);
   expect(server.mailer.sent).toHaveLength(2);
 });
 
@@ -129,7 +129,7 @@ test('a mail server that is down stops no push', async () => {
 
   await expect(EVENTS.confirmed()).rejects.toThrow('failed');
 
-  expect(await whoHeard()).toEqual(['kim', 'lee']);
+  expect(await notifiedIds()).toEqual(['kim', 'lee']);
 });
 
 test.each(['message', 'rate'])('the %s notice makes no email', async (type) => {

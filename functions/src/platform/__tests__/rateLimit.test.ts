@@ -2,7 +2,7 @@ import { server } from '@/__tests__/support/server';
 import { MINUTE } from '@/core/time/durations';
 import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
-const LIMIT = { name: 'example', uses: 2, per: MINUTE, message: 'Slow down.' };
+const LIMIT = { name: 'example', uses: 2, windowMs: MINUTE, message: 'Slow down.' };
 const spend = (userId = 'kim') => enforceRateLimit(server.backend, userId, LIMIT);
 
 beforeEach(async () => {

@@ -1,5 +1,5 @@
 import { server } from '@/__tests__/support/server';
-import { RESEND_COOLDOWN } from '@/core/signIn/code';
+import { RESEND_COOLDOWN_MS } from '@/core/signIn/code';
 import { HOUR } from '@/core/time/durations';
 import { newestCode } from '@/dev/mailbox/client';
 
@@ -8,7 +8,7 @@ const request = (email = 'kim@acme.test') => server.call(null, 'requestCode', { 
 async function useUpTheHour() {
   for (let sent = 0; sent < 5; sent++) {
     await request();
-    server.clock.now += RESEND_COOLDOWN;
+    server.clock.now += RESEND_COOLDOWN_MS;
   }
 }
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { server } from '@/__tests__/support/server';
-import { RESEND_COOLDOWN } from '@/core/signIn/code';
+import { RESEND_COOLDOWN_MS } from '@/core/signIn/code';
 import { MINUTE } from '@/core/time/durations';
 import { newestCode } from '@/dev/mailbox/client';
 
@@ -99,7 +99,7 @@ test('five wrong guesses made in parallel end the code', async () => {
 
 test('a resend that could not be mailed leaves the earlier code working', async () => {
   const code = await mailedCode();
-  server.clock.now += RESEND_COOLDOWN;
+  server.clock.now += RESEND_COOLDOWN_MS;
   server.mailer.isDown = true;
   await expect(mailedCode()).rejects.toThrow('is down');
 

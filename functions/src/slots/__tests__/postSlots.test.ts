@@ -11,7 +11,7 @@ test('weekdays become open slots for the next 14 days', async () => {
   expect(await openDaysOf(kim)).toEqual([11, 13, 18, 20]);
 });
 
-test('the dates follow the clock at the spot', async () => {
+test('the dates follow the clock at the location', async () => {
   const inSeoul = await server.addMember(SEOUL);
 
   expect((await post(inSeoul)).dates).toEqual(['2027-01-18', '2027-01-25']);
@@ -82,10 +82,10 @@ test('a banned member is told when they can post again', async () => {
   await expect(post(banned)).rejects.toThrow('You can post again on Thu 14 Jan.');
 });
 
-test('a member without a spot is asked for one', async () => {
+test('a member without a location is asked for one', async () => {
   const newcomer = await server.addMember({ lat: null, lng: null, timeZone: null });
 
-  await expect(post(newcomer)).rejects.toThrow('Set your spot first.');
+  await expect(post(newcomer)).rejects.toThrow('Set your location first.');
 });
 
 test.each([{ displayName: '' }, { team: '' }, { team: '\u200b' }])(

@@ -18,7 +18,7 @@ const changeAndDeliver = async (fields) => (await changeKim(fields))();
 
 beforeEach(() => server.addSlot(kim, { dueAt: null }));
 
-test('after a move, the sweep matches an open slot at the new spot', async () => {
+test('after a move, the sweep matches an open slot at the new location', async () => {
   await server.addSlot(await server.addMember(metresNorth(5000)), { dueAt: null });
 
   await changeAndDeliver(metresNorth(5000));

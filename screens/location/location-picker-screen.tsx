@@ -1,29 +1,29 @@
-import { spotOf } from '@/core/location/spot';
+import { locationOf } from '@/core/location/ownLocation';
 import { useCompany } from '@/domains/company/useCompany';
 import { showSuccess } from '@/domains/feedback/toasts';
-import { useSaveSpot } from '@/domains/location/useSpot';
+import { useSaveLocation } from '@/domains/location/useOwnLocation';
 import { useMember } from '@/domains/session/member';
 import { useLeaveSaved } from '@/navigation/leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PositionPicker } from './position-picker';
 
-export function SpotPickerScreen({ route }: ScreenProps<'SpotPicker'>) {
-  const spot = spotOf(useMember());
+export function LocationPickerScreen({ route }: ScreenProps<'LocationPicker'>) {
+  const location = locationOf(useMember());
   const offices = useCompany().data?.offices;
   const leave = useLeaveSaved();
-  const save = useSaveSpot(() => {
-    showSuccess('Spot pinned');
-    // The first spot ends set-up, which closes this screen by itself.
-    if (spot) leave();
+  const save = useSaveLocation(() => {
+    showSuccess('Location pinned');
+    // The first location ends set-up, which closes this screen by itself.
+    if (location) leave();
   });
 
   return (
     <PositionPicker
-      start={route.params?.start ?? spot?.position ?? offices?.[0]}
+      start={route.params?.start ?? location?.position ?? offices?.[0]}
       problem={route.params?.problem}
       offices={offices}
-      confirmLabel="Pin this spot"
+      confirmLabel="Pin this location"
       pending={save.isPending}
       onPick={(position) => save.run({ position, source: 'manual' })}
     />

@@ -1,10 +1,10 @@
 import { perAccount } from '@/domains/session/account';
 import { call } from '@/services/firebase/requests';
 
-import { createSpotTracker } from './spotTracker';
+import { createLocationTracker } from './locationTracker';
 
-export const useSpotTracker = perAccount(({ storage }, { firebase, locator, now }) =>
-  createSpotTracker({
+export const useLocationTracker = perAccount(({ storage }, { firebase, locator, now }) =>
+  createLocationTracker({
     locator,
     now,
     setSpot: (input) => call(firebase, 'setSpot', input),

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { clockAtOffset, type SpotClock } from '@/core/slots/dates';
+import { clockAtOffset, type LocalClock } from '@/core/slots/dates';
 import { MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import { useServices } from '@/domains/app/services';
 import { useMember } from '@/domains/session/member';
 import { call } from '@/services/firebase/requests';
 
-/** Reads an instant on the wall clock at the spot: the phone's own, until the server has said. */
-export function useSpotClock(instant: Instant): SpotClock {
+/** Reads an instant on the wall clock at the location: the phone's own, until the server has said. */
+export function useLocalClock(instant: Instant): LocalClock {
   const { firebase } = useServices();
   const { data } = useQuery({
     queryKey: ['readSpotClock', useMember().timeZone],

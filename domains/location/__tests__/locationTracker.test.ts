@@ -2,20 +2,20 @@ import { promptFor } from '@/core/location/prompt';
 import { DAY, HOUR, MINUTE } from '@/core/time/durations';
 import { FakeLocator } from '@/dev/preview/locator';
 import { HELSINKI as OFFICE, metresNorth, MONDAY_MORNING } from '@/dev/testing/fixtures';
-import { createSpotTracker } from '@/domains/location/spotTracker';
+import { createLocationTracker } from '@/domains/location/locationTracker';
 
 const HOME = metresNorth(5000);
 
-let now, spot, saved, locator, setSpot, tracker;
+let now, location, saved, locator, setSpot, tracker;
 
 function startApp() {
   const savedEarlier = { read: async () => saved, write: async (value) => (saved = value) };
-  tracker = createSpotTracker({ locator, now: () => now, setSpot, savedEarlier });
+  tracker = createLocationTracker({ locator, now: () => now, setSpot, savedEarlier });
 }
 
 function openAfter(wait, { isOnline = true } = {}) {
   now += wait;
-  return tracker.refresh(spot, { isOnline });
+  return tracker.refresh(location, { isOnline });
 }
 
 function openAt(position) {
@@ -23,15 +23,15 @@ function openAt(position) {
   return openAfter(HOUR);
 }
 
-const prompt = () => promptFor(spot, tracker.store.getState(), now);
+const prompt = () => promptFor(location, tracker.store.getState(), now);
 
 beforeEach(() => {
   now = MONDAY_MORNING;
-  spot = { position: OFFICE, source: 'gps', locatedAt: now };
+  location = { position: OFFICE, source: 'gps', locatedAt: now };
   saved = undefined;
   locator = new FakeLocator({ fix: { position: HOME, accuracyM: 20 } });
   setSpot = jest.fn(async ({ lat, lng, source }) => {
-    spot = { position: { lat, lng }, source, locatedAt: now };
+    location = { position: { lat, lng }, source, locatedAt: now };
   });
   startApp();
 });
@@ -43,7 +43,7 @@ describe('opening the app', () => {
     expect(locator.fixesRead).toBe(0);
   });
 
-  test('moves the spot to the phone after 10 minutes', async () => {
+  test('moves the location to the phone after 10 minutes', async () => {
     await openAfter(10 * MINUTE);
 
     expect(setSpot).toHaveBeenCalledWith({ ...HOME, source: 'gps', isRefresh: true });
@@ -66,11 +66,11 @@ describe('opening the app', () => {
   test('refreshes though the phone’s clock was set back', async () => {
     await openAfter(-DAY);
 
-    expect(spot.position).toEqual(HOME);
+    expect(location.position).toEqual(HOME);
   });
 
-  test('reads no fix for a pinned spot', async () => {
-    spot.source = 'manual';
+  test('reads no fix for a pinned location', async () => {
+    location.source = 'manual';
     await openAfter(DAY);
 
     expect(locator.fixesRead).toBe(0);
@@ -80,20 +80,20 @@ describe('opening the app', () => {
     await openAfter(HOUR, { isOnline: false });
     await openAfter(MINUTE);
 
-    expect(spot.locatedAt).toBe(now);
+    expect(location.locatedAt).toBe(now);
   });
 
   test.each([
     ['is poor', { position: HOME, accuracyM: 900 }],
     ['times out', null],
-  ])('leaves the spot alone when the fix %s', async (_case, fix) => {
+  ])('leaves the location alone when the fix %s', async (_case, fix) => {
     locator.fix = fix;
     await openAfter(HOUR);
 
     expect(setSpot).not.toHaveBeenCalled();
   });
 
-  test('asks about an old spot once its refresh has failed', async () => {
+  test('asks about an old location once its refresh has failed', async () => {
     setSpot.mockRejectedValue(new Error('No reply.'));
 
     await expect(openAfter(8 * DAY)).rejects.toThrow('No reply.');
@@ -120,17 +120,17 @@ describe('with access withdrawn', () => {
     expect(locator.prompts).toBe(0);
   });
 
-  test('the spot follows again on return from the settings', async () => {
+  test('the location follows again on return from the settings', async () => {
     locator.access = 'blocked';
     await openAfter(HOUR);
     locator.access = 'granted';
     await openAfter(MINUTE);
 
-    expect(spot.position).toEqual(HOME);
+    expect(location.position).toEqual(HOME);
   });
 });
 
-describe('the earlier spot', () => {
+describe('the earlier location', () => {
   test('is still on offer after a restart', async () => {
     await openAt(HOME);
     startApp();
@@ -169,9 +169,9 @@ describe('the earlier spot', () => {
   });
 
   test('is the pin that a member left to follow their phone', async () => {
-    spot.source = 'manual';
+    location.source = 'manual';
     await openAfter(HOUR);
-    await tracker.choose({ position: HOME, source: 'gps' }, spot);
+    await tracker.choose({ position: HOME, source: 'gps' }, location);
 
     expect(prompt()).toMatchObject({ earlier: OFFICE });
   });

@@ -13,7 +13,7 @@ import { useNow } from '@/domains/app/useNow';
 import { useCompany } from '@/domains/company/useCompany';
 import { usePlaceName } from '@/domains/location/places';
 import { useSourceSwitch } from '@/domains/location/useSourceSwitch';
-import { useSpot } from '@/domains/location/useSpot';
+import { useOwnLocation } from '@/domains/location/useOwnLocation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { OfficeRows } from './office-rows';
@@ -25,14 +25,14 @@ const SOURCES = [
 ] as const;
 
 const HINTS = {
-  manual: 'Your spot stays here, wherever you open Noonish.',
-  gps: 'Your spot moves to wherever you open Noonish. Open slots move with it, and matches stay as they are.',
+  manual: 'Your location stays here, wherever you open Noonish.',
+  gps: 'Your location moves to wherever you open Noonish. Open slots move with it, and matches stay as they are.',
 };
 
-export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
-  const spot = useSpot();
+export function LocationScreen({ navigation }: ScreenProps<'Spot'>) {
+  const location = useOwnLocation();
   const now = useNow();
-  const { title } = usePlaceName(spot.position);
+  const { title } = usePlaceName(location.position);
   const offices = useCompany().data?.offices ?? [];
   const { switchTo, isPending, problem } = useSourceSwitch();
 
@@ -40,35 +40,35 @@ export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
     <Screen
       footer={
         <Button
-          label="Pick another spot"
+          label="Pick another location"
           icon="map"
-          onPress={() => navigation.navigate('SpotPicker')}
+          onPress={() => navigation.navigate('LocationPicker')}
         />
       }
     >
       <Card>
-        <PlaceMap position={spot.position} height={180} />
+        <PlaceMap position={location.position} height={180} />
         <PlaceSummary
-          icon={SOURCE_ICONS[spot.source]}
+          icon={SOURCE_ICONS[location.source]}
           title={title}
-          detail={isPending ? 'Updating…' : describeAge(spot, now)}
+          detail={isPending ? 'Updating…' : describeAge(location, now)}
         />
       </Card>
       <Column gap="sm">
         <SegmentedControl
-          label="Your spot"
+          label="Your location"
           options={SOURCES}
-          value={spot.source}
+          value={location.source}
           onChange={switchTo}
         />
         {problem ? (
           <ProblemBanner
             problem={problem}
-            advice="Your spot stays where it is."
+            advice="Your location stays where it is."
             onBackFromSettings={() => switchTo('gps')}
           />
         ) : (
-          <FieldNote hint={HINTS[spot.source]} />
+          <FieldNote hint={HINTS[location.source]} />
         )}
       </Column>
       {offices.length > 0 && <OfficeRows offices={offices} />}
@@ -76,7 +76,7 @@ export function SpotScreen({ navigation }: ScreenProps<'Spot'>) {
         <LinkRow
           icon="eye-off"
           tone="coffee"
-          label="Nobody sees your spot"
+          label="Nobody sees your location"
           detail="How Noonish keeps it private"
           onPress={() => navigation.navigate('Privacy')}
         />

@@ -2,14 +2,14 @@ import { createStore } from 'zustand';
 
 import type { CallInput } from '@/core/calls';
 import type { Position } from '@/core/geo/position';
-import { judgeFix, type Located } from '@/core/location/fix';
+import { checkAccuracy, type Located } from '@/core/location/fix';
 import type { Tracking } from '@/core/location/prompt';
-import { isRefreshDue, type OwnSpot } from '@/core/location/spot';
+import { isRefreshDue, type OwnLocation } from '@/core/location/ownLocation';
 import type { Instant } from '@/core/time/types';
 import type { Locator } from '@/services/locator';
 import type { StoredValue } from '@/storage/storedValue';
 
-export type SpotChoice = Pick<OwnSpot, 'position' | 'source'>;
+export type LocationChoice = Pick<OwnLocation, 'position' | 'source'>;
 
 type Parts = {
   locator: Locator;
@@ -18,8 +18,8 @@ type Parts = {
   savedEarlier: StoredValue<Position | null>;
 };
 
-/** The phone's side of a member's spot: finding it, saving it and keeping it fresh. */
-export function createSpotTracker({ locator, now, setSpot, savedEarlier }: Parts) {
+/** The phone's side of a member's location: finding it, saving it and keeping it fresh. */
+export function createLocationTracker({ locator, now, setSpot, savedEarlier }: Parts) {
   // The app opens with a refresh, so there is nothing to ask until that has ended.
   const store = createStore<Tracking>(() => ({
     earlier: null,
@@ -33,40 +33,40 @@ export function createSpotTracker({ locator, now, setSpot, savedEarlier }: Parts
     return savedEarlier.write(earlier);
   }
 
-  /** Finds the phone because the member asked, so it may prompt, and it needn't wait its turn. */
+  /** Finds the phone because the member asked, so it may prompt, and it ignores the refresh interval. */
   async function locate(): Promise<Located> {
     const access = await locator.requestAccess();
     store.setState({ access });
     if (access !== 'granted' && access !== 'approximate') return { problem: access };
 
     const fix = await locator.readFix();
-    return access === 'granted' ? judgeFix(fix) : { problem: access, near: fix?.position };
+    return access === 'granted' ? checkAccuracy(fix) : { problem: access, near: fix?.position };
   }
 
-  /** The spot that a member leaves to follow their phone stays on offer. */
-  async function choose({ position, source }: SpotChoice, current: OwnSpot | null) {
+  /** The earlier location is kept, so that the member can go back to it. */
+  async function choose({ position, source }: LocationChoice, current: OwnLocation | null) {
     await setSpot({ lat: position.lat, lng: position.lng, source });
     await setEarlier(source === 'gps' && current ? current.position : null);
   }
 
-  async function moveToPhone(spot: OwnSpot) {
+  async function moveToPhone(location: OwnLocation) {
     triedAt = now();
-    const located = judgeFix(await locator.readFix());
+    const located = checkAccuracy(await locator.readFix());
     if ('problem' in located) return;
-    // Saved first, as the server may move the spot even if its reply is lost.
-    if (!store.getState().earlier) await setEarlier(spot.position);
+    // Saved first, as the server may move the location even if its reply is lost.
+    if (!store.getState().earlier) await setEarlier(location.position);
     await setSpot({ ...located.position, source: 'gps', isRefresh: true });
   }
 
-  /** Runs unasked, so it never prompts. A pinned spot leaves the phone's location alone. */
-  async function refresh(spot: OwnSpot, { isOnline }: { isOnline: boolean }) {
+  /** Runs unasked, so it never prompts. A pinned location leaves the phone's location alone. */
+  async function refresh(location: OwnLocation, { isOnline }: { isOnline: boolean }) {
     try {
-      if (spot.source === 'manual') return;
+      if (location.source === 'manual') return;
       const access = await locator.checkAccess();
       store.setState({ access, earlier: (await savedEarlier.read()) ?? null });
-      if (access !== 'granted' || !isOnline || !isRefreshDue(spot, triedAt, now())) return;
+      if (access !== 'granted' || !isOnline || !isRefreshDue(location, triedAt, now())) return;
       store.setState({ isRefreshing: true });
-      await moveToPhone(spot);
+      await moveToPhone(location);
     } finally {
       store.setState({ isRefreshing: false });
     }

@@ -7,22 +7,22 @@ import { reportError } from '@/domains/diagnostics/reportError';
 import { showFailure } from '@/domains/feedback/toasts';
 import { Unreachable } from '@/services/firebase/requests';
 
-import { useSpot } from './useSpot';
-import { useSpotTracker } from './useSpotTracker';
+import { useOwnLocation } from './useOwnLocation';
+import { useLocationTracker } from './useLocationTracker';
 
 function onFailure(error: unknown) {
-  // Nobody asked for this request: the spot stands, and a later opening tries again.
+  // Nobody asked for this request: the location stays, and a later opening tries again.
   if (error instanceof Unreachable) return;
   if (error instanceof Refusal) showFailure(error.message);
   else reportError(error);
 }
 
-/** Refreshes the spot when the app opens, returns from the background or comes back online. */
-export function useSpotRefresh(): void {
-  const tracker = useSpotTracker();
-  const spot = useSpot();
+/** Refreshes the location when the app opens, returns from the background or comes back online. */
+export function useLocationRefresh(): void {
+  const tracker = useLocationTracker();
+  const location = useOwnLocation();
   const isOnline = useIsOnline();
-  const refresh = () => void tracker.refresh(spot, { isOnline }).catch(onFailure);
+  const refresh = () => void tracker.refresh(location, { isOnline }).catch(onFailure);
   const refreshIfOpen = useEffectEvent(() => {
     if (isInFront()) refresh();
   });

@@ -8,25 +8,25 @@ import { PROBLEM_MESSAGES } from '@/core/location/wording';
 import { showFailure, showSuccess } from '@/domains/feedback/toasts';
 import { usePlaceName } from '@/domains/location/places';
 import { useLocate } from '@/domains/location/useLocate';
-import { useSaveSpot, useSpot } from '@/domains/location/useSpot';
-import { useAcceptMove, useSpotPrompt } from '@/domains/location/useSpotPrompt';
+import { useSaveLocation, useOwnLocation } from '@/domains/location/useOwnLocation';
+import { useAcceptMove, useLocationPrompt } from '@/domains/location/useLocationPrompt';
 
 import { ProblemBanner } from './problem-banner';
 
 function usePinAction(label: string, position: Position) {
-  const { run, isPending } = useSaveSpot(() => showSuccess('Spot pinned'));
+  const { run, isPending } = useSaveLocation(() => showSuccess('Location pinned'));
   return { label, pending: isPending, onPress: () => run({ position, source: 'manual' }) };
 }
 
 function MovedBanner({ earlier, movedM }: { earlier: Position; movedM: number }) {
   const { title } = usePlaceName(earlier);
-  const pinEarlier = usePinAction('Pin earlier spot', earlier);
+  const pinEarlier = usePinAction('Pin earlier location', earlier);
   const accept = useAcceptMove();
 
   return (
     <Banner
       icon="navigate"
-      message={`Your spot moved ${describeDistance(movedM)} with your phone, and open slots move with it.\nEarlier spot: ${title}`}
+      message={`Your location moved ${describeDistance(movedM)} with your phone, and open slots move with it.\nEarlier location: ${title}`}
       actions={[pinEarlier, { label: 'Keep following', onPress: accept.run }]}
     />
   );
@@ -34,25 +34,29 @@ function MovedBanner({ earlier, movedM }: { earlier: Position; movedM: number })
 
 function StaleBanner({ days }: { days: number }) {
   const navigation = useNavigation();
-  const spot = useSpot();
-  const { title } = usePlaceName(spot.position);
-  const confirm = useSaveSpot(() => showSuccess('Spot confirmed'));
+  const location = useOwnLocation();
+  const { title } = usePlaceName(location.position);
+  const confirm = useSaveLocation(() => showSuccess('Location confirmed'));
 
   return (
     <Banner
       icon="location"
-      message={`Is this still your spot?\n${title}, confirmed ${days} days ago`}
+      message={`Is this still your location?\n${title}, confirmed ${days} days ago`}
       actions={[
-        { label: 'Yes, still here', pending: confirm.isPending, onPress: () => confirm.run(spot) },
-        { label: 'Move it', onPress: () => navigation.navigate('SpotPicker') },
+        {
+          label: 'Yes, still here',
+          pending: confirm.isPending,
+          onPress: () => confirm.run(location),
+        },
+        { label: 'Move it', onPress: () => navigation.navigate('LocationPicker') },
       ]}
     />
   );
 }
 
 function NoAccessBanner({ problem }: { problem: AccessProblem }) {
-  const pin = usePinAction('Pin it there', useSpot().position);
-  const save = useSaveSpot();
+  const pin = usePinAction('Pin it there', useOwnLocation().position);
+  const save = useSaveLocation();
   const locate = useLocate({
     onFound: (position) => save.run({ position, source: 'gps' }),
     onMiss: (miss) => showFailure(PROBLEM_MESSAGES[miss.problem]),
@@ -62,15 +66,15 @@ function NoAccessBanner({ problem }: { problem: AccessProblem }) {
   return (
     <ProblemBanner
       problem={problem}
-      advice="Your spot stays where it last was."
+      advice="Your location stays where it last was."
       actions={problem === 'denied' ? [allow, pin] : [pin]}
     />
   );
 }
 
-/** Asks about a spot that has moved far, has gone stale or can no longer follow the phone. */
-export function SpotBanners() {
-  const prompt = useSpotPrompt();
+/** Asks about a location that has moved far, has gone stale or can no longer follow the phone. */
+export function LocationBanners() {
+  const prompt = useLocationPrompt();
   if (!prompt) return null;
 
   switch (prompt.kind) {
