@@ -57,6 +57,19 @@ test.each([
   expect(fit([person('kim'), person('lee')], { blocks: [block] })).toBe(false);
 });
 
+test.each([
+  ['kim', MONDAY, false],
+  ['lee', MONDAY, false],
+  ['kim', '2027-01-12', true],
+])(
+  'after %s cancelled their match for %s, the two fit on Monday: %s',
+  (cancelledBy, date, fits) => {
+    const cancellations = [{ memberIds: ['kim', 'lee'], cancelledBy, date }];
+
+    expect(fit([person('kim'), person('lee')], { cancellations })).toBe(fits);
+  },
+);
+
 describe('a group of three', () => {
   const forThree = (name, metres) => person(name, metresNorth(metres), { groupSize: 3 });
 

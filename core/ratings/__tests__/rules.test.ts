@@ -24,6 +24,10 @@ test.each([
   ['began less than an hour ago', metAgo(HOUR - 1)],
   ['was a week ago', metAgo(7 * DAY)],
   ['was cancelled', metAgo(DAY, { state: 'cancelled' })],
+  [
+    'was cancelled before its agreed time',
+    metAgo(DAY, { state: 'cancelled', meetTime: '12:30', cancelledAt: now + 3.25 * HOUR }),
+  ],
 ])('Home does not ask about a meal that %s', (_, match) => {
   expect(matchesToRate([match], [], rater, now)).toEqual([]);
 });

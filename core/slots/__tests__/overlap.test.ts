@@ -13,7 +13,8 @@ test.each([
 });
 
 test.each([
-  ['a window that touches it', { startTime: '13:00', endTime: '14:00' }],
+  ['a window that ends at its start', { startTime: '11:00', endTime: '12:00' }],
+  ['a window that starts at its end', { startTime: '13:00', endTime: '14:00' }],
   ['another date', { date: '2027-01-12' }],
   ['a cancelled slot', { state: 'cancelled' }],
   ['an expired slot', { state: 'expired' }],

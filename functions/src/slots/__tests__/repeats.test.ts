@@ -40,6 +40,16 @@ test('a deleted date never comes back', async () => {
   expect(await openDaysOf(kim)).toEqual([25]);
 });
 
+test('a date whose match its owner cancelled never comes back', async () => {
+  await post(lee, { skippedDates: ['2027-01-11'] });
+  const [{ id: matchId }] = await server.list('matches');
+  await server.call(kim, 'cancelMatch', { matchId });
+
+  await sweepOnJanuary(12);
+
+  expect(await openDaysOf(kim)).toEqual([25]);
+});
+
 test('a date that was taken stays skipped once it is free', async () => {
   const coffee = await server.addSlot(kim, { kind: 'coffee', date: '2027-01-25' });
   await sweepOnJanuary(12);

@@ -58,6 +58,16 @@ test('coming back early fills a repeat again', async () => {
   expect(await openDaysOf(kim)).toEqual([11, 18]);
 });
 
+test('coming back early gives back a date that had been matched', async () => {
+  await server.addSlot(lee);
+  await post(kim, { repeats: true });
+  await beAway(11, 11);
+
+  await server.call(kim, 'setAway', { away: null });
+
+  expect(await openDaysOf(kim)).toEqual([11, 18]);
+});
+
 test('days that have passed are refused', async () => {
   await expect(beAway('04', '08')).rejects.toThrow('Those days have passed.');
 });
