@@ -1,11 +1,23 @@
 // Documents of an earlier format are upgraded as they are read, on the server and on the phone.
 
+import type { Company } from './company';
 import type { Match } from './match';
 import { SYSTEM_SENDER, type Message } from './message';
 import type { Slot } from './slot';
+import type { User } from './user';
 
 /** A document that lacks these fields if it was stored in format 1. */
 type Stored<Doc, Added extends keyof Doc> = Omit<Doc, Added> & Partial<Pick<Doc, Added>>;
+
+export function upgradeUser(
+  user: Stored<User, 'absences' | 'savedPlaces' | 'avoidedAddresses'>,
+): User {
+  return { absences: user.away ? [user.away] : [], savedPlaces: [], avoidedAddresses: [], ...user };
+}
+
+export function upgradeCompany(company: Stored<Company, 'closedDays'>): Company {
+  return { closedDays: [], ...company };
+}
 
 export function upgradeSlot(
   slot: Stored<Slot, 'endReason' | 'pendingEndReason' | 'revision'>,

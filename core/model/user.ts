@@ -39,8 +39,15 @@ export type Preferences = {
 
 export type LocationSource = 'gps' | 'manual';
 
-export type MemberLocation = Position & {
-  timeZone: string;
+export type Site = Position & { timeZone: string };
+
+/** A saved place or an office, as a slot can be at one. */
+export type NamedSite = Site & { id: string; name: string };
+
+/** Days on which a member wants no slots, the first and the last included. */
+export type Absence = { from: CalendarDate; to: CalendarDate };
+
+export type MemberLocation = Site & {
   /** When the location was last measured, pinned or confirmed. */
   locatedAt: Instant;
 };
@@ -65,7 +72,12 @@ export type User = Profile &
     /** When the member cancelled matches lately, oldest first. */
     cancellations: Instant[];
     bannedUntil: Instant | null;
-    away: { from: CalendarDate; to: CalendarDate } | null;
+    /** The one absence of format 1. Version 1.0 of the app needs the field to exist. */
+    away: Absence | null;
+    absences: Absence[];
+    savedPlaces: NamedSite[];
+    /** The work addresses that the member is never matched with. */
+    avoidedAddresses: string[];
     /** When a slot of theirs last expired, unless they have been matched since. */
     leftOutAt: Instant | null;
     createdAt: Instant;
@@ -115,6 +127,9 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
     cancellations: [],
     bannedUntil: null,
     away: null,
+    absences: [],
+    savedPlaces: [],
+    avoidedAddresses: [],
     leftOutAt: null,
   };
 }

@@ -1,5 +1,6 @@
 import { doc, getDoc, updateDoc, runTransaction, type UpdateData } from 'firebase/firestore';
 
+import { upgradeUser } from '@/core/model/upgrade';
 import type { Preferences, Profile, User } from '@/core/model/user';
 import type { Photo } from '@/core/profile/photo';
 import type { Firebase } from '@/services/firebase/connection';
@@ -7,7 +8,7 @@ import { documentFeed } from '@/services/firebase/feeds';
 import { acknowledged } from '@/services/firebase/requests';
 
 export function userFeed({ db }: Firebase, userId: string) {
-  return documentFeed<User>(doc(db, 'users', userId));
+  return documentFeed<User>(doc(db, 'users', userId), upgradeUser);
 }
 
 export function savePreferences({ db }: Firebase, userId: string, change: UpdateData<Preferences>) {

@@ -6,7 +6,7 @@ import type { Company } from '@/core/model/company';
 import type { FormerMember } from '@/core/model/formerMember';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
-import { upgradeMatch, upgradeSlot } from '@/core/model/upgrade';
+import { upgradeCompany, upgradeMatch, upgradeSlot, upgradeUser } from '@/core/model/upgrade';
 import type { User } from '@/core/model/user';
 import type { StoredVenue } from '@/core/model/venue';
 
@@ -22,8 +22,8 @@ export function collection<Doc extends object>(path: string, upgrade = identity<
   return (db: Firestore) => db.collection(path).withConverter<Doc, Doc>(converter);
 }
 
-export const usersIn = collection<User>('users');
-export const companiesIn = collection<Company>('companies');
+export const usersIn = collection<User>('users', upgradeUser);
+export const companiesIn = collection<Company>('companies', upgradeCompany);
 export const slotsIn = collection<Slot>('slots', upgradeSlot);
 export const matchesIn = collection<Match>('matches', upgradeMatch);
 export const blocksIn = collection<Block<Timestamp>>('blocks');

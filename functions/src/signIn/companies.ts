@@ -16,7 +16,14 @@ export async function findOrCreateCompany(
   if (known) return known.companyId;
 
   const ref = companiesIn(db).doc();
-  tx.create(ref, { id: ref.id, emailDomain: domain, name: domain, verified: false, offices: [] });
+  tx.create(ref, {
+    id: ref.id,
+    emailDomain: domain,
+    name: domain,
+    verified: false,
+    offices: [],
+    closedDays: [],
+  });
   tx.create(domainRef, { companyId: ref.id });
   return ref.id;
 }
