@@ -15,7 +15,7 @@ const LAYERS = {
   services: ['storage', 'core'],
   storage: ['core'],
   constants: [],
-  functions: ['core'],
+  functions: ['constants', 'core'],
   core: [],
 };
 
@@ -37,6 +37,7 @@ const SERVER_FOLDERS = [
   'profile',
   'location',
   'diagnostics',
+  'web',
 ];
 
 function forbiddenImportsOf(layer) {

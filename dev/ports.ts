@@ -1,5 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
+import { REGION } from '@/core/calls';
+
 /** A `demo-` project exists only in the emulators. */
 export const PROJECT_ID = 'demo-noonish';
 
@@ -25,3 +27,7 @@ export const ports = mapValues(
   { firestoreSocket: 9150, smtp: 2525, mailbox: 8025, expo: 8081 },
   shifted,
 );
+
+export function localWebUrl(host = LOOPBACK): string {
+  return `http://${host}:${emulatorPorts.functions}/${PROJECT_ID}/${REGION}/web`;
+}

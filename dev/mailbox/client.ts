@@ -1,11 +1,14 @@
 import { LOOPBACK, ports } from '@/dev/ports';
 import type { Mail } from '@/functions/src/platform/mailer';
 
-export const MAILBOX_URL = `http://${LOOPBACK}:${ports.mailbox}/messages`;
+/** `raw` is the mail as it came over SMTP. */
+export type ReceivedMail = Mail & { raw: string };
 
-export async function mailTo(address: string): Promise<Mail[]> {
-  const response = await fetch(MAILBOX_URL);
-  const mails = (await response.json()) as Mail[];
+export const MAILBOX_URL = `http://${LOOPBACK}:${ports.mailbox}`;
+
+export async function mailTo(address: string): Promise<ReceivedMail[]> {
+  const response = await fetch(`${MAILBOX_URL}/messages`);
+  const mails = (await response.json()) as ReceivedMail[];
   return mails.filter(({ to }) => to === address);
 }
 

@@ -1,7 +1,7 @@
 import { FakePush } from '@/dev/fakePush';
 import { sweep } from '@/functions/src/features';
 import type { Backend } from '@/functions/src/platform/backend';
-import type { Mail } from '@/functions/src/platform/mailer';
+import { MailFailure, type Mail } from '@/functions/src/platform/mailer';
 
 import { callsTo } from './directCalls';
 import { MONDAY_MORNING } from './fixtures';
@@ -9,13 +9,18 @@ import { recordsIn } from './records';
 import { openTestProject } from './testProject';
 
 class MemoryMailer {
+  readonly fromAddress = 'hello@noonish.test';
   isDown = false;
+  /** How mail to an address fails. An unconfirmed one still arrives. */
+  readonly failures = new Map<string, MailFailure['reason']>();
   readonly sent: Mail[] = [];
 
   send = (mail: Mail) => {
-    if (this.isDown) return Promise.reject(new Error('The mail server is down.'));
-    this.sent.push(mail);
-    return Promise.resolve();
+    if (this.isDown)
+      return Promise.reject(new MailFailure('unavailable', 'The mail server is down.'));
+    const failure = this.failures.get(mail.to);
+    if (!failure || failure === 'unconfirmed') this.sent.push(mail);
+    return failure ? Promise.reject(new MailFailure(failure, failure)) : Promise.resolve();
   };
 }
 

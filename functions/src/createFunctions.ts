@@ -1,8 +1,8 @@
 import { basename, dirname } from 'node:path/posix';
 
-import { groupBy, mapValues, once } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
@@ -12,13 +12,21 @@ import { Refusal } from '@/core/refusal';
 import { handlers, sweep, triggers } from './features';
 import { attemptEach } from './platform/attemptEach';
 import type { Backend } from './platform/backend';
+import { pageAt } from './web/pages';
+
+const PAGE_HEADERS = {
+  'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
+  'Referrer-Policy': 'no-referrer',
+};
 
 /**
  * Everything that is deployed, by name. The backend is built on first use, because secrets exist
  * only in a running instance and not while the Firebase CLI lists the functions.
  */
 export function createFunctions(createBackend: () => Backend, secrets: string[] = []) {
-  const backend = once(createBackend);
+  // Not with `once`, which would hand out undefined after a first try that threw.
+  let built: Backend | undefined;
+  const backend = () => (built ??= createBackend());
   setGlobalOptions({
     region: REGION,
     memory: '512MiB',
@@ -54,6 +62,10 @@ export function createFunctions(createBackend: () => Backend, secrets: string[] 
   return {
     ...callables,
     ...listeners,
+    web: onRequest({ invoker: 'public' }, ({ path }, response) => {
+      const { status, html } = pageAt(backend().links, path);
+      response.status(status).set(PAGE_HEADERS).send(html);
+    }),
     sweep: onSchedule(
       { schedule: 'every 5 minutes', memory: '1GiB', maxInstances: 1, timeoutSeconds: 290 },
       () => sweep(backend()),

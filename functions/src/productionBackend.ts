@@ -1,7 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { projectID } from 'firebase-functions/params';
 
+import { APP_URL, webUrlOf } from '@/core/links';
 import { requireSettings } from '@/core/settings';
 
 import { createInboxPush } from './notices/inboxPush';
@@ -17,13 +19,20 @@ export function createProductionBackend(): Backend {
     MAIL_FROM: process.env.MAIL_FROM,
     HASH_KEY: process.env.HASH_KEY,
   });
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const app = initializeApp();
   const db = getFirestore(app);
 
   return {
     db,
     auth: getAuth(app),
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer,
+    links: {
+      webUrl: webUrlOf(projectID.value()),
+      appUrl: APP_URL,
+      appStoreUrl: process.env.APP_STORE_URL,
+      playStoreUrl: process.env.PLAY_STORE_URL,
+    },
     push: createInboxPush(db, Date.now),
     hashKey: settings.HASH_KEY,
     now: Date.now,

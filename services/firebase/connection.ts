@@ -4,14 +4,16 @@ import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'fir
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { REGION } from '@/core/calls';
+import { webUrlOf } from '@/core/links';
 
-export type Firebase = { auth: Auth; db: Firestore; functions: Functions };
+export type Firebase = { auth: Auth; db: Firestore; functions: Functions; webUrl: string };
 
 export function connectFirebase(app: FirebaseApp, persistence: Persistence): Firebase {
   return {
     auth: initializeAuth(app, { persistence }),
     db: getFirestore(app),
     functions: getFunctions(app, REGION),
+    webUrl: webUrlOf(app.options.projectId ?? ''),
   };
 }
 

@@ -8,6 +8,7 @@ import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection, matchesIn, usersIn } from '@/functions/src/platform/collections';
 import { expiringAt, readAll, type Expiring } from '@/functions/src/platform/documents';
+import { composeMail } from '@/functions/src/platform/layout';
 
 import { shouldNotify } from './audience';
 
@@ -50,7 +51,9 @@ async function sendIfWanted(backend: Backend, { userId, event, matchIds }: Email
     shouldNotify(backend, user, { event, match }),
   );
   if (matches.length === 0) return;
-  await mailer.send({ to: user.email, ...writeEmail(event, matches, userId) });
+  const { subject, text } = writeEmail(event, matches, userId);
+  const mail = composeMail(user.email, subject, { heading: subject, paragraphs: text.split('\n') });
+  await mailer.send({ ...mail, text });
 }
 
 /** Sends the email of this id, unless it has gone out or is waiting for its next try. */

@@ -99,3 +99,14 @@ test('does not count a code that could not be mailed', async () => {
 
   expect(server.mailer.sent).toHaveLength(1);
 });
+
+test('a code works when the mail server took it without an answer', async () => {
+  server.mailer.failures.set('kim@acme.test', 'unconfirmed');
+  await request();
+
+  const code = newestCode(server.mailer.sent);
+
+  await expect(
+    server.call(null, 'verifyCode', { email: 'kim@acme.test', code }),
+  ).resolves.toBeTruthy();
+});
