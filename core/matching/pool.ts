@@ -4,6 +4,7 @@ import type { Block } from '@/core/model/block';
 import type { Match } from '@/core/model/match';
 import type { Slot, SlotSettings } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
+import { teamKey } from '@/core/profile/teamKey';
 import { nameKey } from '@/core/text/tidy';
 import type { CalendarDate } from '@/core/time/types';
 
@@ -40,13 +41,14 @@ export type Candidate = { slot: PoolSlot; member: Member };
 /** A slot whose owner is not among the pool's users is left out. */
 export function candidatesIn({ slots, users, blocks, meetings, cancellations }: Pool): Candidate[] {
   const keyOf = memoize(nameKey);
+  const keyOfTeam = memoize(teamKey);
   const members = new Map<string, Member>();
   for (const { id, companyId, leftOutAt, team, tags } of users) {
     members.set(id, {
       id,
       companyId,
       leftOutAt,
-      teamKey: keyOf(team),
+      teamKey: keyOfTeam(team),
       tagKeys: tags.map((tag) => keyOf(tag)),
       blocked: [],
       met: [],
