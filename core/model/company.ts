@@ -1,7 +1,7 @@
 import type { Position } from '@/core/geo/position';
 import type { CalendarDate, Instant } from '@/core/time/types';
 
-import type { User } from './user';
+import { hasLapsed, type User } from './user';
 
 export type Office = Position & { id: string; name: string };
 
@@ -18,5 +18,5 @@ export type Company = {
 };
 
 export function hasAdminRights(user: User, company: Company): boolean {
-  return user.isAdmin && user.companyId === company.id && company.verified;
+  return user.isAdmin && !hasLapsed(user) && user.companyId === company.id && company.verified;
 }

@@ -10,9 +10,19 @@ import type { User } from './user';
 type Stored<Doc, Added extends keyof Doc> = Omit<Doc, Added> & Partial<Pick<Doc, Added>>;
 
 export function upgradeUser(
-  user: Stored<User, 'absences' | 'savedPlaces' | 'avoidedAddresses'>,
+  user: Stored<
+    User,
+    'absences' | 'savedPlaces' | 'avoidedAddresses' | 'emailState' | 'confirmEmailBy'
+  >,
 ): User {
-  return { absences: user.away ? [user.away] : [], savedPlaces: [], avoidedAddresses: [], ...user };
+  return {
+    absences: user.away ? [user.away] : [],
+    savedPlaces: [],
+    avoidedAddresses: [],
+    emailState: 'confirmed',
+    confirmEmailBy: null,
+    ...user,
+  };
 }
 
 export function upgradeCompany(company: Stored<Company, 'closedDays'>): Company {

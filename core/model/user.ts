@@ -1,4 +1,5 @@
 import type { Position } from '@/core/geo/position';
+import { emailConfirmedAt } from '@/core/signIn/confirmation';
 import { isVisible } from '@/core/text/tidy';
 import type { CalendarDate, Instant } from '@/core/time/types';
 
@@ -64,6 +65,10 @@ export type User = Profile &
     status: 'active' | 'removed' | 'suspended' | 'deleting';
     /** When an admin removed them. It stays through a suspension, so neither lifts the other. */
     removedAt: Instant | null;
+    /** Whoever has left their employer can't confirm their email, and so lapses. */
+    emailState: 'confirmed' | 'reminded' | 'lapsed';
+    /** Null for a member of format 1, until the sweep gives them their first date. */
+    confirmEmailBy: Instant | null;
     lat: number | null;
     lng: number | null;
     timeZone: string | null;
@@ -91,8 +96,17 @@ export function hasProfile({ displayName, team }: Profile): boolean {
   return isVisible(displayName) && isVisible(team);
 }
 
-export function canBeMatched(user: User | undefined): user is User & MemberLocation {
+export function hasLapsed({ emailState }: User): boolean {
+  return emailState === 'lapsed';
+}
+
+/** A lapsed member keeps their slots and repeats, for when they have confirmed their email. */
+export function canHaveSlots(user: User | undefined): user is User & MemberLocation {
   return user?.status === 'active' && hasProfile(user) && hasLocation(user);
+}
+
+export function canBeMatched(user: User | undefined): user is User & MemberLocation {
+  return canHaveSlots(user) && !hasLapsed(user);
 }
 
 export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'createdAt'>): User {
@@ -119,6 +133,7 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
     isAdmin: false,
     status: 'active',
     removedAt: null,
+    ...emailConfirmedAt(identity.createdAt),
     lat: null,
     lng: null,
     timeZone: null,

@@ -1,5 +1,5 @@
 import type { Slot, SlotEndReason } from '@/core/model/slot';
-import { canBeMatched, type MemberLocation, type User } from '@/core/model/user';
+import { canHaveSlots, type MemberLocation, type User } from '@/core/model/user';
 import type { Instant } from '@/core/time/types';
 
 import { overlapsAny } from './overlap';
@@ -51,7 +51,7 @@ export function reopenSlot(
   ownSlots: Slot[],
   now: Instant,
 ): Slot {
-  if (!canBeMatched(owner)) return endSlot(slot, 'lostAccess');
+  if (!canHaveSlots(owner)) return endSlot(slot, 'lostAccess');
   if (slot.pendingEndReason) return endSlot(slot, slot.pendingEndReason);
   const reopened = relocateSlot({ ...slot, state: 'open', matchId: null }, owner, ownSlots, now);
   return now < reopened.endsAt ? reopened : endSlot(reopened, 'unmatched');

@@ -1,4 +1,4 @@
-import { canBeMatched } from '@/core/model/user';
+import { canHaveSlots } from '@/core/model/user';
 import { relocateSlot } from '@/core/slots/transitions';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
@@ -11,7 +11,7 @@ export function markOpenSlotsDue(backend: Backend, userId: string): Promise<void
 
   return db.runTransaction(async (tx) => {
     const owner = (await tx.get(usersIn(db).doc(userId))).data();
-    if (!canBeMatched(owner)) return;
+    if (!canHaveSlots(owner)) return;
 
     const slots = await readCurrentSlots(tx, backend, userId);
     const placed = slots.filter(({ state }) => state === 'matched');

@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@/core/calls';
 import { scopedId } from '@/core/model/id';
 import type { Repeat } from '@/core/model/slot';
-import type { MemberLocation, User } from '@/core/model/user';
+import { hasLapsed, type MemberLocation, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import { banEndsAt } from '@/core/slots/ban';
 import { clashingDates } from '@/core/slots/overlap';
@@ -55,6 +55,7 @@ async function storeSeries(
 }
 
 export const postSlots = memberCall('postSlots', async (backend, member, input) => {
+  if (hasLapsed(member)) throw new Refusal('failed-precondition', 'Confirm your work email first.');
   const result = await backend.db.runTransaction((tx) =>
     storeSeries(tx, backend, member.id, input),
   );

@@ -1,7 +1,7 @@
 import { differenceBy } from 'es-toolkit';
 
 import type { Repeat, Slot } from '@/core/model/slot';
-import { canBeMatched } from '@/core/model/user';
+import { canHaveSlots, hasLapsed } from '@/core/model/user';
 import { banEndsAt } from '@/core/slots/ban';
 import { clashingDates } from '@/core/slots/overlap';
 import { nextRenewalAt, slotsAhead } from '@/core/slots/placement';
@@ -25,13 +25,13 @@ export function renewRepeat(backend: Backend, { id, userId }: Repeat): Promise<S
       readCurrentSlots(tx, backend, userId),
     ]);
     if (!repeat?.renewsAt) return [];
-    if (!canBeMatched(owner)) {
+    if (!canHaveSlots(owner)) {
       tx.delete(ref);
       return [];
     }
 
     const now = backend.now();
-    const wanted = banEndsAt(owner, now) ? [] : slotsAhead(repeat, owner, now);
+    const wanted = banEndsAt(owner, now) || hasLapsed(owner) ? [] : slotsAhead(repeat, owner, now);
     const kept = stored.filter((slot) => !isRefillable(slot));
     const missing = differenceBy(wanted, kept, (slot) => slot.id);
     const clashes = clashingDates(missing, stored);
