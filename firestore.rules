@@ -63,13 +63,14 @@ service cloud.firestore {
           && user.defaultTarget in ['company', 'open']
           && hasExactly(user.notifications, ['matches', 'messages', 'plans', 'reminders', 'ratings', 'email'])
           && user.notifications.values().hasOnly([true, false])
+          && user.get('diet', null) in [null, 'vegetarian', 'vegan', 'halal', 'kosher', 'gluten_free']
           && user.sharesDiagnostics is bool
           && (user.pushToken == null || isText(user.pushToken, 200));
       }
 
       function isAllowedEdit() {
         let profile = ['displayName', 'team', 'title', 'photoUrl', 'tags'];
-        let preferences = ['defaultRadiusM', 'defaultTarget', 'notifications', 'sharesDiagnostics', 'pushToken'];
+        let preferences = ['defaultRadiusM', 'defaultTarget', 'notifications', 'diet', 'sharesDiagnostics', 'pushToken'];
         return changedFields().hasOnly(profile.concat(preferences))
           && (!changedFields().hasAny(profile) || isProfile(request.resource.data))
           && arePreferences(request.resource.data);

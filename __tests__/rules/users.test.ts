@@ -11,6 +11,7 @@ import {
 } from 'firebase/firestore';
 
 import { dbOf, EVERYBODY_ELSE, kim, rem } from '@/__tests__/support/rules';
+import { DIETS } from '@/core/model/diet';
 import { RADIUS_M } from '@/core/model/slot';
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, profileSchema } from '@/core/profile/profileSchema';
 import { MAX_TAG_LENGTH, MAX_TAGS } from '@/core/profile/tags';
@@ -55,6 +56,10 @@ test('a member changes their preferences', () =>
     }),
   ));
 
+test.each([...DIETS, null])('a member sets their diet to %s', (diet) =>
+  assertSucceeds(updateDoc(kimSeenBy(kim), { diet })),
+);
+
 test.each([
   ['a forged role', { isAdmin: true }],
   ['a forged company', { companyId: 'other' }],
@@ -75,6 +80,7 @@ test.each([
   ['too small a radius', { defaultRadiusM: RADIUS_M.min - 1 }],
   ['too large a radius', { defaultRadiusM: RADIUS_M.max + 1 }],
   ['a toggle that is text', { 'notifications.email': 'yes' }],
+  ['an unknown diet', { diet: 'fruit' }],
   ['an unknown toggle', { 'notifications.sms': true }],
 ])('a member cannot write %s', (_, change) => assertFails(updateDoc(kimSeenBy(kim), change)));
 

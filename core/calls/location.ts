@@ -11,6 +11,8 @@ export const locationCalls = {
       source: z.enum(['gps', 'manual']),
       /** The phone sent this by itself, so it gives way to a pin. */
       isRefresh: z.boolean().default(false),
+      /** The member could only pick a town, and is offered to set the exact place later. */
+      isRough: z.boolean().default(false),
     }),
   ).returns(),
 };

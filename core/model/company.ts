@@ -5,6 +5,9 @@ import { hasLapsed, type User } from './user';
 
 export type Office = Position & { id: string; name: string };
 
+/** A canteen or a kitchen. Its note says where to meet in it, and can be empty. */
+export type CompanyPlace = { id: string; name: string; officeId: string; note: string };
+
 /** Without an `officeId`, the whole company is closed. */
 export type ClosedDay = { date: CalendarDate; officeId: string | null; addedAt: Instant };
 
@@ -14,6 +17,7 @@ export type Company = {
   name: string;
   verified: boolean;
   offices: Office[];
+  places: CompanyPlace[];
   closedDays: ClosedDay[];
 };
 

@@ -12,12 +12,20 @@ type Stored<Doc, Added extends keyof Doc> = Omit<Doc, Added> & Partial<Pick<Doc,
 export function upgradeUser(
   user: Stored<
     User,
-    'absences' | 'savedPlaces' | 'avoidedAddresses' | 'emailState' | 'confirmEmailBy'
+    | 'diet'
+    | 'isLocationRough'
+    | 'absences'
+    | 'savedPlaces'
+    | 'avoidedAddresses'
+    | 'emailState'
+    | 'confirmEmailBy'
   >,
 ): User {
   return {
     absences: user.away ? [user.away] : [],
     savedPlaces: [],
+    diet: null,
+    isLocationRough: false,
     avoidedAddresses: [],
     emailState: 'confirmed',
     confirmEmailBy: null,
@@ -25,8 +33,8 @@ export function upgradeUser(
   };
 }
 
-export function upgradeCompany(company: Stored<Company, 'closedDays'>): Company {
-  return { closedDays: [], ...company };
+export function upgradeCompany(company: Stored<Company, 'places' | 'closedDays'>): Company {
+  return { places: [], closedDays: [], ...company };
 }
 
 export function upgradeSlot(

@@ -3,6 +3,7 @@ import { emailConfirmedAt } from '@/core/signIn/confirmation';
 import { isVisible } from '@/core/text/tidy';
 import type { CalendarDate, Instant } from '@/core/time/types';
 
+import type { Diet } from './diet';
 import { RADIUS_M, type Target } from './slot';
 
 export type Profile = {
@@ -34,6 +35,8 @@ export type Preferences = {
   defaultRadiusM: number;
   defaultTarget: Target;
   notifications: NotificationToggles;
+  /** Orders the places that are suggested to this member, and does nothing else. */
+  diet: Diet | null;
   sharesDiagnostics: boolean;
   pushToken: string | null;
 };
@@ -74,6 +77,8 @@ export type User = Profile &
     timeZone: string | null;
     locatedAt: Instant | null;
     locationSource: LocationSource;
+    /** Whether the member could only pick a town, and not their building. */
+    isLocationRough: boolean;
     /** When the member cancelled matches lately, oldest first. */
     cancellations: Instant[];
     bannedUntil: Instant | null;
@@ -128,6 +133,7 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
       ratings: true,
       email: true,
     },
+    diet: null,
     sharesDiagnostics: true,
     pushToken: null,
     isAdmin: false,
@@ -139,6 +145,7 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
     timeZone: null,
     locatedAt: null,
     locationSource: 'manual',
+    isLocationRough: false,
     cancellations: [],
     bannedUntil: null,
     away: null,

@@ -29,6 +29,7 @@ export function aCompany(fields: Partial<Company> = {}): Company {
     name: `${id}.test`,
     verified: false,
     offices: [],
+    places: [],
     closedDays: [],
     ...fields,
   };

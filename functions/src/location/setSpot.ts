@@ -31,7 +31,7 @@ function timeZoneAt({ lat, lng }: Position): string {
 }
 
 export const setSpot = memberCall('setSpot', async (backend, member, input) => {
-  const { source, isRefresh, ...position } = input;
+  const { source, isRefresh, isRough, ...position } = input;
   const request = { position, isRefresh };
   const intended = effectOf(request, locationOf(member));
   if (intended === 'none') return;
@@ -44,6 +44,11 @@ export const setSpot = memberCall('setSpot', async (backend, member, input) => {
     const effect = effectOf(request, locationOf(requireActive((await tx.get(ref)).data())));
     if (effect === 'none') return;
     const move = effect === 'move' && { ...position, timeZone: timeZoneAt(position) };
-    tx.update(ref, { ...move, locationSource: source, locatedAt: backend.now() });
+    tx.update(ref, {
+      ...move,
+      locationSource: source,
+      isLocationRough: isRough,
+      locatedAt: backend.now(),
+    });
   });
 });

@@ -22,6 +22,7 @@ export async function findOrCreateCompany(
     name: domain,
     verified: false,
     offices: [],
+    places: [],
     closedDays: [],
   });
   tx.create(domainRef, { companyId: ref.id });
