@@ -3,12 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Position } from '@/core/geo/position';
 import type { LocationProblem } from '@/core/location/fix';
+import type { CodeStep } from '@/domains/signIn/useCodeRequest';
 
 export type TabRoutes = { Home: undefined; Matches: undefined; Settings: undefined };
 
 export type Routes = {
   SignIn: undefined;
-  Code: { email: string };
+  Code: CodeStep;
   Privacy: undefined;
   Loading: undefined;
   LockedOut: undefined;

@@ -70,3 +70,23 @@ test.each([
 
   await expect(server.call(kim, 'countMembers', {})).rejects.toThrow('Only your company’s admin');
 });
+
+test('verifying again gives nobody their admin rights back', async () => {
+  await server.addCompany({ verified: true });
+  const kim = await server.addMember({ isAdmin: true });
+  await admin('company', 'unverify', 'acme.test');
+
+  await admin('company', 'verify', 'acme.test', 'Acme');
+
+  await expect(server.call(kim, 'countMembers', {})).rejects.toThrow('Only your company’s admin');
+});
+
+test('a removed member cannot be made an admin', async () => {
+  await server.addCompany({ verified: true });
+  await server.addMember({ id: 'kim', status: 'removed' });
+
+  await expect(admin('member', 'grant-admin', 'kim')).rejects.toThrow('is removed');
+});
+
+test('somebody without an account is told to sign in first', () =>
+  expect(admin('member', 'grant-admin', 'new@acme.test')).rejects.toThrow('must sign in first'));

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldNote } from '@/components/ui/field-note';
@@ -8,37 +8,41 @@ import { themedStyles } from '@/constants/theme';
 import { radius } from '@/constants/tokens';
 import { CODE_LENGTH, digitsOf } from '@/core/signIn/code';
 
-type Props = { code: string; error?: string; onChange: (typed: string) => void };
+type Props = { code: string; length: number; error?: string; onChange: (typed: string) => void };
 
 /** One unseen input lies over the cells, so that typing, pasting and autofill work as usual. */
-export function CodeCells({ code, error, onChange }: Props) {
+export function CodeCells({ code, length, error, onChange }: Props) {
   const styles = useStyles();
 
   /** A whole code that is pasted or filled in takes the place of the digits before it. */
   function changeText(text: string) {
     const added = digitsOf(text).slice(code.length);
-    onChange(added.length >= CODE_LENGTH ? added : text);
+    onChange(added.length >= length ? added : text);
   }
 
   return (
     <Column gap="sm">
       <View>
-        <Row aria-hidden>
-          {range(CODE_LENGTH).map((index) => (
-            <View
-              key={index}
-              style={[
-                styles.cell,
-                index === code.length && styles.next,
-                error !== undefined && styles.invalid,
-              ]}
-            >
-              <Text variant="title">{code[index]}</Text>
-            </View>
+        <Column gap="sm" aria-hidden>
+          {chunk(range(length), CODE_LENGTH).map((indexes) => (
+            <Row key={indexes[0]}>
+              {indexes.map((index) => (
+                <View
+                  key={index}
+                  style={[
+                    styles.cell,
+                    index === code.length && styles.next,
+                    error !== undefined && styles.invalid,
+                  ]}
+                >
+                  <Text variant="title">{code[index]}</Text>
+                </View>
+              ))}
+            </Row>
           ))}
-        </Row>
+        </Column>
         <TextInput
-          aria-label="Six-digit code"
+          aria-label={length === CODE_LENGTH ? 'Six-digit code' : `${length}-digit code`}
           value={code}
           onChangeText={changeText}
           inputMode="numeric"

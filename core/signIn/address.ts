@@ -10,20 +10,26 @@ const ADDRESS = new RegExp(String.raw`^${WORD}(?:\.${WORD})*@(?:${LABEL}\.)+\p{L
 
 /** `Kim+2@Acme.com` is `kim@acme.com`, so that an alias escapes no block or ban. */
 function plainAddress(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .toLowerCase()
-    .replaceAll('’', "'")
-    .replace(/\+[^@\s]*@/, '@');
+  return (
+    typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase()
+      // A Turkish keyboard starts "ipek" with "İ", whose dot stays behind in lower case.
+      .replaceAll('i\u0307', 'i')
+      .replaceAll('’', "'")
+      .replace(/\+[^@\s]*@/, '@')
+  );
 }
 
 export const addressSchema = z
   .string(MALFORMED)
   .max(MAX_LENGTH, MALFORMED)
   .transform(plainAddress)
-  .pipe(z.string().regex(ADDRESS, MALFORMED));
+  .pipe(z.string().regex(ADDRESS, MALFORMED))
+  // Some mail servers decode "=?…?=", and would deliver the code to another address.
+  .refine((address) => !address.includes('=?'), MALFORMED);
 
 export function domainOf(address: string): string {
   return address.slice(address.indexOf('@') + 1);

@@ -13,7 +13,7 @@ export async function mailTo(address: string): Promise<ReceivedMail[]> {
 }
 
 export function codeIn({ subject }: Mail): string | undefined {
-  return /^\d{6}/.exec(subject)?.[0];
+  return /^\d{6,}/.exec(subject)?.[0];
 }
 
 export function newestCode(mails: Mail[]): string {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { Refusal } from '@/core/refusal';
-import { CODE_LENGTH, digitsOf, RESEND_COOLDOWN_MS } from '@/core/signIn/code';
+import { CODE_LENGTH, digitsOf, LONG_CODE_LENGTH, RESEND_COOLDOWN_MS } from '@/core/signIn/code';
 import { SECOND } from '@/core/time/durations';
 import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';
@@ -11,10 +11,13 @@ import { useCall } from '@/domains/feedback/useCall';
 import { call } from '@/services/firebase/requests';
 import { startSession } from '@/services/repositories/auth';
 
-export function useCodeForm(email: string) {
+import type { CodeStep } from './useCodeRequest';
+
+/** The right code signs in. With `onConfirmed` the member is signed in already, and stays so. */
+export function useCodeForm({ email, sentLength }: CodeStep, onConfirmed?: () => void) {
   const { firebase } = useServices();
   const now = useNow(SECOND);
-  const [sentAt, setSentAt] = useState(now);
+  const [sent, setSent] = useState(sentLength ? { length: sentLength, at: now } : null);
   const [{ code, error }, setEntry] = useState<{ code: string; error?: string }>({ code: '' });
   const showRefusal = ({ message }: Refusal) => setEntry({ code: '', error: message });
 
@@ -23,28 +26,30 @@ export function useCodeForm(email: string) {
   const verify = useAction(
     async (code: string) => {
       token.current ??= (await call(firebase, 'verifyCode', { email, code })).token;
-      await startSession(firebase, token.current);
+      if (!onConfirmed) await startSession(firebase, token.current);
     },
-    { onRefused: showRefusal },
+    { onDone: onConfirmed, onRefused: showRefusal },
   );
 
   const resend = useCall('requestCode', {
     onRefused: showRefusal,
-    onDone() {
-      setSentAt(now);
+    onDone({ codeLength }) {
+      setSent({ length: codeLength, at: now });
       setEntry({ code: '' });
-      showSuccess('A new code is on its way.');
+      showSuccess('We sent you a new code.');
     },
   });
 
   function changeCode(typed: string) {
-    const digits = digitsOf(typed).slice(0, CODE_LENGTH);
+    const digits = digitsOf(typed).slice(0, sent?.length ?? LONG_CODE_LENGTH);
     if (verify.isPending || digits === code) return;
     setEntry({ code: digits });
-    if (digits.length === CODE_LENGTH) verify.run(digits);
+    if (digits.length === sent?.length) verify.run(digits);
   }
 
   return {
+    wasSent: sent !== null,
+    codeLength: sent?.length ?? (code.length > CODE_LENGTH ? LONG_CODE_LENGTH : CODE_LENGTH),
     code,
     error,
     changeCode,
@@ -52,6 +57,8 @@ export function useCodeForm(email: string) {
     isPending: verify.isPending,
     resend: () => resend.run({ email }),
     isResending: resend.isPending,
-    secondsToResend: Math.max(0, Math.ceil((sentAt + RESEND_COOLDOWN_MS - now) / SECOND)),
+    secondsToResend: sent ? Math.ceil((sent.at + RESEND_COOLDOWN_MS - now) / SECOND) : 0,
   };
 }
+
+export type CodeForm = ReturnType<typeof useCodeForm>;

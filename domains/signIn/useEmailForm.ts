@@ -2,25 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { contracts } from '@/core/calls';
-import { useCall } from '@/domains/feedback/useCall';
 
-export function useEmailForm(onCodeSent: (email: string) => void) {
+import { useCodeRequest, type CodeStep } from './useCodeRequest';
+
+export function useEmailForm(onNext: (step: CodeStep) => void) {
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(contracts.requestCode.input),
     defaultValues: { email: '' },
   });
-  const requestCode = useCall('requestCode', {
-    onDone: (_, { email }) => onCodeSent(email),
-    onRefused({ code, message }, { email }) {
-      // A code went out a moment ago and still works, so the member goes on to enter it.
-      if (code === 'already-exists') onCodeSent(email);
-      else setError('email', { message });
-    },
-  });
+  const request = useCodeRequest(onNext, ({ message }) => setError('email', { message }));
 
   return {
     control,
-    isPending: requestCode.isPending,
-    submit: () => void handleSubmit((input) => requestCode.run(input))(),
+    isPending: request.isPending,
+    submit: () => void handleSubmit((input) => request.run(input))(),
+    skipToCode: () => void handleSubmit((input) => onNext(input))(),
   };
 }

@@ -36,9 +36,10 @@ export function createFunctions(createBackend: () => Backend, secrets: string[] 
   });
 
   const callables = mapValues(handlers, (handler) =>
-    onCall<unknown>(async ({ auth, data }) => {
+    onCall<unknown>(async ({ auth, data, rawRequest }) => {
+      const forwardedFor = rawRequest.get('X-Forwarded-For');
       try {
-        return await handler(backend(), { userId: auth?.uid, data });
+        return await handler(backend(), { userId: auth?.uid, data, forwardedFor });
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         throw new HttpsError(error.code, error.message, { refusal: error.message });

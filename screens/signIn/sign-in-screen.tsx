@@ -2,12 +2,13 @@ import { Welcome } from '@/components/signIn/welcome';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
+import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useEmailForm } from '@/domains/signIn/useEmailForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const form = useEmailForm((email) => navigation.navigate('Code', { email }));
+  const form = useEmailForm((step) => navigation.navigate('Code', step));
 
   return (
     <Screen edges={['top', 'bottom']}>
@@ -26,7 +27,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           enterKeyHint="send"
           onSubmitEditing={form.submit}
         />
-        <Button label="Email me a code" pending={form.isPending} onPress={form.submit} />
+        <Column gap="xs">
+          <Button label="Email me a code" pending={form.isPending} onPress={form.submit} />
+          <Button label="I already have a code" variant="plain" compact onPress={form.skipToCode} />
+        </Column>
       </Card>
       <Button
         label="What Noonish collects"

@@ -8,15 +8,22 @@ import { attemptEach } from '@/functions/src/platform/attemptEach';
 import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, required } from '@/functions/src/platform/documents';
 import { domainsIn, findOrCreateCompany } from '@/functions/src/signIn/companies';
-import { workDomainOf } from '@/functions/src/signIn/workAddress';
+import { asciiAddress, isWorkDomain } from '@/functions/src/signIn/workAddress';
 
 /** The domain as sign-in would read it from an address. */
 export function parseDomain(text: string): string {
   const address = addressSchema.safeParse(`name@${domainOf(text.trim())}`);
-  if (!address.success) throw new Refusal('invalid-argument', `"${text}" is not a domain.`);
-  const domain = workDomainOf(address.data);
-  if (domain) return domain;
-  throw new Refusal('invalid-argument', `Nobody can sign in at ${text}: it is not a work domain.`);
+  const domain = address.success && domainOf(asciiAddress(address.data));
+  if (!domain) throw new Refusal('invalid-argument', `"${text}" is not a domain.`);
+  return domain;
+}
+
+async function requireWorkDomain(db: Firestore, domain: string): Promise<void> {
+  if (await isWorkDomain(db, domain)) return;
+  throw new Refusal(
+    'invalid-argument',
+    `${domain} is not a work domain. If it is one, run "domain allow ${domain}" first.`,
+  );
 }
 
 export async function findCompany(db: Firestore, domain: string): Promise<Company> {
@@ -33,6 +40,7 @@ export const domainsOf = (db: Firestore, companyId: string) =>
 
 /** A company can be verified before its first member signs in. */
 export async function verifyCompany(db: Firestore, domain: string, name: string): Promise<void> {
+  await requireWorkDomain(db, domain);
   const companyId = await db.runTransaction((tx) => findOrCreateCompany(tx, db, domain));
   await companiesIn(db).doc(companyId).update({ name, verified: true });
 
@@ -40,8 +48,18 @@ export async function verifyCompany(db: Firestore, domain: string, name: string)
   await attemptEach(members.docs, ({ id }) => refreshCards(db, id));
 }
 
+/** The admins lose their flag too, so that verifying again gives nobody their rights back. */
+export function unverifyCompany(db: Firestore, companyId: string): Promise<void> {
+  return db.runTransaction(async (tx) => {
+    const admins = await tx.get(membersOf(db, companyId).where('isAdmin', '==', true));
+    for (const { ref } of admins.docs) tx.update(ref, { isAdmin: false });
+    tx.update(companiesIn(db).doc(companyId), { verified: false });
+  });
+}
+
 /** Moves a domain to a company with the members that it has, and returns how many those are. */
-export function joinDomain(db: Firestore, domain: string, { id: companyId }: Company) {
+export async function joinDomain(db: Firestore, domain: string, { id: companyId }: Company) {
+  await requireWorkDomain(db, domain);
   const domainRef = domainsIn(db).doc(domain);
 
   return db.runTransaction(async (tx) => {

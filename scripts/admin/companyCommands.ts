@@ -1,7 +1,6 @@
 import type { Command } from 'commander';
 
 import { lineSchema } from '@/core/text/characters';
-import { companiesIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 
 import {
@@ -10,6 +9,7 @@ import {
   joinDomain,
   membersOf,
   parseDomain,
+  unverifyCompany,
   verifyCompany,
 } from './companies';
 import { parsedBy, type Project } from './operator';
@@ -57,8 +57,8 @@ export function addCompanyCommands(program: Command, project: Project): void {
     async (domain: string) => {
       const db = await project.toChange();
       const { id, name } = await findCompany(db, domain);
-      await companiesIn(db).doc(id).update({ verified: false });
-      say(`${name} is no longer verified.`);
+      await unverifyCompany(db, id);
+      say(`${name} is no longer verified, and has no admins.`);
     },
   );
 

@@ -6,7 +6,7 @@ import { beginDeletion } from '@/functions/src/account/deletions';
 import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 import { required } from '@/functions/src/platform/documents';
 
-import { findMember, parseMember, setSuspended } from './members';
+import { findMember, parseMember, requireActiveMember, setSuspended } from './members';
 import type { Project } from './operator';
 import { inUtc, say, sayRecords } from './terminal';
 
@@ -38,7 +38,7 @@ export function addMemberCommands(program: Command, project: Project): void {
   command('grant-admin', 'make a member an admin of their company').action(
     async (member: string) => {
       const db = await project.toChange();
-      const { id, email, companyId } = await findMember(db, member);
+      const { id, email, companyId } = requireActiveMember(await findMember(db, member));
       const { name, verified } = required(await companiesIn(db).doc(companyId).get());
       if (!verified) throw new Refusal('failed-precondition', `Verify ${name} first.`);
       await usersIn(db).doc(id).update({ isAdmin: true });

@@ -6,7 +6,7 @@ import { Refusal } from '@/core/refusal';
 import { addressSchema } from '@/core/signIn/address';
 import { formerMembersIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
-import { requireWorkAddress } from '@/functions/src/signIn/workAddress';
+import { asciiAddress } from '@/functions/src/signIn/workAddress';
 
 import { parsedBy } from './operator';
 
@@ -17,10 +17,9 @@ async function findId(db: Firestore, addressOrId: string): Promise<string> {
   if (!addressOrId.includes('@')) {
     return (await formerMembersIn(db).doc(addressOrId).get()).data()?.successorId ?? addressOrId;
   }
-  const [user] = dataOf(
-    await usersIn(db).where('email', '==', requireWorkAddress(addressOrId)).get(),
-  );
-  if (!user) throw new Refusal('not-found', `${addressOrId} has no account.`);
+  const [user] = dataOf(await usersIn(db).where('email', '==', asciiAddress(addressOrId)).get());
+  if (!user)
+    throw new Refusal('not-found', `${addressOrId} has no account. They must sign in first.`);
   return user.id;
 }
 
@@ -33,6 +32,14 @@ export async function findMember(db: Firestore, addressOrId: string): Promise<Us
   const user = await readMember(db, addressOrId);
   if (!user) throw new Refusal('not-found', `${addressOrId} has no account.`);
   return user;
+}
+
+export function requireActiveMember(user: User): User {
+  if (user.status === 'active') return user;
+  throw new Refusal(
+    'failed-precondition',
+    `${user.email} is ${user.status}, so cannot be an admin.`,
+  );
 }
 
 /** The address comes first, as a name is the member's to choose and could pose as one. */

@@ -2,6 +2,7 @@ import { Command, Option } from 'commander';
 
 import { addCompanyCommands } from './companyCommands';
 import { addDataCommands } from './dataCommands';
+import { addDomainCommands } from './domainCommands';
 import { addMemberCommands } from './memberCommands';
 import { addModerationCommands } from './moderationCommands';
 import type { Project } from './operator';
@@ -25,6 +26,7 @@ export function createProgram(open: typeof openProject): Command {
   };
 
   addCompanyCommands(program, project);
+  addDomainCommands(program, project);
   addMemberCommands(program, project);
   addModerationCommands(program, project);
   addDataCommands(program, project);

@@ -2,6 +2,8 @@ import { addressSchema } from '@/core/signIn/address';
 
 test.each([
   ['  Kim@Acme.COM\n', 'kim@acme.com'],
+  ['İpek@acme.com', 'ipek@acme.com'],
+  ['KİM@İSTANBUL.COM', 'kim@istanbul.com'],
   ['kim+2@acme.com', 'kim@acme.com'],
   ["o'brien@acme.com", "o'brien@acme.com"],
   ['O’Brien@acme.com', "o'brien@acme.com"],
@@ -23,6 +25,7 @@ test.each([
   'kim@10.0.0.1',
   'kim@evil.com@acme.com',
   'kim@evil.com, lee@acme.com',
+  '=?x?q?kim=40evil=2ecom=3e=00?=lee@acme.com',
   'kim%evil.com@acme.com',
   '"kim"@acme.com',
   'kim@acme.com\r\nBcc: lee@evil.com',

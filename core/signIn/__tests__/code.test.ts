@@ -4,6 +4,6 @@ test.each(['012345', ' 012 345 ', '012-345', '０１２３４５'])('reads %j as
   expect(codeSchema.parse(typed)).toBe('012345');
 });
 
-test.each(['12345', '1234567', 'abcdef'])('asks for six digits when given %j', (typed) => {
-  expect(codeSchema.safeParse(typed).error?.issues[0].message).toContain('6 digits');
+test.each(['12345', '1234567', 'abcdef'])('asks for the whole code when given %j', (typed) => {
+  expect(codeSchema.safeParse(typed).error?.issues[0].message).toContain('all the digits');
 });

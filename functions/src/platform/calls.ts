@@ -3,9 +3,10 @@ import { hasProfile, hasLocation, type MemberLocation, type User } from '@/core/
 import { Refusal } from '@/core/refusal';
 
 import type { Backend } from './backend';
+import { callerNetwork } from './callerNetwork';
 import { usersIn } from './collections';
 
-type Request = { userId: string | undefined; data: unknown };
+type Request = { userId: string | undefined; data: unknown; forwardedFor?: string };
 
 export type Handler<Name extends CallName> = (
   backend: Backend,
@@ -48,9 +49,10 @@ export function requireSetUp(member: User): User & MemberLocation {
 /** A call that anyone can make. */
 export function publicCall<Name extends CallName>(
   name: Name,
-  run: (backend: Backend, input: ParsedInput<Name>) => Promise<CallOutput<Name>>,
+  run: (backend: Backend, input: ParsedInput<Name>, network: string) => Promise<CallOutput<Name>>,
 ): Handler<Name> {
-  return async (backend, { data }) => run(backend, parseInput(name, data));
+  return async (backend, { data, forwardedFor }) =>
+    run(backend, parseInput(name, data), callerNetwork(forwardedFor));
 }
 
 /** A call for anybody who is signed in, also when they are locked out. */

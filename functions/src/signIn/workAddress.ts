@@ -1,53 +1,45 @@
 import { domainToASCII } from 'node:url';
 
-import webmailDomains from 'email-providers/all.json';
-import mailChecker from 'mailchecker';
-import { getPublicSuffix } from 'tldts';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { Refusal } from '@/core/refusal';
 import { domainOf } from '@/core/signIn/address';
+import { collection, companiesIn } from '@/functions/src/platform/collections';
+import { readAll, required } from '@/functions/src/platform/documents';
 
-/** Webmail and relay services that the two libraries miss. */
-const ALSO_PERSONAL = [
-  'addy.io',
-  'duck.com',
-  'fastmail.com',
-  'hey.com',
-  'kakao.com',
-  'mailbox.org',
-  'mozmail.com',
-  'passmail.net',
-  'pm.me',
-  'posteo.de',
-  'privaterelay.appleid.com',
-  'proton.me',
-  'simplelogin.com',
-  'tuta.com',
-  'tuta.io',
-  'tutamail.com',
-  'tutanota.com',
-];
+import { domainsIn } from './companies';
+import { domainAndParents, isPersonalDomain } from './personalDomains';
 
-/** Employers that the libraries list by mistake. */
-const EMPLOYERS = new Set(['bt.com', 'nus.edu.sg']);
+/** The operator's decisions, by domain. Each also holds for the subdomains that have none. */
+export const domainRulesIn = collection<{ isAllowed: boolean }>('domainRules');
 
-const listed = new Set([...webmailDomains, ...ALSO_PERSONAL]);
+// Bounds the reads that an address with very many dots can cause.
+const MAX_RULE_DEPTH = 5;
 
-function isPersonal(domain: string): boolean {
-  // The lists hold suffixes such as com.ar, under which a whole country's companies live.
-  if (EMPLOYERS.has(domain) || (getPublicSuffix(domain) ?? domain) === domain) return false;
-  const parent = domain.slice(domain.indexOf('.') + 1);
-  return listed.has(domain) || mailChecker.blacklist().has(domain) || isPersonal(parent);
+/** With its domain in ASCII, so that both spellings of `bücher.de` are one company. */
+export function asciiAddress(address: string): string {
+  return address.replace(/@.*/, `@${domainToASCII(domainOf(address))}`);
 }
 
-/** In ASCII, so that both spellings of `bücher.de` are one company. A personal address has none. */
-export function workDomainOf(address: string): string | null {
-  const domain = domainToASCII(domainOf(address));
-  return domain && !isPersonal(domain) ? domain : null;
+async function isOfVerifiedCompany(db: Firestore, domain: string): Promise<boolean> {
+  const known = (await domainsIn(db).doc(domain).get()).data();
+  return known !== undefined && required(await companiesIn(db).doc(known.companyId).get()).verified;
 }
 
-export function requireWorkAddress(address: string): string {
-  const domain = workDomainOf(address);
-  if (!domain) throw new Refusal('invalid-argument', 'Use your work email.');
-  return address.replace(/@.*/, `@${domain}`);
+export async function isWorkDomain(db: Firestore, domain: string): Promise<boolean> {
+  if (domain === '') return false;
+  const names = domainAndParents(domain).slice(-MAX_RULE_DEPTH);
+  const [rule] = await readAll(
+    db,
+    names.map((name) => domainRulesIn(db).doc(name)),
+  );
+  if (rule) return rule.isAllowed;
+  // A newer version of the lists must not lock a verified company out.
+  return !isPersonalDomain(domain) || isOfVerifiedCompany(db, domain);
+}
+
+export async function requireWorkAddress(db: Firestore, email: string): Promise<string> {
+  const address = asciiAddress(email);
+  if (await isWorkDomain(db, domainOf(address))) return address;
+  throw new Refusal('invalid-argument', 'Use your work email.');
 }

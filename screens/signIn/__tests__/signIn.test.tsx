@@ -81,3 +81,25 @@ test('the session survives a restart without a connection', async () => {
 
   await expectToSee('Say hello');
 });
+
+test('a code that was mailed earlier can be entered without asking for another', async () => {
+  await stage.call(null, 'requestCode', { email: email() });
+  await openApp();
+  await type('Work email', email());
+
+  await tap('I already have a code');
+  await expectToSee(/Enter the newest code/);
+  await type('Six-digit code', newestCode(await mailTo(email())));
+  await tap('Sign in');
+
+  await expectToSee('Say hello');
+});
+
+test('a removed member who signs in is told why, and can delete their account', async () => {
+  await stage.addMember({ email: email(), status: 'removed' });
+
+  await type('Six-digit code', await askForCode());
+
+  await expectToSee('Your access has ended');
+  await expectToSee('Delete account');
+});

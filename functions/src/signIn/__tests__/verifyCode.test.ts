@@ -106,8 +106,42 @@ test('a resend that could not be mailed leaves the earlier code working', async 
   await expect(verify(code)).resolves.toHaveProperty('token');
 });
 
-test('a removed member cannot sign in', async () => {
-  await server.addMember({ email: KIM, status: 'removed' });
+test('a guess at a resend that could not be mailed leaves the earlier code working', async () => {
+  const code = await mailedCode();
+  server.clock.now += RESEND_COOLDOWN_MS;
+  jest.spyOn(server.mailer, 'send').mockImplementationOnce(async () => {
+    await guessWrong(code, 1);
+    throw new Error('The mail server is down.');
+  });
+  await expect(mailedCode()).rejects.toThrow('is down');
 
-  await expect(signIn()).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect(verify(code)).resolves.toHaveProperty('token');
 });
+
+test('of two requests with one code, only one gets a token', async () => {
+  await server.addMember({ email: KIM });
+  const code = await mailedCode();
+
+  const results = await Promise.allSettled([verify(code), verify(code)]);
+
+  expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('a failure to sign the token leaves the code working', async () => {
+  const code = await mailedCode();
+  jest.spyOn(server.backend.auth, 'createCustomToken').mockRejectedValueOnce(new Error('No role'));
+  await expect(verify(code)).rejects.toThrow('No role');
+
+  await expect(verify(code)).resolves.toHaveProperty('token');
+});
+
+test.each(['removed', 'suspended'])(
+  'a %s member signs in, and stays locked out',
+  async (status) => {
+    const kim = await server.addMember({ email: KIM, status });
+
+    await expect(signIn()).resolves.toHaveProperty('token');
+
+    await expect(server.call(kim, 'listTeams', {})).rejects.toThrow('no longer has access');
+  },
+);
