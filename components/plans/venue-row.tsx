@@ -14,6 +14,9 @@ const LOOKS: Record<VenueCategory, { icon: IconName; tone: Tone }> = {
   cafe: { icon: 'cafe', tone: 'coffee' },
   fast_food: { icon: 'fast-food', tone: 'lunch' },
   food_court: { icon: 'storefront', tone: 'lunch' },
+  pub: { icon: 'beer', tone: 'lunch' },
+  bakery: { icon: 'basket', tone: 'coffee' },
+  canteen: { icon: 'restaurant', tone: 'lunch' },
 };
 
 type Props = { venue: NearbyVenue; onPress: () => void; pending: boolean; disabled: boolean };

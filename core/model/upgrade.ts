@@ -5,6 +5,7 @@ import type { Match } from './match';
 import { SYSTEM_SENDER, type Message } from './message';
 import type { Slot } from './slot';
 import type { User } from './user';
+import type { Venue } from './venue';
 
 /** A document that lacks these fields if it was stored in format 1. */
 type Stored<Doc, Added extends keyof Doc> = Omit<Doc, Added> & Partial<Pick<Doc, Added>>;
@@ -64,4 +65,10 @@ export function upgradeMatch(
 export function upgradeMessage<Time>(message: Message<Time>): Message<Time> {
   const isOpening = message.type === 'time' && message.senderId === SYSTEM_SENDER;
   return isOpening ? { ...message, payload: { ...message.payload, event: 'matched' } } : message;
+}
+
+export function upgradeVenue(
+  venue: Stored<Venue, 'diets' | 'hours' | 'address' | 'website' | 'dataDate'>,
+): Venue {
+  return { diets: [], hours: null, address: null, website: null, dataDate: null, ...venue };
 }

@@ -1,9 +1,15 @@
 import type { Position } from '@/core/geo/position';
+import type { CalendarDate } from '@/core/time/types';
 
-export const VENUE_CATEGORIES = ['restaurant', 'cafe', 'fast_food', 'food_court'] as const;
-export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
+import type { Diet } from './diet';
 
-/** A place to eat, from OpenStreetMap. */
+export type VenueCategory =
+  'restaurant' | 'cafe' | 'fast_food' | 'food_court' | 'pub' | 'bakery' | 'canteen';
+
+/** Monday to Sunday, each as `11:00-14:00,17:00-01:00`, or empty if the venue is closed that day. */
+export type WeeklyHours = string[];
+
+/** A place to eat, from OpenStreetMap. What is null or empty is not known. */
 export type Venue = Position & {
   id: string;
   /** As it is written on the door. */
@@ -12,9 +18,17 @@ export type Venue = Position & {
   category: VenueCategory;
   /** Lower-case English words, such as "sushi" and "bubble tea". */
   cuisines: string[];
+  diets: Diet[];
+  hours: WeeklyHours | null;
+  address: string | null;
+  website: string | null;
+  /** The date of the extract that it was imported from. */
+  dataDate: CalendarDate | null;
 };
 
-export type StoredVenue = Venue & { terms: string[] };
-
 /** A search result. Its distance is from the match's midpoint. */
-export type NearbyVenue = Venue & { distanceM: number };
+export type NearbyVenue = Venue & {
+  distanceM: number;
+  /** Whether it is known to be closed at the time of the meal. */
+  isClosed: boolean;
+};

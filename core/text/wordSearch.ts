@@ -3,10 +3,11 @@ import { range, uniq } from 'es-toolkit';
 import { searchKey } from './tidy';
 
 /** Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean, whose names run words together. */
-const UNSPACED_SCRIPT = /[\u0e01-\u0edf\u1000-\u109f\u1780-\u17f9\u3041-\u9fff\uac00-\ud7a3]/;
+export const UNSPACED_SCRIPT =
+  /[\u0e01-\u0edf\u1000-\u109f\u1780-\u17f9\u3041-\u9fff\uac00-\ud7a3]/;
 
 /** From this length on, a word is looked for inside others: "burger" in "Hesburger". */
-const LONG_WORD = 4;
+export const LONG_WORD = 4;
 
 export function wordsOf(text: string): string[] {
   return uniq(searchKey(text).split(' ')).filter((word) => word !== '');
@@ -41,9 +42,4 @@ export function termsOfWords(words: string[]): string[] {
 /** Whatever a typed word finds is stored with this term. */
 export function termOfWord(typed: string): string {
   return Array.from(typed).slice(0, LONG_WORD).join('');
-}
-
-/** Like `termOfWord`, but from the end of the word. */
-export function lastTermOfWord(typed: string): string {
-  return Array.from(typed).slice(-LONG_WORD).join('');
 }

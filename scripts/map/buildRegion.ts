@@ -1,18 +1,22 @@
 import { intersects, type Bounds } from '@/core/geo/bounds';
 import type { Detail, Names, Tiles } from '@/core/map/region';
-import { VENUE_CATEGORIES, type Venue } from '@/core/model/venue';
+import type { Venue } from '@/core/model/venue';
 import { Refusal } from '@/core/refusal';
+import type { CalendarDate } from '@/core/time/types';
 
-import { layerOf } from './classify';
+import { layerOf, venueCategoryOf } from './classify';
 import { mergeDuplicates } from './duplicates';
 import { boundsOf, namesOf, type OsmFeature } from './feature';
-import { listNames, listVenues } from './listings';
+import { listNames } from './listings';
 import { regionBounds, requireDistrictSize, type GivenBounds } from './regionBounds';
 import { seaShapes } from './sea';
 import { isOfUse, surveyOf } from './survey';
 import { cutTiles } from './tiles';
+import { listVenues } from './venues';
 
 type Features = AsyncIterable<OsmFeature> | Iterable<OsmFeature>;
+
+const WHOLE_WORLD = { west: -180, south: -90, east: 180, north: 90 };
 
 export type BuiltRegion = {
   bounds: Bounds;
@@ -23,7 +27,7 @@ export type BuiltRegion = {
 };
 
 function isNamelessVenue({ geometry, properties: tags }: OsmFeature): boolean {
-  const isVenue = VENUE_CATEGORIES.some((category) => category === tags.amenity);
+  const isVenue = venueCategoryOf(tags) !== undefined;
   return isVenue && geometry.type !== 'LineString' && !namesOf(tags).name;
 }
 
@@ -46,7 +50,11 @@ async function sift(features: Features, bounds: Bounds | undefined) {
   return { kept, buildings, skipped };
 }
 
-export async function buildRegion(features: Features, given: GivenBounds): Promise<BuiltRegion> {
+export async function buildRegion(
+  features: Features,
+  given: GivenBounds,
+  dataDate: CalendarDate | null = null,
+): Promise<BuiltRegion> {
   const wanted = given.chosen ?? given.stated;
   if (wanted) requireDistrictSize(wanted);
   const { kept, buildings, skipped } = await sift(features, wanted);
@@ -61,7 +69,8 @@ export async function buildRegion(features: Features, given: GivenBounds): Promi
     shapes: [...seaShapes(found.coastlines, bounds), ...found.shapes],
     sites: mergeDuplicates(found.sites),
   };
-  const venues = listVenues(survey.sites);
+  const venues = listVenues(survey.sites, dataDate);
+  const duplicateVenues = found.sites.filter(({ kind }) => kind === 'food').length - venues.length;
 
   return {
     bounds,
@@ -72,6 +81,18 @@ export async function buildRegion(features: Features, given: GivenBounds): Promi
     },
     names: listNames(survey, bounds),
     venues,
-    skipped: { ...skipped, duplicateVenues: listVenues(found.sites).length - venues.length },
+    skipped: { ...skipped, duplicateVenues },
   };
+}
+
+/** Venues are not bundled with the app, so they can cover an area of any size. */
+export async function buildVenues(
+  features: Features,
+  bounds: Bounds = WHOLE_WORLD,
+  dataDate: CalendarDate | null = null,
+): Promise<Venue[]> {
+  const { kept } = await sift(features, bounds);
+  const venues = listVenues(mergeDuplicates(surveyOf(kept, bounds).sites), dataDate);
+  if (venues.length === 0) throw new Refusal('not-found', 'The file has no places to eat there.');
+  return venues;
 }

@@ -1,5 +1,5 @@
 import type { AreaLayer, Layer, LineLayer, NameKind } from '@/core/map/region';
-import { VENUE_CATEGORIES } from '@/core/model/venue';
+import type { VenueCategory } from '@/core/model/venue';
 
 import { namesOf, type OsmFeature, type Tags } from './feature';
 
@@ -42,8 +42,19 @@ const LINES: [LineLayer, TagRule][] = [
   ['stream', { waterway: ['river', 'stream', 'canal'] }],
 ];
 
+const VENUES: [VenueCategory, TagRule][] = [
+  ['canteen', { amenity: ['canteen'], fast_food: ['cafeteria'] }],
+  ['restaurant', { amenity: ['restaurant'] }],
+  ['cafe', { amenity: ['cafe'] }],
+  ['fast_food', { amenity: ['fast_food'] }],
+  ['food_court', { amenity: ['food_court'] }],
+  ['bakery', { shop: ['bakery', 'pastry'] }],
+  ['pub', { amenity: ['pub', 'biergarten'] }],
+];
+const SERVES_FOOD = { food: ANY, cuisine: ANY, lunch: ANY };
+const NOT_PUBLIC = { access: ['private', 'employees'] };
+
 const PLACES: [NameKind, TagRule][] = [
-  ['food', { amenity: VENUE_CATEGORIES }],
   ['station', { railway: ['station', 'halt'] }],
   ['district', { place: ['suburb', 'quarter', 'neighbourhood', 'village'] }],
   ['water', { natural: ['water', 'bay', 'strait'] }],
@@ -76,10 +87,23 @@ export function layerOf({ geometry, properties: tags }: OsmFeature): Layer | und
   return geometry.type === 'LineString' ? firstFit(tags, LINES) : firstFit(tags, AREAS);
 }
 
+export function venueCategoryOf(tags: Tags): VenueCategory | undefined {
+  if (fits(tags, NOT_PUBLIC)) return undefined;
+  const category = firstFit(tags, VENUES);
+  return category === 'pub' && !fits(tags, SERVES_FOOD) ? undefined : category;
+}
+
 export function nameKindOf(feature: OsmFeature): NameKind | undefined {
-  if (!namesOf(feature.properties).name) return undefined;
-  if (feature.geometry.type !== 'LineString') return firstFit(feature.properties, PLACES);
+  const { geometry, properties: tags } = feature;
+  if (!namesOf(tags).name) return undefined;
+  if (geometry.type !== 'LineString')
+    return venueCategoryOf(tags) ? 'food' : firstFit(tags, PLACES);
   const layer = layerOf(feature);
   if (layer === 'highway' || layer === 'avenue') return 'avenue';
   return layer === 'street' || layer === 'lane' ? 'street' : undefined;
 }
+
+/** What `osmium tags-filter` takes to keep all that can be a venue. */
+export const VENUE_FILTERS = VENUES.flatMap(([, rule]) =>
+  Object.entries(rule).map(([key, values]) => `${key}=${values.join(',')}`),
+);

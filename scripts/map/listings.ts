@@ -1,17 +1,15 @@
-import { groupBy, maxBy, round, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, round, uniqBy } from 'es-toolkit';
 
 import { contains, type Bounds } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
 import type { House, NamedPlace, Names } from '@/core/map/region';
-import { VENUE_CATEGORIES, type Venue } from '@/core/model/venue';
-import { tidyLine } from '@/core/text/tidy';
 
 import { positionAt } from './feature';
 import { joinLines } from './lines';
-import type { Address, Site, Street, Survey } from './survey';
+import type { Address, Street, Survey } from './survey';
 
 /** Five decimals are about a metre. */
-const rounded = ({ lat, lng }: Position) => [round(lat, 5), round(lng, 5)] as const;
+export const rounded = ({ lat, lng }: Position) => [round(lat, 5), round(lng, 5)] as const;
 
 /** One entry a street, halfway along its longest stretch. */
 function listStreets(streets: Street[], bounds: Bounds): NamedPlace[] {
@@ -47,19 +45,4 @@ export function listNames({ streets, sites, addresses }: Survey, bounds: Bounds)
     places: [...listStreets(streets, bounds), ...places],
     addresses: byStreet.map(([street, houses]) => [street, listHouses(houses)]),
   };
-}
-
-function cuisinesIn(tag = ''): string[] {
-  const cuisines = tag.toLowerCase().replaceAll('_', ' ').split(/[;,]/).map(tidyLine);
-  return uniq(cuisines).filter((cuisine) => cuisine !== '');
-}
-
-export function listVenues(sites: Site[]): Venue[] {
-  return sites.flatMap(({ id, name, english, position, tags }) => {
-    const category = VENUE_CATEGORIES.find((amenity) => amenity === tags.amenity);
-    if (!category) return [];
-    const [lat, lng] = rounded(position);
-    const cuisines = cuisinesIn(tags.cuisine);
-    return [{ id, name, englishName: english || null, category, cuisines, lat, lng }];
-  });
 }

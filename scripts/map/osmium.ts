@@ -38,16 +38,21 @@ async function osmium(...args: string[]): Promise<string> {
   }
 }
 
+function sizeOf(file: string): number {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new Refusal('not-found', `There is no file at ${file}.`);
+  return stats.size;
+}
+
 /** Reads a whole extract, to find out that it is sound, and what it says of its bounds and date. */
 export async function inspectExtract(
   file: string,
+  maxMb = MAX_FILE_MB,
 ): Promise<{ bounds?: Bounds; date: CalendarDate | null }> {
-  const stats = statSync(file, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new Refusal('not-found', `There is no file at ${file}.`);
-  if (stats.size > MAX_FILE_MB * 1e6) {
+  if (sizeOf(file) > maxMb * 1e6) {
     throw new Refusal(
       'invalid-argument',
-      `${file} is over ${MAX_FILE_MB} MB. Cut your district out with "osmium extract" first.`,
+      `${file} is over ${maxMb} MB. Cut your district out with "osmium extract" first.`,
     );
   }
 
@@ -64,8 +69,16 @@ async function* trimmedLines(file: string) {
   for await (const line of linesOf(file)) yield `${trimCutWay(line)}\n`;
 }
 
-export async function* readFeatures(file: string): AsyncGenerator<OsmFeature> {
+async function filterTags(file: string, filters: string[], output: string): Promise<string> {
+  await osmium('tags-filter', `--output=${output}`, file, ...filters);
+  return output;
+}
+
+/** With `filters`, osmium drops all else first, which makes a whole city small enough to read. */
+export async function* readFeatures(file: string, filters?: string[]): AsyncGenerator<OsmFeature> {
   const folder = await mkdtemp(path.join(tmpdir(), 'noonish-map-'));
+  const whole = path.resolve(file);
+  const filtered = path.join(folder, 'filtered.osm.pbf');
   const located = path.join(folder, 'located.opl');
   const trimmed = path.join(folder, 'trimmed.opl');
   const exported = path.join(folder, 'features.geojsonseq');
@@ -75,7 +88,7 @@ export async function* readFeatures(file: string): AsyncGenerator<OsmFeature> {
       '--ignore-missing-nodes',
       '--output-format=opl,add_metadata=false',
       `--output=${located}`,
-      path.resolve(file),
+      filters ? await filterTags(whole, filters, filtered) : whole,
     );
     await pipeline(trimmedLines(located), createWriteStream(trimmed));
     await osmium(

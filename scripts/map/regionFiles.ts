@@ -1,7 +1,10 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { orderBy, uniqBy } from 'es-toolkit';
+
 import { DETAILS } from '@/core/map/region';
+import { upgradeVenue } from '@/core/model/upgrade';
 import type { Venue } from '@/core/model/venue';
 import { Refusal } from '@/core/refusal';
 import { searchKey } from '@/core/text/tidy';
@@ -27,9 +30,9 @@ export function folderNameOf(regionName: string): string {
   return folderName;
 }
 
-function regionFolders(mapsFolder: string): string[] {
+function foldersWith(file: string, mapsFolder: string): string[] {
   return readdirSync(mapsFolder)
-    .filter((folder) => existsSync(path.join(mapsFolder, folder, 'region.json')))
+    .filter((folder) => existsSync(path.join(mapsFolder, folder, file)))
     .sort();
 }
 
@@ -49,6 +52,13 @@ function indexOf(folders: string[]): string {
   );
 }
 
+export function writeJsonFiles(folder: string, files: Record<string, unknown>) {
+  mkdirSync(folder, { recursive: true });
+  for (const [file, content] of Object.entries(files)) {
+    writeFileSync(path.join(folder, `${file}.json`), `${JSON.stringify(content)}\n`);
+  }
+}
+
 /** Writes a region over any earlier one of its name, and lists it in the index that the app loads. */
 export function writeRegion(
   { bounds, tiles, names, venues }: BuiltRegion,
@@ -56,17 +66,21 @@ export function writeRegion(
   mapsFolder = MAPS_FOLDER,
 ): void {
   const folder = path.join(mapsFolder, folderNameOf(about.name));
-  const files = { ...tiles, names, venues, region: { ...about, ...CREDIT, bounds } };
-  mkdirSync(folder, { recursive: true });
-  for (const [file, content] of Object.entries(files)) {
-    writeFileSync(path.join(folder, `${file}.json`), `${JSON.stringify(content)}\n`);
-  }
-  writeFileSync(path.join(mapsFolder, 'index.js'), indexOf(regionFolders(mapsFolder)));
+  writeJsonFiles(folder, { ...tiles, names, venues, region: { ...about, ...CREDIT, bounds } });
+  writeFileSync(path.join(mapsFolder, 'index.js'), indexOf(foldersWith('region.json', mapsFolder)));
 }
 
+/** Writes venues over any earlier ones of this name, and changes nothing that the app bundles. */
+export function writeVenues(venues: Venue[], name: string, mapsFolder = MAPS_FOLDER): void {
+  writeJsonFiles(path.join(mapsFolder, folderNameOf(name)), { venues });
+}
+
+/** Where imports overlap, a venue is taken from the newest data. */
 export function readVenues(mapsFolder: string): Venue[] {
-  return regionFolders(mapsFolder).flatMap((folder) => {
+  const venues = foldersWith('venues.json', mapsFolder).flatMap((folder) => {
     const json = readFileSync(path.join(mapsFolder, folder, 'venues.json'), 'utf8');
-    return JSON.parse(json) as Venue[];
+    return (JSON.parse(json) as Venue[]).map(upgradeVenue);
   });
+  const newestFirst = orderBy(venues, [({ dataDate }) => dataDate ?? ''], ['desc']);
+  return uniqBy(newestFirst, ({ id }) => id);
 }

@@ -1,9 +1,24 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Venue } from '@/core/model/venue';
+
 import type { BuiltRegion } from './buildRegion';
 import { areaKm2 } from './regionBounds';
 
 const row = (count: number, what: string) => `${count.toLocaleString('en').padStart(9)} ${what}`;
+
+function venueRows(venues: Venue[]): string[] {
+  const withHours = venues.filter(({ hours }) => hours !== null);
+  return [row(venues.length, 'venues'), row(withHours.length, 'of them with weekly opening hours')];
+}
+
+export function describeVenueImport(venues: Venue[], folder: string): string {
+  return [
+    `Wrote to ${folder}:`,
+    ...venueRows(venues),
+    'Next, seed the venues. The app needs no release. See docs/maps.md.',
+  ].join('\n');
+}
 
 export function describeImport(
   { bounds, tiles, names, venues, skipped }: BuiltRegion,
@@ -17,7 +32,7 @@ export function describeImport(
     row(tileCount, 'tiles'),
     row(names.places.length, 'streets and places to search'),
     row(addressCount, 'addresses'),
-    row(venues.length, 'venues'),
+    ...venueRows(venues),
     'Skipped:',
     row(skipped.duplicateVenues, 'venues that were mapped twice'),
     row(skipped.namelessVenues, 'venues without a name'),

@@ -6,9 +6,15 @@ import type { Company } from '@/core/model/company';
 import type { FormerMember } from '@/core/model/formerMember';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
-import { upgradeCompany, upgradeMatch, upgradeSlot, upgradeUser } from '@/core/model/upgrade';
+import {
+  upgradeCompany,
+  upgradeMatch,
+  upgradeSlot,
+  upgradeUser,
+  upgradeVenue,
+} from '@/core/model/upgrade';
 import type { User } from '@/core/model/user';
-import type { StoredVenue } from '@/core/model/venue';
+import type { Venue } from '@/core/model/venue';
 
 /**
  * Names a collection with the type of its documents, which pass through `upgrade` as they are read.
@@ -28,4 +34,4 @@ export const slotsIn = collection<Slot>('slots', upgradeSlot);
 export const matchesIn = collection<Match>('matches', upgradeMatch);
 export const blocksIn = collection<Block<Timestamp>>('blocks');
 export const formerMembersIn = collection<FormerMember>('formerMembers');
-export const venuesIn = collection<StoredVenue>('venues');
+export const venuesIn = collection<Venue>('venues', upgradeVenue);

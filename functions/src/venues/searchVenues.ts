@@ -1,14 +1,12 @@
-import { uniq } from 'es-toolkit';
-
-import { lastTermOfWord, termOfWord, wordsOf } from '@/core/text/wordSearch';
 import { MINUTE } from '@/core/time/durations';
 import { rankResults, rankSuggestions } from '@/core/venues/rank';
-import { termOfKind } from '@/core/venues/terms';
 import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
 import { memberCall } from '@/functions/src/platform/calls';
+import { venuesIn } from '@/functions/src/platform/collections';
+import { readAll } from '@/functions/src/platform/documents';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 
-import { readNearest } from './readNearest';
+import { readNearestVenues } from './cells';
 
 const SEARCHES: RateLimit = {
   name: 'searchVenues',
@@ -17,26 +15,26 @@ const SEARCHES: RateLimit = {
   message: 'That is a lot of searches. Try again in a minute.',
 };
 
-/** Each term costs a count. The other words still narrow the results. */
-const WORDS_LOOKED_UP = 3;
-
-/** Both ends of the longest words, as "Cafetoria" starts like every café and ends like none. */
-function termsToTry(words: string[]): string[] {
-  const longest = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_LOOKED_UP);
-  return uniq([...longest.map(termOfWord), ...longest.map(lastTermOfWord)]);
-}
+/** Suggestions are among the nearest venues, while a name can be anywhere in reach. */
+const CELLS_READ = { toSuggest: 6, toSearch: 16 };
 
 export const searchVenues = memberCall('searchVenues', async (backend, member, input) => {
   const { db } = backend;
-  await enforceRateLimit(backend, member.id, SEARCHES);
-  const { midpoint, kind } = await readOwnMatch(db, db, {
-    matchId: input.matchId,
-    userId: member.id,
-  });
+  const { matchId, query, recentIds } = input;
+  const [{ midpoint, kind, date, timeProposal }] = await Promise.all([
+    readOwnMatch(db, db, { matchId, userId: member.id }),
+    enforceRateLimit(backend, member.id, SEARCHES),
+  ]);
 
-  if (input.query.trim() === '') {
-    return rankSuggestions(await readNearest(db, midpoint, [termOfKind(kind)]), midpoint);
-  }
-  const words = wordsOf(input.query);
-  return rankResults(await readNearest(db, midpoint, termsToTry(words)), midpoint, words);
+  const isSearch = query.trim() !== '';
+  const recentRefs = recentIds.map((id) => venuesIn(db).doc(id));
+  const [recent, nearest] = await Promise.all([
+    readAll(db, recentRefs),
+    readNearestVenues(db, midpoint, isSearch ? CELLS_READ.toSearch : CELLS_READ.toSuggest),
+  ]);
+
+  const venues = [...recent, ...nearest];
+  const time = input.time ?? timeProposal.choice;
+  const occasion = { midpoint, kind, date, time, diet: member.diet, recentIds };
+  return isSearch ? rankResults(venues, occasion, query) : rankSuggestions(venues, occasion);
 });

@@ -2,8 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { aVenue } from '@/dev/testing/venues';
+
 import { buildRegion } from '../buildRegion';
-import { folderNameOf, readVenues, writeRegion } from '../regionFiles';
+import { folderNameOf, readVenues, writeRegion, writeVenues } from '../regionFiles';
 import { aPoint, aStreet, TOWN } from './town';
 
 let maps;
@@ -57,6 +59,22 @@ test('importing under the same name replaces the region', async () => {
   await importTown('old town', 'Ekberg');
 
   expect(readVenues(maps)).toMatchObject([{ name: 'Ekberg' }]);
+});
+
+test('a city of venues alone is seeded, and adds nothing to the app', async () => {
+  await importTown('Old Town');
+  writeVenues([aVenue()], 'Seoul', maps);
+  await importTown('Old Town');
+
+  expect(readVenues(maps)).toHaveLength(2);
+  expect(loadIndex()).toHaveLength(1);
+});
+
+test('a venue in two imports is taken from the newer data', () => {
+  writeVenues([aVenue({ id: 'n1', name: 'Before', dataDate: '2019-04-21' })], 'Centre', maps);
+  writeVenues([aVenue({ id: 'n1', name: 'Now', dataDate: '2026-05-01' })], 'Whole city', maps);
+
+  expect(readVenues(maps)).toMatchObject([{ name: 'Now' }]);
 });
 
 test.each([

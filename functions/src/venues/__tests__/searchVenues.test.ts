@@ -11,16 +11,16 @@ async function aSearchAmong(venues, kind = 'lunch') {
   const search = (query, caller = members[0]) =>
     server.call(caller, 'searchVenues', { matchId: match.id, query });
   const namesFor = async (query) => (await search(query)).map(({ name }) => name);
-  return { stored, search, namesFor };
+  return { members, match, stored, search, namesFor };
 }
 
 const aRowOfDiners = (fromM) =>
-  range(260).map((index) => ({ name: `Diner ${index}`, ...metresNorth(-fromM - index * 3) }));
+  range(1100).map((index) => ({ name: `Diner ${index}`, ...metresNorth(-fromM - index) }));
 
 test('returns a venue with its distance from the midpoint', async () => {
   const { stored, search } = await aSearchAmong([{ name: 'Nokka', ...metresNorth(300) }]);
 
-  expect(await search('nokka')).toEqual([{ ...stored[0], distanceM: 300 }]);
+  expect(await search('nokka')).toEqual([{ ...stored[0], distanceM: 300, isClosed: false }]);
 });
 
 test('finds names and cuisines however they are typed', async () => {
@@ -43,6 +43,26 @@ test.each([
   const { namesFor } = await aSearchAmong(venues, kind);
 
   expect(await namesFor(' ')).toEqual(names);
+});
+
+test('goes by the proposed time, unless it is given another', async () => {
+  const venues = [{ name: 'Nokka', hours: Array(7).fill('12:30-15:00') }];
+  const { members, match, search } = await aSearchAmong(venues);
+  const later = { matchId: match.id, query: '', time: '12:30' };
+
+  expect(await search('')).toEqual([]);
+  expect(await server.call(members[0], 'searchVenues', later)).toHaveLength(1);
+});
+
+test('a diet changes the member’s own suggestions, and not their partner’s', async () => {
+  const venues = [{ name: 'Grill' }, { name: 'Green', diets: ['vegan'], ...metresNorth(300) }];
+  const { members, search } = await aSearchAmong(venues);
+  const partnersBefore = await search('', members[1]);
+
+  await server.backend.db.doc(`users/${members[0].id}`).update({ diet: 'vegan' });
+
+  expect(await search('')).toMatchObject([{ name: 'Green' }, { name: 'Grill' }]);
+  expect(await search('', members[1])).toEqual(partnersBefore);
 });
 
 test('finds nothing for a query without a letter or digit', async () => {

@@ -25,4 +25,5 @@ test('removes a venue that no region holds any more', async () => {
   await seedVenues(server.backend.db);
 
   expect(await server.read(`venues/${closed.id}`)).toBeUndefined();
+  expect(JSON.stringify(await server.list('venueCells'))).not.toContain('Closed Down');
 });

@@ -1,0 +1,85 @@
+import { orderBy, range, uniq } from 'es-toolkit';
+import MiniSearch, { type Query } from 'minisearch';
+
+import { LONG_WORD, UNSPACED_SCRIPT, wordsOf } from './wordSearch';
+
+/** How well a typed word fits a text. */
+export const FIT = { start: 3, inside: 2, misspelled: 1 };
+
+/** For one typed word, the items that it finds, each with its best fit. */
+export type TextIndex<Item> = (typed: string) => Map<Item, number>;
+
+/** The share of a word's letters that may be wrong. */
+const TYPOS = 0.2;
+
+/** What else finds a text: "burger" in "Hesburger", and "burgerking" for "Burger King". */
+function partsOf(words: string[]): string[] {
+  return words.flatMap((word, index) => {
+    const letters = Array.from(word);
+    const shortest = UNSPACED_SCRIPT.test(word) ? 1 : LONG_WORD;
+    const endings = range(1, letters.length - shortest + 1).map((at) => letters.slice(at).join(''));
+    return index < words.length - 1 ? [...endings, words.slice(index).join('')] : endings;
+  });
+}
+
+function startQuery(typed: string): Query {
+  const singulars = [typed.replace(/ies$/, 'y'), typed.replace(/es$/, ''), typed.replace(/s$/, '')];
+  return { fields: ['words'], queries: [{ queries: [typed], prefix: true }, ...uniq(singulars)] };
+}
+
+/** A short word is not looked for inside others, so that "tea" finds no steak. */
+function insideQuery(typed: string): Query {
+  const looksInside = typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
+  return { fields: ['parts'], queries: looksInside ? [typed] : [], prefix: true };
+}
+
+/** Where words run together, a name is often typed with more after it: "스타벅스커피". */
+function misspelledQuery(typed: string): Query {
+  if (!UNSPACED_SCRIPT.test(typed)) {
+    return { fields: ['words'], queries: typed.length >= LONG_WORD ? [typed] : [], fuzzy: TYPOS };
+  }
+  const shortest = Math.max(2, Math.ceil(typed.length / 2));
+  const starts = range(shortest, typed.length).map((length) => typed.slice(0, length));
+  return { fields: ['words'], queries: starts };
+}
+
+/** Finds items by any of their texts, whatever the case, accents and punctuation. */
+export function createTextIndex<Item>(
+  items: Item[],
+  textsOf: (item: Item) => string[],
+): TextIndex<Item> {
+  const index = new MiniSearch({ fields: ['words', 'parts'], tokenize: (text) => text.split(' ') });
+  items.forEach((item, id) => {
+    const texts = textsOf(item).map(wordsOf);
+    index.add({ id, words: texts.flat().join(' '), parts: texts.flatMap(partsOf).join(' ') });
+  });
+
+  const find = (query: Query, fit: number) =>
+    index.search(query).map(({ id }): [Item, number] => [items[id as number] as Item, fit]);
+
+  // Of two entries for one item, a map keeps the later.
+  return (typed) =>
+    new Map([
+      ...find(misspelledQuery(typed), FIT.misspelled),
+      ...find(insideQuery(typed), FIT.inside),
+      ...find(startQuery(typed), FIT.start),
+    ]);
+}
+
+/**
+ * The items that every word finds, the best fits first and otherwise in their given order. Spelling
+ * is corrected only if nothing is found without that.
+ */
+export function searchItems<Item>(
+  items: Item[],
+  textsOf: (item: Item) => string[],
+  words: string[],
+): Item[] {
+  if (words.length === 0) return [];
+  const hits = words.map(createTextIndex(items, textsOf));
+  const found = items
+    .map((item) => ({ item, fit: Math.min(...hits.map((fits) => fits.get(item) ?? 0)) }))
+    .filter(({ fit }) => fit > 0);
+  const asTyped = found.filter(({ fit }) => fit > FIT.misspelled);
+  return orderBy(asTyped.length > 0 ? asTyped : found, ['fit'], ['desc']).map(({ item }) => item);
+}
