@@ -120,7 +120,7 @@ service cloud.firestore {
 
         allow read: if isInMatch(matchId);
         allow create: if isInMatch(matchId) && matchOf(matchId).state != 'cancelled'
-          && isOwnText(request.resource.data);
+          && matchOf(matchId).cards.size() > 1 && isOwnText(request.resource.data);
       }
 
       match /ladderResults/{resultId} {
@@ -151,6 +151,14 @@ service cloud.firestore {
     // A rating's note is in a document of its own, which nobody reads.
     match /ratings/{ratingId} {
       allow read: if isOwner(resource.data.raterId);
+    }
+
+    match /missedMeals/{missedId} {
+      allow read: if isOwner(resource.data.reporterId);
+    }
+
+    match /calendarEntries/{entryId} {
+      allow read: if isOwner(resource.data.userId);
     }
 
     match /blocks/{blockId} {

@@ -10,6 +10,7 @@ import { OnlineContext, useConnectionWatch } from '@/domains/app/connection';
 import { ServicesContext } from '@/domains/app/services';
 import { reportError } from '@/domains/diagnostics/reportError';
 import { useToastDelivery } from '@/domains/feedback/toasts';
+import { useIncomingLinks } from '@/domains/notices/chatLinks';
 import type { Services } from '@/services/services';
 
 import { CrashScreen } from './crash-screen';
@@ -26,6 +27,7 @@ export function App({ services }: { services: Services }) {
   const { isReady, account } = useStartUp(services);
   const isOnline = useConnectionWatch(services);
   const scheme = useScheme(services);
+  useIncomingLinks();
   if (!isReady) return null;
 
   return (

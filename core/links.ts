@@ -1,4 +1,5 @@
 import { REGION } from '@/core/calls';
+import { idSchema } from '@/core/model/id';
 
 /** Has to agree with `scheme` in app.json. */
 export const APP_URL = 'noonish://';
@@ -14,4 +15,9 @@ export function webUrlOf(projectId: string): string {
  */
 export function linkToApp(webUrl: string, matchId?: string): string {
   return matchId ? `${webUrl}/chat/${matchId}` : `${webUrl}/open`;
+}
+
+/** The match whose chat a link leads to. Only its end counts, as Expo Go has a prefix of its own. */
+export function matchIdIn(url: string): string | undefined {
+  return idSchema.safeParse(/\/chat\/([^/?#]+)\/?(?:[?#]|$)/.exec(url)?.[1]).data;
 }

@@ -14,7 +14,7 @@ test('check 7: when both accept a time and a place, the match is confirmed and t
 
   await tapEach(/^Matches/, /Lee/, /^Accept.*12:00/, 'Accept Kappeli');
 
-  await expectToSee('Add to calendar');
+  await expectToSee('Directions');
   expect(screen.getByRole('heading', { name: 'Kappeli' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Map with a pin on the place')).toBeOnTheScreen();
   expect(await stage.read(`matches/${matchId}`)).toMatchObject({

@@ -11,7 +11,9 @@ import { Mirror, type Delivery } from './support/mirror';
 const RANDOM_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|[0-9A-Za-z]{20}/g;
 // It counts how often a slot was marked due, which a second delivery does again.
 const REVISION = /revision: \d+/g;
-const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})/g;
+const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})|lastSentAt: \{.*?\}/g;
+// An invitation breaks its long lines, also in the middle of an id.
+const FOLD = '\\r\\n ';
 
 /** Sorted lines, without what differs from one run to the next. */
 function comparable(things: unknown[]): string[] {
@@ -20,7 +22,11 @@ function comparable(things: unknown[]): string[] {
       inspect(thing, { depth: null, sorted: true, breakLength: Infinity, compact: true }),
     )
     .map((line) =>
-      line.replace(RANDOM_ID, 'ID').replace(EMULATORS_TIME, 'sentAt').replace(REVISION, 'revision'),
+      line
+        .replaceAll(FOLD, '')
+        .replace(RANDOM_ID, 'ID')
+        .replace(EMULATORS_TIME, 'sentAt')
+        .replace(REVISION, 'revision'),
     )
     .sort();
 }

@@ -11,7 +11,7 @@ import type { RowOf } from '@/core/chat/rows';
 import { Bubble } from './bubble';
 import { useClockTime } from './useClockTime';
 
-type Props = { row: RowOf<'outgoing'>; onRetry: () => void; onDiscard: () => void };
+type Props = { row: RowOf<'outgoing'>; onRetry?: () => void; onDiscard: () => void };
 
 const MARKS = {
   sending: { label: 'Sending', icon: 'time-outline', tone: 'muted' },
@@ -39,7 +39,9 @@ export function OutgoingMessage({ row, onRetry, onDiscard }: Props) {
       {hasFailed && (
         <Row wrap style={styles.choices}>
           <Button label="Delete" variant="outline" compact onPress={onDiscard} />
-          <Button label="Retry" icon="refresh" variant="tinted" compact onPress={onRetry} />
+          {onRetry && (
+            <Button label="Retry" icon="refresh" variant="tinted" compact onPress={onRetry} />
+          )}
         </Row>
       )}
     </Column>

@@ -8,6 +8,7 @@ import { space } from '@/constants/tokens';
 
 const EVENTS = {
   confirmed: { icon: 'checkmark-circle', tone: 'success' },
+  kept: { icon: 'arrow-undo', tone: 'muted' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
 } as const;
 
@@ -24,11 +25,13 @@ export function DaySeparator({ day }: { day: string }) {
   );
 }
 
-export function SystemLine({ event, text }: { event: keyof typeof EVENTS; text: string }) {
+type LineProps = { event: keyof typeof EVENTS; text: string; isOutdated: boolean };
+
+export function SystemLine({ event, text, isOutdated }: LineProps) {
   const styles = useStyles();
   return (
     <Row style={styles.centered}>
-      <Pill label={text} {...EVENTS[event]} />
+      <Pill label={text} {...(!isOutdated && EVENTS[event])} />
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { space } from '@/constants/tokens';
 import type { ChatRow } from '@/core/chat/rows';
 
-import { NEAR_END, useFollowEnd } from './useFollowEnd';
+import { NEAR_END, type useFollowEnd } from './useFollowEnd';
 
 type Props = {
   rows: ChatRow[];
   renderRow: FlashListProps<ChatRow>['renderItem'];
   header: ReactElement;
-  ownLastId: string | undefined;
+  footer: ReactNode;
+  following: ReturnType<typeof useFollowEnd>;
   onTopReached: (() => void) | undefined;
 };
 
@@ -25,12 +26,14 @@ function ChatScrollView(props: ScrollViewProps) {
   return <KeyboardChatScrollView {...props} offset={useSafeAreaInsets().bottom} />;
 }
 
-export function ThreadList({ rows, renderRow, header, ownLastId, onTopReached }: Props) {
+export function ThreadList({ rows, renderRow, header, footer, following, onTopReached }: Props) {
   const insets = useSafeAreaInsets();
-  const { listRef, isFarFromEnd, goToEnd, onScroll, onContentSizeChange } = useFollowEnd(ownLastId);
+  const { listRef, isFarFromEnd, goToEnd, onScroll, keepEndInView } = following;
+  // A chat without messages opens on its first partner.
+  const hasRows = rows.length > 0;
 
   return (
-    <View style={styles.thread}>
+    <View style={styles.thread} onLayout={hasRows ? keepEndInView : undefined}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -39,11 +42,11 @@ export function ThreadList({ rows, renderRow, header, ownLastId, onTopReached }:
         getItemType={({ type }) => type}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={FROM_THE_END}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        maintainVisibleContentPosition={hasRows ? FROM_THE_END : undefined}
         onStartReached={onTopReached}
         onScroll={onScroll}
-        onContentSizeChange={onContentSizeChange}
+        onContentSizeChange={hasRows ? keepEndInView : undefined}
         renderScrollComponent={ChatScrollView}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
@@ -64,7 +67,7 @@ export function ThreadList({ rows, renderRow, header, ownLastId, onTopReached }:
 
 const styles = StyleSheet.create({
   thread: { flex: 1 },
-  header: { paddingHorizontal: space.lg, paddingTop: space.xl },
-  content: { paddingBottom: space.md },
+  header: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  footer: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   jump: { position: 'absolute', right: space.lg, bottom: space.md },
 });

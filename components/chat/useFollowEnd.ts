@@ -8,7 +8,7 @@ import type { ChatRow } from '@/core/chat/rows';
 export const NEAR_END = 0.5;
 
 /**
- * Keeps the end of a thread in view as its cards load and grow, until the member scrolls up.
+ * Keeps the end of a thread in view as its cards or the composer grow, until the member scrolls up.
  * A new `ownLastId` brings the end back, wherever they have scrolled to.
  */
 export function useFollowEnd(ownLastId: string | undefined) {
@@ -37,9 +37,9 @@ export function useFollowEnd(ownLastId: string | undefined) {
     setFarFromEnd(hasScrolledUp.current && distance > screen.height * NEAR_END);
   }
 
-  function onContentSizeChange() {
+  function keepEndInView() {
     if (!hasScrolledUp.current) goToEnd();
   }
 
-  return { listRef, isFarFromEnd, goToEnd, onScroll, onContentSizeChange };
+  return { listRef, isFarFromEnd, goToEnd, onScroll, keepEndInView };
 }

@@ -9,7 +9,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
-import { describeState, partnerNames, partnerTeams } from '@/core/chat/wording';
+import { chatTitle, describeState, firstNamesOf, partnerTeams } from '@/core/chat/wording';
+import { describeArrival } from '@/core/matches/arrival';
 import { agreedPlace } from '@/core/matches/plan';
 import { describeReason } from '@/core/matching/wording';
 import { partnersOf, type Match } from '@/core/model/match';
@@ -32,6 +33,10 @@ export function MealCard({ match, userId, now, children }: Props) {
     ['time', `${formatDay(match.date, now)}, ${time}`],
     ['location', place?.name ?? proposedPlace],
     ['sparkles', describeReason(match.reason, match.memberIds.length)],
+    ...partners.flatMap(({ id }): [IconName, string][] => {
+      const arrival = match.arrivals[id];
+      return arrival ? [['walk', describeArrival(firstNamesOf(match, [id]), arrival)]] : [];
+    }),
   ];
 
   return (
@@ -46,7 +51,7 @@ export function MealCard({ match, userId, now, children }: Props) {
       <Row wrap gap="md">
         <AvatarStack people={partners} size={partners.length > 1 ? 44 : 56} />
         <Column style={styles.names}>
-          <Text variant="title">{partnerNames(match, userId)}</Text>
+          <Text variant="title">{chatTitle(match, userId)}</Text>
           <Text variant="callout" tone="muted">
             {partnerTeams(match, userId)}
           </Text>
@@ -54,7 +59,7 @@ export function MealCard({ match, userId, now, children }: Props) {
       </Row>
       <Column gap="sm">
         {facts.map(([icon, text]) => (
-          <Row key={icon} gap="md">
+          <Row key={text} gap="md">
             <Icon name={icon} tone={kind} size={18} />
             <Text variant="callout">{text}</Text>
           </Row>

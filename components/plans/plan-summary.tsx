@@ -1,9 +1,8 @@
-import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { KINDS } from '@/components/ui/kinds';
-import { Row } from '@/components/ui/layout';
+import { Row, Words } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
@@ -21,17 +20,20 @@ const CHEVRONS = { open: 'chevron-up', folded: 'chevron-down' } as const;
 export function PlanSummary({ match, now, details }: Props) {
   const format = useTimeFormat();
   const time = match.meetTime ? format.time(match.meetTime) : format.window(match.window);
-  const parts = compact([formatDay(match.date, now), time, details !== 'open' && match.venueName]);
-  const isFolded = details === 'folded';
 
   return (
     <Row style={styles.line}>
       <Icon name={KINDS[match.kind].icon} tone={match.kind} size={18} />
-      <Row fill wrap={!isFolded}>
-        <Text variant="calloutStrong" numberOfLines={isFolded ? 1 : 2} style={styles.words}>
-          {parts.join(' · ')}
-        </Text>
-        {!isFolded && <Pill {...describeState(match, now)} />}
+      <Row fill wrap>
+        <Words>
+          <Text variant="calloutStrong">{`${formatDay(match.date, now)} · ${time}`}</Text>
+          {match.venueName && details !== 'open' && (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {match.venueName}
+            </Text>
+          )}
+        </Words>
+        <Pill {...describeState(match, now)} />
       </Row>
       {details && <Icon name={CHEVRONS[details]} tone="muted" size={18} />}
     </Row>
@@ -39,6 +41,5 @@ export function PlanSummary({ match, now, details }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: space.huge, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  words: { flexGrow: 1 },
+  line: { minHeight: space.huge, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

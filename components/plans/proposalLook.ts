@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/palette';
 import type { ProposalProgress } from '@/core/matches/proposalProgress';
 
-const ICONS = { time: 'time', place: 'location' } as const;
+export const PART_ICONS = { time: 'time', place: 'location' } as const;
 
 const TONES: Record<ProposalProgress['status'], Tone> = {
   open: 'primary',
@@ -16,5 +16,5 @@ export function lookOf(
   part: 'time' | 'place',
   { status }: ProposalProgress,
 ): { icon: IconName; tone: Tone } {
-  return { icon: ICONS[part], tone: TONES[status] };
+  return { icon: PART_ICONS[part], tone: TONES[status] };
 }

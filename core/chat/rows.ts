@@ -85,11 +85,19 @@ function withGroups(rows: ChatRow[]): ChatRow[] {
   });
 }
 
+function isShown({ type, senderId, payload }: Message, blockedIds: string[]): boolean {
+  if (type === 'system') return true;
+  // The pinned plan shows the time that a match opens with.
+  if (type === 'time' && payload.event === 'matched') return false;
+  const authorId = (type === 'balance' && payload.startedBy) || senderId;
+  return !blockedIds.includes(authorId);
+}
+
 /** The thread from top to bottom: what the server has, then what only this phone has. */
 export function chatRows({ userId, messages, outbox, blockedIds }: Thread): ChatRow[] {
   const arrivedIds = new Set(messages.map(({ id }) => id));
   const arrived = messages
-    .filter(({ type, senderId }) => type === 'system' || !blockedIds.includes(senderId))
+    .filter((message) => isShown(message, blockedIds))
     .map((message) => messageRow(message, userId))
     .reverse();
   const waiting = outbox.filter(({ id }) => !arrivedIds.has(id)).map(outboxRow);

@@ -8,9 +8,15 @@ export function isUnread(match: Match, reader: Reader, now: Instant): boolean {
   const mark = reader.marks.find(({ matchId }) => matchId === match.id);
   if (!match.lastMessage) return !mark && isUpcoming(match, now);
 
-  const { senderId, sentAt } = match.lastMessage;
-  if (senderId === reader.userId || reader.blockedIds.includes(senderId)) return false;
-  // A system message stops counting as unread once the meal's time has passed.
-  if (senderId === SYSTEM_SENDER && now >= match.meetsAt) return false;
-  return !mark || mark.readUpTo < sentAt;
+  function counts(senderId: string): boolean {
+    // What Noonish says stops counting as unread once the meal's time has passed.
+    if (senderId === SYSTEM_SENDER) return now < match.meetsAt;
+    // A former member's messages may have been erased, and then nobody could ever read them.
+    const isPartner = senderId !== reader.userId && senderId in match.cards;
+    return isPartner && !reader.blockedIds.includes(senderId);
+  }
+
+  return Object.entries(match.lastSentAt).some(
+    ([senderId, sentAt]) => counts(senderId) && sentAt > (mark?.readUpTo ?? 0),
+  );
 }

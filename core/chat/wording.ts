@@ -1,7 +1,8 @@
 import { uniq, without } from 'es-toolkit';
 
-import { partnersOf, personIn, stateAt, type Match } from '@/core/model/match';
+import { FORMER_MEMBER, partnersOf, personIn, stateAt, type Match } from '@/core/model/match';
 import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
+import type { Person } from '@/core/model/user';
 import { listWords } from '@/core/text/listWords';
 import { tidyLine } from '@/core/text/tidy';
 import type { Instant } from '@/core/time/types';
@@ -25,6 +26,23 @@ export function senderName(match: Match, senderId: string, userId: string): stri
 /** As "Kim, Lee and Oli". */
 export function namesOf(match: Match, userIds: string[]): string {
   return listWords(userIds.map((id) => personIn(match, id).displayName));
+}
+
+function firstNameOf({ displayName }: Person): string {
+  return displayName === FORMER_MEMBER ? displayName : displayName.replace(/ .*/, '');
+}
+
+/** Falls back to full names where two members have the same first name. */
+export function firstNamesOf(match: Match, userIds: string[]): string {
+  const firstNameById = (id: string) => firstNameOf(personIn(match, id));
+  const areDistinct = uniq(match.memberIds.map(firstNameById)).length === match.memberIds.length;
+  return areDistinct ? listWords(userIds.map(firstNameById)) : namesOf(match, userIds);
+}
+
+/** The partner's full name, or a group's first names. */
+export function chatTitle(match: Match, userId: string): string {
+  const partnerIds = without(match.memberIds, userId);
+  return partnerIds.length > 1 ? firstNamesOf(match, partnerIds) : namesOf(match, partnerIds);
 }
 
 export function partnerNames(match: Match, userId: string): string {

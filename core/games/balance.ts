@@ -26,8 +26,8 @@ export function describeSplit(answers: BalanceAnswer[]): string {
   const onB = idsOn('B', answers).length;
   if (answers.length === 0) return 'Nobody picked';
   if (answers.length === 1) return 'Just one pick';
-  if (onA === 0 || onB === 0) return 'Great minds';
-  return onA === onB ? 'A perfect split' : 'One stands alone';
+  if (onA === 0 || onB === 0) return 'You all agree';
+  return onA === onB ? 'Half and half' : 'All but one agree';
 }
 
 export function describeProgress({ answeredIds, playerIds }: BalanceRound): string {

@@ -16,8 +16,8 @@ export const rolesSchema = z.array(roleSchema).min(MIN_ROLES, HOW_MANY).max(MAX_
 type RoleSet = { name: string; roles: string[] };
 
 const SMALL_JOBS: Record<Kind, string[]> = {
-  lunch: ['Picks the place', 'Books the table', 'Leads the way', 'Watches the clock'],
-  coffee: ['Gets the order', 'Finds the seats', 'Picks the pastry', 'Watches the clock'],
+  lunch: ['Picks the place', 'Books the table', 'Finds the way', 'Checks the time'],
+  coffee: ['Gets the order', 'Finds the seats', 'Picks the pastry', 'Checks the time'],
 };
 
 /** Ready suggestions, with a role for each player. */
@@ -25,8 +25,8 @@ export function roleSetsFor(kind: Kind, playerCount: number): [RoleSet, ...RoleS
   const set = (name: string, roles: string[]) => ({ name, roles: roles.slice(0, playerCount) });
   return [
     set('Small jobs', SMALL_JOBS[kind]),
-    set('Who pays', ['Pays', 'Off the hook', 'Off the hook', 'Off the hook']),
-    set('Icebreakers', [
+    set('Who pays', ['Pays', 'Doesn’t pay', 'Doesn’t pay', 'Doesn’t pay']),
+    set('Conversation', [
       'Brings a fun fact',
       'Asks the first question',
       'Shares a local tip',

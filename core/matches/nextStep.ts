@@ -1,7 +1,8 @@
-import { isUpcoming, stateAt, type Match } from '@/core/model/match';
+import { stateAt, type Match } from '@/core/model/match';
 import type { Instant } from '@/core/time/types';
 
-import { agreedPlace, timesOnOffer } from './plan';
+import { agreedPlace, canChoosePlace, timesOnOffer } from './plan';
+import { openProposals, type OpenProposal } from './proposalProgress';
 
 export type NextStep =
   | 'acceptTime'
@@ -14,19 +15,25 @@ export type NextStep =
   | 'directions'
   | 'none';
 
+export function proposalToAnswer(
+  match: Match,
+  userId: string,
+  now: Instant,
+): OpenProposal | undefined {
+  return openProposals(match, now).find(({ acceptedBy }) => !acceptedBy.includes(userId));
+}
+
 /** The one thing that this member can do to move the plan on. */
 export function nextStep(match: Match, userId: string, now: Instant): NextStep {
-  const { timeProposal, placeProposal, meetTime } = match;
+  const toAnswer = proposalToAnswer(match, userId, now);
+  if (toAnswer) return toAnswer.part === 'time' ? 'acceptTime' : 'acceptPlace';
+  if (stateAt(match, now) === 'confirmed')
+    return agreedPlace(match)?.position ? 'directions' : 'none';
+  if (!canChoosePlace(match, now)) return 'none';
 
-  if (isUpcoming(match, now)) {
-    const times = timesOnOffer(match, now);
-    const isTimeOpen = times.includes(timeProposal.choice);
-    if (isTimeOpen && !timeProposal.acceptedBy.includes(userId)) return 'acceptTime';
-    if (!isTimeOpen && meetTime === null) return times.length > 0 ? 'proposeTime' : 'none';
-    if (!placeProposal) return 'pickPlace';
-    if (!placeProposal.acceptedBy.includes(userId)) return 'acceptPlace';
-    if (match.state === 'proposed') return 'wait';
+  const times = timesOnOffer(match, now);
+  if (match.meetTime === null && !times.includes(match.timeProposal.choice)) {
+    return times.length > 0 ? 'proposeTime' : 'none';
   }
-  const hasWayToGo = stateAt(match, now) === 'confirmed' && agreedPlace(match)?.position;
-  return hasWayToGo ? 'directions' : 'none';
+  return match.placeProposal ? 'wait' : 'pickPlace';
 }

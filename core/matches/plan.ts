@@ -1,6 +1,6 @@
-import type { Match, Place, Proposal } from '@/core/model/match';
+import { isUpcoming, stateAt, type Match, type Place, type Proposal } from '@/core/model/match';
 import { lineSchema } from '@/core/text/characters';
-import { nameKey } from '@/core/text/tidy';
+import { nameKey, searchKey } from '@/core/text/tidy';
 import { MINUTE } from '@/core/time/durations';
 import type { ClockTime, Instant } from '@/core/time/types';
 import { minutesOfDay, quarterHours } from '@/core/time/wallClock';
@@ -27,6 +27,11 @@ export function timesOnOffer(match: Match, now: Instant): ClockTime[] {
   );
 }
 
+/** A plan that has a time but no place can still get one while the meal is under way. */
+export function canChoosePlace(match: Match, now: Instant): boolean {
+  return isUpcoming(match, now) || (match.meetTime !== null && stateAt(match, now) === 'proposed');
+}
+
 export function isAgreed(match: Match, { acceptedBy }: Proposal<unknown>): boolean {
   return match.memberIds.every((id) => acceptedBy.includes(id));
 }
@@ -39,4 +44,14 @@ export function agreedPlace({ venueId, venueName, venueLat, venueLng }: Match): 
 
 export function isSamePlace(a: Place, b: Place): boolean {
   return a.venueId === b.venueId && nameKey(a.name) === nameKey(b.name);
+}
+
+// A name of emoji alone has no search key.
+const spellingOf = ({ name }: Place) => nameKey(searchKey(name) || name);
+
+/** Whether a member means a known place, by choosing it or by typing its name. */
+export function meansPlace(chosen: Place, known: Place): boolean {
+  return chosen.venueId
+    ? chosen.venueId === known.venueId
+    : spellingOf(chosen) === spellingOf(known);
 }

@@ -4,16 +4,27 @@ import { isUpcoming, type Match, type Place, type Proposal } from '@/core/model/
 import { Refusal } from '@/core/refusal';
 import type { ClockTime, Instant } from '@/core/time/types';
 
-import { hasPassed, instantIn, isAgreed, isSamePlace, timesOnOffer } from './plan';
+import {
+  agreedPlace,
+  canChoosePlace,
+  hasPassed,
+  instantIn,
+  isAgreed,
+  meansPlace,
+  timesOnOffer,
+} from './plan';
 
 /** Who proposes or accepts which proposal, and when. */
 export type ProposalAction = { userId: string; proposalId: string; now: Instant };
 
-function requireUpcoming(match: Match, now: Instant): void {
+const REPLACED = 'A newer proposal has replaced this one.';
+
+function requireChangeable(match: Match, part: 'time' | 'place', now: Instant): void {
   if (match.state === 'cancelled') {
     throw new Refusal('failed-precondition', 'This match has been cancelled.');
   }
-  if (!isUpcoming(match, now)) {
+  const isChangeable = part === 'time' ? isUpcoming(match, now) : canChoosePlace(match, now);
+  if (!isChangeable) {
     throw new Refusal('failed-precondition', 'It’s too late to change this plan.');
   }
 }
@@ -65,7 +76,7 @@ function withPlaceProposal(match: Match, placeProposal: Proposal<Place>): Match 
 
 /** Proposing what is proposed already accepts it, so two people who want the same agree. */
 export function afterProposingTime(match: Match, time: ClockTime, action: ProposalAction): Match {
-  requireUpcoming(match, action.now);
+  requireChangeable(match, 'time', action.now);
   requireOnOffer(match, time, action.now);
   const current = match.timeProposal;
   return withTimeProposal(
@@ -75,9 +86,9 @@ export function afterProposingTime(match: Match, time: ClockTime, action: Propos
 }
 
 export function afterProposingPlace(match: Match, place: Place, action: ProposalAction): Match {
-  requireUpcoming(match, action.now);
+  requireChangeable(match, 'place', action.now);
   const current = match.placeProposal;
-  const isCurrent = current && isSamePlace(current.choice, place);
+  const isCurrent = current && meansPlace(place, current.choice);
   return withPlaceProposal(
     match,
     isCurrent ? acceptedAlsoBy(action.userId, current) : newProposal(place, action),
@@ -85,8 +96,8 @@ export function afterProposingPlace(match: Match, place: Place, action: Proposal
 }
 
 export function afterAccepting(match: Match, { userId, proposalId, now }: ProposalAction): Match {
-  requireUpcoming(match, now);
   const { timeProposal, placeProposal } = match;
+  requireChangeable(match, proposalId === timeProposal.id ? 'time' : 'place', now);
   if (proposalId === timeProposal.id) {
     requireOnOffer(match, timeProposal.choice, now);
     return withTimeProposal(match, acceptedAlsoBy(userId, timeProposal));
@@ -94,7 +105,34 @@ export function afterAccepting(match: Match, { userId, proposalId, now }: Propos
   if (proposalId === placeProposal?.id) {
     return withPlaceProposal(match, acceptedAlsoBy(userId, placeProposal));
   }
-  throw new Refusal('failed-precondition', 'A newer proposal has replaced this one.');
+  throw new Refusal('failed-precondition', REPLACED);
+}
+
+/** The id of the proposal that takes the place of a declined one. No phone can pick such an id. */
+export function keptId(declinedId: string): string {
+  return `kept_${declinedId}`;
+}
+
+/** Drops a change to an agreed time or place, so that the agreed one is the proposal again. */
+export function afterDeclining(match: Match, { proposalId, now }: ProposalAction): Match {
+  requireChangeable(match, 'time', now);
+  const { timeProposal, placeProposal, meetTime } = match;
+  const change = [timeProposal, placeProposal].find((proposal) => proposal?.id === proposalId);
+  if (!change) throw new Refusal('failed-precondition', REPLACED);
+  if (isAgreed(match, change)) {
+    throw new Refusal('failed-precondition', 'Everyone has accepted this already.');
+  }
+
+  const kept = { id: keptId(proposalId), acceptedBy: match.memberIds };
+  const place = agreedPlace(match);
+  if (change === timeProposal && meetTime)
+    return { ...match, timeProposal: { ...kept, choice: meetTime } };
+  if (change === placeProposal && place)
+    return { ...match, placeProposal: { ...kept, choice: place } };
+  throw new Refusal(
+    'failed-precondition',
+    'Nothing is agreed yet. Propose something else instead.',
+  );
 }
 
 /** Whether an action confirmed the plan, or replaced a part of a confirmed one. */

@@ -1,6 +1,6 @@
 import { difference, upperFirst } from 'es-toolkit';
 
-import { namesOf, partnerNames } from '@/core/chat/wording';
+import { firstNamesOf, partnerNames } from '@/core/chat/wording';
 import type { Match } from '@/core/model/match';
 import { formatDay, formatTime, formatWindow } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
@@ -12,7 +12,7 @@ export type Reader = { userId: string; now: Instant; is24Hour: boolean };
 
 const SETTLED = {
   agreed: 'Everyone has accepted',
-  replaced: 'Replaced by a newer proposal',
+  replaced: 'No longer proposed',
   lapsed: 'Not accepted in time',
   cancelled: 'The match was cancelled',
 };
@@ -33,12 +33,16 @@ export function describeWhen(
   return `${formatDay(date, now)} · ${time}`;
 }
 
-export function describeProposal(progress: ProposalProgress, match: Match, userId: string): string {
-  if (progress.status !== 'open') return SETTLED[progress.status];
-  const { acceptedBy } = progress;
+export function describeAcceptances(acceptedBy: string[], match: Match, userId: string): string {
   if (acceptedBy.length === 0) return 'Nobody has accepted yet';
   if (acceptedBy.includes(userId)) {
-    return `Waiting for ${namesOf(match, difference(match.memberIds, acceptedBy))}`;
+    return `Waiting for ${firstNamesOf(match, difference(match.memberIds, acceptedBy))}`;
   }
-  return `${namesOf(match, acceptedBy)} ${acceptedBy.length === 1 ? 'has' : 'have'} accepted`;
+  return `${firstNamesOf(match, acceptedBy)} ${acceptedBy.length === 1 ? 'has' : 'have'} accepted`;
+}
+
+export function describeProposal(progress: ProposalProgress, match: Match, userId: string): string {
+  return progress.status === 'open'
+    ? describeAcceptances(progress.acceptedBy, match, userId)
+    : SETTLED[progress.status];
 }

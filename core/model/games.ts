@@ -46,4 +46,9 @@ export type BalanceRound = BalanceOptions & {
 };
 
 /** A round posts twice: its question, with null for `answers`, and then its split. */
-export type BalancePayload = BalanceOptions & { roundId: string; answers: BalanceAnswer[] | null };
+export type BalancePayload = BalanceOptions & {
+  roundId: string;
+  /** Missing in format 1, where both messages have the starter as their sender. */
+  startedBy?: string;
+  answers: BalanceAnswer[] | null;
+};

@@ -21,7 +21,11 @@ export type Proposal<Choice> = {
 export type MatchState = 'proposed' | 'confirmed' | 'done' | 'cancelled';
 
 /** Every member reads this, so a block, an absence and a cancellation are all `memberLeft`. */
-type MatchEndReason = 'finished' | 'memberLeft' | 'withdrawn';
+type MatchEndReason = 'finished' | 'memberLeft' | 'unanswered' | 'withdrawn';
+
+export const ARRIVALS = ['here', 'late'] as const;
+
+export type Arrival = (typeof ARRIVALS)[number];
 
 export type Match = {
   id: string;
@@ -54,12 +58,24 @@ export type Match = {
   venueName: string | null;
   venueLat: number | null;
   venueLng: number | null;
+  /** Rises with each confirmed plan, so that a calendar knows which invitation is the newest. */
+  planRevision: number;
+  /** For each member who has written or accepted: until when they wait for those who have not. */
+  waitsUntil: Record<string, Instant>;
+  /** When the members who have not answered are reminded, if that is still to come. */
+  remindsAt: Instant | null;
+  /** By user id. */
+  arrivals: Record<string, Arrival>;
+  /** When each sender last wrote, so that nobody's message hides another's unread one. */
+  lastSentAt: Record<string, Instant>;
   /** The newest message, for the Matches list. */
   lastMessage: { id: string; senderId: string; body: string; sentAt: Instant } | null;
   /** Shared by the matches that one run of the matcher booked, which make one email. */
   batchId: string;
   createdAt: Instant;
 };
+
+export type Plan = Pick<Match, 'meetTime' | 'venueName'>;
 
 export const DONE_AFTER_MS = HOUR;
 

@@ -1,7 +1,7 @@
 import type { ClockTime, Instant } from '@/core/time/types';
 
 import type { BalancePayload, LadderPayload } from './games';
-import type { Place } from './match';
+import type { Arrival, Place } from './match';
 
 /** The `senderId` of what Noonish itself says in a chat. */
 export const SYSTEM_SENDER = 'system';
@@ -9,15 +9,17 @@ export const SYSTEM_SENDER = 'system';
 export const MAX_MESSAGE_LENGTH = 2000;
 
 /** `body` reads well on its own, as a preview. What the server writes holds ids, never names. */
-export type MessageContent = { body: string } & (
-  | { type: 'text'; payload: null }
-  /** The proposal that a chat opens with has the event `matched`. */
-  | { type: 'time'; payload: { time: ClockTime; event?: 'matched' } }
-  | { type: 'place'; payload: { place: Place } }
-  | { type: 'ladder'; payload: LadderPayload }
-  | { type: 'balance'; payload: BalancePayload }
-  | { type: 'system'; payload: { event: 'confirmed' | 'cancelled' } }
-);
+export type MessageContent = { body: string } &
+  /** A text has a payload only if it came from the button for an arrival. */
+  (
+    | { type: 'text'; payload: { event: Arrival } | null }
+    /** The proposal that a chat opens with has the event `matched`. */
+    | { type: 'time'; payload: { time: ClockTime; event?: 'matched' } }
+    | { type: 'place'; payload: { place: Place } }
+    | { type: 'ladder'; payload: LadderPayload }
+    | { type: 'balance'; payload: BalancePayload }
+    | { type: 'system'; payload: { event: 'confirmed' | 'kept' | 'cancelled' } }
+  );
 
 export type Message<Time = Instant> = MessageContent & {
   id: string;
@@ -35,6 +37,9 @@ export type MessageOf<Type extends Message['type']> = Extract<Message, { type: T
 export function textMessageId(uuid: string): string {
   return `text-${uuid}`;
 }
+
+/** The two are stored at the same moment, so their ids give their order in the chat. */
+export const CANCELLATION_IDS = { line: 'cancellation_1', note: 'cancellation_2' };
 
 export type NewText = Pick<Message, 'id' | 'matchId' | 'senderId' | 'body'>;
 

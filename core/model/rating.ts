@@ -12,3 +12,13 @@ export type Rating = {
   meetAgain: boolean;
   createdAt: Instant;
 };
+
+/** "We didn’t meet", which a member gives in place of a rating. Their partners never see it. */
+export type MissedMeal = {
+  id: string;
+  matchId: string;
+  reporterId: string;
+  /** Who didn't come, which can be the reporter. It is empty if nothing was agreed. */
+  absentIds: string[];
+  createdAt: Instant;
+};

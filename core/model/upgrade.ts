@@ -51,7 +51,17 @@ export function upgradeSlot(
 }
 
 export function upgradeMatch(
-  match: Stored<Match, 'endReason' | 'cancelledBy' | 'cancelledAt'>,
+  match: Stored<
+    Match,
+    | 'endReason'
+    | 'cancelledBy'
+    | 'cancelledAt'
+    | 'planRevision'
+    | 'waitsUntil'
+    | 'remindsAt'
+    | 'arrivals'
+    | 'lastSentAt'
+  >,
 ): Match {
   const endReasons = {
     proposed: null,
@@ -59,7 +69,19 @@ export function upgradeMatch(
     done: 'finished',
     cancelled: 'memberLeft',
   } as const;
-  return { endReason: endReasons[match.state], cancelledBy: null, cancelledAt: null, ...match };
+  const { lastMessage, memberIds, createdAt } = match;
+  return {
+    endReason: endReasons[match.state],
+    cancelledBy: null,
+    cancelledAt: null,
+    planRevision: 0,
+    // It doesn't say who has written, so nobody is taken for silent.
+    waitsUntil: Object.fromEntries(memberIds.map((id) => [id, createdAt])),
+    remindsAt: null,
+    arrivals: {},
+    lastSentAt: lastMessage ? { [lastMessage.senderId]: lastMessage.sentAt } : {},
+    ...match,
+  };
 }
 
 export function upgradeMessage<Time>(message: Message<Time>): Message<Time> {

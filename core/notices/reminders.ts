@@ -6,7 +6,7 @@ import { MINUTE } from '@/core/time/durations';
 
 import type { Reminder } from './banner';
 
-const REMINDER_LEAD_MS = 15 * MINUTE;
+export const REMINDER_LEAD_MS = 15 * MINUTE;
 
 function reminderOf(match: Match, reader: Reader): Reminder {
   const showsAt = match.meetsAt - REMINDER_LEAD_MS;
@@ -15,7 +15,7 @@ function reminderOf(match: Match, reader: Reader): Reminder {
     id: `reminder/${match.id}`,
     title: describeMeal(match, reader.userId),
     // A closed app learns of no cancellation, so the reminder can't promise that the plan still holds.
-    body: `${plan.join(' · ')}. Check that the plan still stands before you go.`,
+    body: `${plan.join(' · ')}. Before you go, check that the plan has not changed.`,
     destination: { screen: 'Chat', matchId: match.id },
     showsAt,
   };

@@ -1,7 +1,7 @@
 import { countBy, uniqBy } from 'es-toolkit';
 
 import { personIn, type Match } from '@/core/model/match';
-import type { Message } from '@/core/model/message';
+import { SYSTEM_SENDER, type Message } from '@/core/model/message';
 import type { PushPayload } from '@/core/model/push';
 import { describeMeal, describeWhen, type Reader } from '@/core/matches/wording';
 import { countOf } from '@/core/text/countOf';
@@ -47,8 +47,13 @@ function wordsFor(news: Extract<News, { match: Match }>, reader: Reader) {
       return { title: 'Match cancelled', body: plan };
     case 'rate':
       return { title: 'How was it?', body: `${meal} is ready to rate.` };
-    case 'message':
-      return { title: personIn(match, news.message.senderId).displayName, body: news.message.body };
+    case 'message': {
+      const { senderId, body } = news.message;
+      return {
+        title: senderId === SYSTEM_SENDER ? meal : personIn(match, senderId).displayName,
+        body,
+      };
+    }
   }
 }
 

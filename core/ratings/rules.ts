@@ -1,5 +1,4 @@
 import { DONE_AFTER_MS, partnersOf, type Match } from '@/core/model/match';
-import type { Rating } from '@/core/model/rating';
 import { Refusal } from '@/core/refusal';
 import { DAY } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
@@ -46,13 +45,13 @@ export function subjectOf(match: Match, raterId: string, aboutId: string | null)
 /** The meals that Home asks about, the latest first. An older one can still be rated in its chat. */
 export function matchesToRate(
   matches: Match[],
-  ratings: Rating[],
+  answered: { matchId: string }[],
   rater: Rater,
   now: Instant,
 ): Match[] {
-  const ratedIds = new Set(ratings.map(({ matchId }) => matchId));
+  const answeredIds = new Set(answered.map(({ matchId }) => matchId));
   return matches
-    .filter((match) => whyNotRatable(match, rater, now) === null && !ratedIds.has(match.id))
+    .filter((match) => whyNotRatable(match, rater, now) === null && !answeredIds.has(match.id))
     .filter(({ meetsAt }) => now - meetsAt < PROMPT_PERIOD_MS)
     .sort((a, b) => b.meetsAt - a.meetsAt);
 }

@@ -2,12 +2,12 @@ import { noop } from 'es-toolkit';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { connectToEmulators, SUPPORT_EMAIL } from '@/dev/emulatorConnection';
-import { FakeNotifier } from '@/dev/fakeNotifier';
-import { FakePush } from '@/dev/fakePush';
+import { watchInbox } from '@/services/repositories/notices';
 import { createPhoneServices, type Services } from '@/services/services';
 
 import { createPreviewLocator } from './locator';
 import { otherApps } from './otherApps';
+import { PreviewNotifier } from './previewNotifier';
 import { shareText } from './shareText';
 
 /** The phone's services, with stand-ins for what a browser lacks. */
@@ -17,8 +17,11 @@ export function createPreviewServices(): Services {
     ...createPhoneServices({
       firebase,
       supportEmail: SUPPORT_EMAIL,
-      push: new FakePush(),
-      notifier: new FakeNotifier(),
+      push: {
+        register: () => Promise.resolve('preview'),
+        onMessage: (listener, onError) => watchInbox(firebase, listener, onError),
+      },
+      notifier: new PreviewNotifier(),
     }),
     locator: createPreviewLocator(),
     ...otherApps,

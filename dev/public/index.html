@@ -36,6 +36,24 @@
       textarea {
         field-sizing: content;
       }
+      .notification {
+        position: fixed;
+        inset: 8px 8px auto;
+        z-index: 9999;
+        width: min(374px, 100% - 16px);
+        margin: auto;
+        padding: 12px 16px;
+        border: 0;
+        border-radius: 20px;
+        background: #2c2c2e;
+        color: white;
+        font: 15px/20px system-ui;
+        text-align: left;
+        white-space: pre-line;
+      }
+      .notification::first-line {
+        font-weight: 700;
+      }
     </style>
   </head>
   <body>

@@ -24,6 +24,7 @@ export async function openPhone(browser: Browser, { width }: Framing): Promise<P
   });
   // The first visit waits for Metro to build the bundle.
   await page.goto(`http://${LOOPBACK}:${ports.expo}`, { timeout: 0 });
+  await page.addStyleTag({ content: '.notification { display: none }' });
   return page;
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
 
 import type { Match } from '@/core/model/match';
 import { textMessageId, type MessageOf } from '@/core/model/message';
@@ -23,6 +23,12 @@ export function aText(fields: Partial<MessageOf<'text'>> = {}): MessageOf<'text'
     sentAt: MONDAY_MORNING,
     ...fields,
   };
+}
+
+/** Stores a text as a phone does, with the server's time. */
+export async function sendText(db: Firestore, matchId: string, senderId: string, body = 'Hello') {
+  const text = { ...aText({ matchId, senderId, body }), sentAt: FieldValue.serverTimestamp() };
+  await messagesIn(db, matchId).doc(text.id).set(text);
 }
 
 /** Puts a conversation straight into a chat, as sent just now, a microsecond a line. */

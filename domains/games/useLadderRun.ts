@@ -15,10 +15,16 @@ export function useLadderRun({ id, assignments, roles }: LadderResult) {
     markWatched();
   }
 
+  function arrive() {
+    // Skipping makes the running member arrive too, and that must not take the run back to them.
+    if (lane + 1 < assignments.length) setLane((latest) => Math.max(latest, lane + 1));
+    else finish();
+  }
+
   return {
     runningLane,
     isOver: runningLane === roles.length,
-    arrive: () => (lane + 1 < assignments.length ? setLane(lane + 1) : finish()),
+    arrive,
     finish,
     canReplay: !skipsRun,
     replay: () => setLane(0),

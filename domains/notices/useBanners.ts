@@ -15,6 +15,8 @@ import { useReader } from './useReader';
 /** Notices that follow each other this closely make one banner. */
 const DEBOUNCE_MS = 800;
 
+const SCREENS_OF_A_CHAT = ['Chat', 'VenueSearch', 'Ladder', 'Balance'];
+
 async function loadNews(firebase: Firebase, payload: PushPayload): Promise<News | undefined> {
   if (payload.type === 'repeatPaused') return payload;
   const match = await loadMatch(firebase, payload.matchId);
@@ -31,7 +33,9 @@ export function useBanners(isAllowed: boolean): void {
 
   const isInSight = useEffectEvent(
     (payload: PushPayload) =>
-      isInFront() && 'matchId' in payload && isOpen('Chat', payload.matchId),
+      isInFront() &&
+      'matchId' in payload &&
+      SCREENS_OF_A_CHAT.some((screen) => isOpen(screen, payload.matchId)),
   );
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { useMember } from '@/domains/session/member';
 import { useSlots } from '@/domains/slots/useSlots';
 import { savePushToken } from '@/services/repositories/notices';
 
+import { useLinkedChat } from './chatLinks';
 import { useBanners } from './useBanners';
 import { useDestinations } from './useDestinations';
 import { usePushToken } from './usePushToken';
@@ -42,4 +43,5 @@ export function useNotices(): void {
   useBanners(Boolean(token));
   useReminders(matches, token);
   useTaps();
+  useLinkedChat();
 }

@@ -7,6 +7,8 @@ import { useMatches } from '@/domains/matches/useMatches';
 import { useAccount } from '@/domains/session/account';
 import { latestRatingsFeed } from '@/services/repositories/ratings';
 
+import { useDismissedPrompts } from './useDismissedPrompts';
+import { useMissedMeals } from './useMissedMeals';
 import { useRater } from './useRater';
 
 // More than anybody gives in the week that Home asks about a meal.
@@ -19,5 +21,11 @@ export function useMatchesToRate(): Match[] {
   const matches = useMatches().data;
   const rater = useRater();
   const now = useNow();
-  return matches && ratings ? matchesToRate(matches, ratings, rater, now) : [];
+  const missed = useMissedMeals();
+  const dismissedIds = useDismissedPrompts().matchIds;
+  if (!matches || !ratings || !missed || !dismissedIds) return [];
+
+  return matchesToRate(matches, [...ratings, ...missed], rater, now).filter(
+    ({ id }) => !dismissedIds.includes(id),
+  );
 }

@@ -12,12 +12,12 @@ const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 export function useRatingForm(matchId: string) {
   const [clientId] = useState(useServices().newId);
   const [isSaved, setSaved] = useState(false);
-  const rate = useCall('rateMatch', {
-    onDone() {
-      setSaved(true);
-      showSuccess('Thanks, your rating is saved.');
-    },
-  });
+  const thankFor = (what: string) => () => {
+    setSaved(true);
+    showSuccess(`Thanks, your ${what} is saved.`);
+  };
+  const rate = useCall('rateMatch', { onDone: thankFor('rating') });
+  const missed = useCall('reportMissedMeal', { onDone: thankFor('answer') });
 
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(ratingSchema),
@@ -42,6 +42,8 @@ export function useRatingForm(matchId: string) {
     hasChanges: formState.isDirty && !isSaved,
     isSaving: rate.isPending,
     isSaved,
+    isReporting: missed.isPending,
+    reportMissed: (absentIds: string[]) => missed.run({ matchId, absentIds }),
     submit: () => void handleSubmit((rating) => rate.run({ ...rating, matchId, clientId }))(),
   };
 }

@@ -1,4 +1,3 @@
-import { ScrollView } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,12 +6,13 @@ import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/constants/theme';
 import { space } from '@/constants/tokens';
+import { whyClosed } from '@/core/chat/closed';
 import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useDraft } from '@/domains/chat/useDraft';
-import { GameActions } from '@/screens/games/game-actions';
-import { PlanActions } from '@/screens/plans/plan-actions';
-import { RatingPrompt } from '@/screens/ratings/rating-prompt';
+import { RatingLink } from '@/screens/ratings/rating-prompt';
+
+import { ChatActions } from './chat-actions';
 
 /** The only part that reads the draft, so typing renders nothing else. */
 function DraftComposer({ matchId }: { matchId: string }) {
@@ -24,14 +24,15 @@ export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const isOpen = match.state !== 'cancelled';
+  const closedBecause = whyClosed(match);
+  const isOpen = closedBecause === null;
 
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       style={[styles.footer, { paddingBottom: insets.bottom + space.sm }]}
     >
-      {!isTyping && <RatingPrompt match={match} />}
+      {!isTyping && <RatingLink match={match} />}
       {isOpen && !isOnline && (
         <Banner
           tone="lunch"
@@ -39,23 +40,12 @@ export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolea
           message="Offline — messages will send when connected."
         />
       )}
-      {isOpen && isOnline && !isTyping && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.edgeToEdge}
-          contentContainerStyle={styles.actions}
-        >
-          <PlanActions match={match} />
-          <GameActions match={match} />
-        </ScrollView>
-      )}
+      {isOpen && isOnline && !isTyping && <ChatActions match={match} />}
       {isOpen ? (
         <DraftComposer matchId={match.id} />
       ) : (
         <Text variant="callout" tone="muted" centered style={styles.closed}>
-          This chat closed when the match was cancelled.
+          {closedBecause}
         </Text>
       )}
     </KeyboardStickyView>
@@ -71,7 +61,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  edgeToEdge: { marginHorizontal: -space.lg },
-  actions: { gap: space.sm, paddingHorizontal: space.lg },
   closed: { padding: space.md },
 }));

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { OverlayWindow } from '@/components/ui/overlay-window';
-import { partnerNames } from '@/core/chat/wording';
+import { chatTitle } from '@/core/chat/wording';
 import type { Match } from '@/core/model/match';
 import { useAccount } from '@/domains/session/account';
 import { PlanPanel } from '@/screens/plans/plan-panel';
@@ -17,7 +17,7 @@ import { Thread } from './thread';
 
 export function ChatRoom({ match }: { match: Match }) {
   const navigation = useNavigation();
-  const title = partnerNames(match, useAccount().userId);
+  const title = chatTitle(match, useAccount().userId);
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const [overlay, setOverlay] = useState<Overlay>();
 
@@ -42,8 +42,8 @@ export function ChatRoom({ match }: { match: Match }) {
 
   return (
     <Column fill>
-      <PlanPanel match={match} folded={isTyping} />
-      <Thread match={match} onOpen={open} />
+      <PlanPanel match={match} isTyping={isTyping} />
+      <Thread match={match} isTyping={isTyping} onOpen={open} />
       <ChatFooter match={match} isTyping={isTyping} />
       {overlay && (
         <OverlayWindow onClose={close}>

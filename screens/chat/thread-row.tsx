@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IncomingMessage } from '@/components/chat/incoming-message';
 import { OutgoingMessage } from '@/components/chat/outgoing-message';
 import { DaySeparator, SystemLine } from '@/components/chat/thread-lines';
-import { Column } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
+import { whyClosed } from '@/core/chat/closed';
 import type { ChatRow, RowOf } from '@/core/chat/rows';
 import { describeEvent } from '@/core/chat/wording';
 import { personIn, type Match } from '@/core/model/match';
@@ -16,7 +16,6 @@ import { useFailedMessages } from '@/domains/chat/useFailedMessages';
 import { useAccount } from '@/domains/session/account';
 import { GameMessage } from '@/screens/games/game-message';
 import { ProposalMessage } from '@/screens/plans/proposal-message';
-import { SuggestedPlaces } from '@/screens/plans/suggested-places';
 
 import type { Overlay } from './chat-overlay';
 
@@ -26,10 +25,14 @@ function Day({ row }: { row: RowOf<'day'> }) {
   return <DaySeparator day={formatDay(row.date, useNow())} />;
 }
 
-function OwnMessage({ row }: { row: RowOf<'outgoing'> }) {
+function OwnMessage({ row, match }: { row: RowOf<'outgoing'>; match: Match }) {
   const { retry, discard } = useFailedMessages();
   return (
-    <OutgoingMessage row={row} onRetry={() => retry(row.id)} onDiscard={() => discard(row.id)} />
+    <OutgoingMessage
+      row={row}
+      onRetry={whyClosed(match) ? undefined : () => retry(row.id)}
+      onDiscard={() => discard(row.id)}
+    />
   );
 }
 
@@ -48,17 +51,10 @@ function RowContent({ row, match, onOpen }: Props) {
         />
       );
     case 'outgoing':
-      return <OwnMessage row={row} />;
+      return <OwnMessage row={row} match={match} />;
     // The list reuses its rows. A key keeps one card's state from passing to the next.
     case 'proposal':
-      return (
-        <Column key={row.id} gap="lg">
-          <ProposalMessage match={match} message={row.message} />
-          {row.message.type === 'time' && row.message.payload.event === 'matched' && (
-            <SuggestedPlaces match={match} />
-          )}
-        </Column>
-      );
+      return <ProposalMessage key={row.id} match={match} message={row.message} />;
     case 'game':
       return <GameMessage key={row.id} match={match} message={row.message} />;
     case 'system':
@@ -66,6 +62,7 @@ function RowContent({ row, match, onOpen }: Props) {
         <SystemLine
           event={row.message.payload.event}
           text={describeEvent(match, row.message, userId)}
+          isOutdated={match.state === 'cancelled' && row.message.payload.event !== 'cancelled'}
         />
       );
   }

@@ -3,24 +3,28 @@ import { useIsFocused } from '@react-navigation/native';
 import { MoreToLoad } from '@/components/chat/more-to-load';
 import { PartnerCards } from '@/components/chat/partner-cards';
 import { ThreadList } from '@/components/chat/thread-list';
+import { useFollowEnd } from '@/components/chat/useFollowEnd';
 import { ownLastId } from '@/core/chat/rows';
 import type { Match } from '@/core/model/match';
 import { useMarkAsRead } from '@/domains/chat/useReadMarks';
 import { useThread } from '@/domains/chat/useThread';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useAccount } from '@/domains/session/account';
+import { SuggestedPlaces } from '@/screens/plans/suggested-places';
 
 import type { Overlay } from './chat-overlay';
 import { ThreadRow } from './thread-row';
 
-type Props = { match: Match; onOpen: (overlay: Overlay) => void };
+type Props = { match: Match; isTyping: boolean; onOpen: (overlay: Overlay) => void };
 
-export function Thread({ match, onOpen }: Props) {
+export function Thread({ match, isTyping, onOpen }: Props) {
   const { userId } = useAccount();
   const blockedIds = useBlockedIds();
   const isFocused = useIsFocused();
   const { rows, history } = useThread(match.id);
-  useMarkAsRead(match.id, isFocused ? history.data?.[0]?.sentAt : undefined);
+  const following = useFollowEnd(isFocused ? ownLastId(rows, userId) : undefined);
+  const seesNewest = isFocused && !following.isFarFromEnd;
+  useMarkAsRead(match.id, seesNewest ? history.data?.[0]?.sentAt : undefined);
 
   const missing = history.data ? history.older : { ...history, load: history.retry };
   const header = missing ? (
@@ -30,7 +34,7 @@ export function Thread({ match, onOpen }: Props) {
       match={match}
       userId={userId}
       blockedIds={blockedIds}
-      onSafety={(partnerId) => onOpen({ type: 'safety', userId: partnerId })}
+      onOpen={(partnerId) => onOpen({ type: 'partner', userId: partnerId })}
     />
   );
 
@@ -41,7 +45,8 @@ export function Thread({ match, onOpen }: Props) {
       rows={rows}
       renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
       header={header}
-      ownLastId={isFocused ? ownLastId(rows, userId) : undefined}
+      footer={!isTyping && <SuggestedPlaces match={match} />}
+      following={following}
       onTopReached={history.older?.load}
     />
   );

@@ -8,6 +8,7 @@ import { SIDE_TONES } from '@/components/games/gameLook';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { whyClosed } from '@/core/chat/closed';
 import { describeProgress, describeSplit } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
 import type { Match } from '@/core/model/match';
@@ -64,7 +65,7 @@ export function QuestionMessage({
   return (
     <Column gap="sm">
       <StartedBy match={match} message={message} />
-      {round?.state === 'open' && <OpenRoundCard round={round} />}
+      {round?.state === 'open' && !whyClosed(match) && <OpenRoundCard round={round} />}
     </Column>
   );
 }

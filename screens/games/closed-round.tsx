@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Screen } from '@/components/ui/screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { whyClosed } from '@/core/chat/closed';
 import { namesOf } from '@/core/chat/wording';
 import { describeSplit } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
@@ -21,13 +22,15 @@ export function ClosedRound({ match, round, onNext }: Props) {
   const next = useStartRound(match.id, onNext);
   const verdict = describeSplit(round.answers);
   const tooLate = difference(round.playerIds, round.answeredIds);
-  useAnnouncement(`The split is in. ${verdict}.`);
+  useAnnouncement(`The result: ${verdict}.`);
 
   return (
     <Screen
       footer={
         <>
-          <Button label="Another question" pending={next.isStarting} onPress={next.start} />
+          {!whyClosed(match) && (
+            <Button label="Another question" pending={next.isStarting} onPress={next.start} />
+          )}
           <Button
             label="Back to chat"
             variant="plain"
@@ -38,11 +41,11 @@ export function ClosedRound({ match, round, onNext }: Props) {
       }
     >
       <Heading
-        eyebrow="The split is in"
+        eyebrow="The result"
         title={verdict}
         message={
           tooLate.length > 0
-            ? `Time ran out for ${namesOf(match, tooLate)}.`
+            ? `${namesOf(match, tooLate)} did not answer in time.`
             : 'Now you have something to talk about.'
         }
       />

@@ -5,7 +5,7 @@ import { LadderOutcome } from '@/components/games/ladder-outcome';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
-import { playersOn } from '@/core/games/players';
+import { describeOutcome, playersOn } from '@/core/games/players';
 import type { Match } from '@/core/model/match';
 import type { MessageOf } from '@/core/model/message';
 import { useLadderReveal } from '@/domains/games/useLadderReveal';
@@ -23,7 +23,7 @@ export function LadderMessage({ match, message }: { match: Match; message: Messa
       <StartedBy match={match} message={message} />
       <GameCard
         game="ladder"
-        title={isRevealed ? 'It’s settled' : 'Who gets what?'}
+        title={isRevealed ? describeOutcome(ladder, match) : 'Who gets what?'}
         aside={ladder.number > 1 && <Pill label={`Run ${ladder.number}`} tone="primary" />}
       >
         {isRevealed ? (

@@ -9,7 +9,7 @@ import { Heading } from '@/components/ui/heading';
 import { Row } from '@/components/ui/layout';
 import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { Screen } from '@/components/ui/screen';
-import { playersOn } from '@/core/games/players';
+import { describeOutcome, playersOn } from '@/core/games/players';
 import type { LadderResult } from '@/core/model/games';
 import type { Match } from '@/core/model/match';
 import { useLadderResult } from '@/domains/games/useLadderResult';
@@ -41,7 +41,7 @@ function Run({ match, result }: { match: Match; result: LadderResult }) {
     <Screen footer={footer}>
       <Heading
         eyebrow={result.number > 1 ? `Run ${result.number}` : 'Let luck decide'}
-        title={run.isOver ? 'It’s settled' : 'Here we go…'}
+        title={run.isOver ? describeOutcome(result, match) : 'Who gets what?'}
       />
       <LadderBoard
         ladder={result}

@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { CountdownRing } from '@/components/games/countdown-ring';
+import { GAMES } from '@/components/games/gameLook';
 import { SidePicker } from '@/components/games/side-picker';
 import { AvatarStack } from '@/components/ui/avatar-stack';
 import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/heading';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { whyClosed } from '@/core/chat/closed';
 import { describeProgress } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
 import { personIn, type Match } from '@/core/model/match';
@@ -35,16 +38,29 @@ function Progress({ match, round }: Props) {
 export function OpenRound({ match, round }: Props) {
   const { side, pick } = useOwnSide(round);
   const isOnline = useIsOnline();
+  const closedBecause = whyClosed(match);
 
+  if (closedBecause) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={GAMES.balance.icon}
+          tone="muted"
+          title="This round has ended"
+          message={closedBecause}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen footer={<Progress match={match} round={round} />}>
       <Heading
         eyebrow="This or that"
-        title={side ? 'Locked in' : 'Pick a side'}
+        title={side ? 'You have picked' : 'Pick a side'}
         message="Picks stay secret until the round ends."
       />
       {!isOnline && (
-        <Banner tone="muted" icon="cloud-offline" message="You’re offline. Reconnect to play on." />
+        <Banner tone="muted" icon="cloud-offline" message="You’re offline. Connect to play." />
       )}
       <SidePicker question={round} picked={side} onPick={pick} />
     </Screen>

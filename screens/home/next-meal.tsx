@@ -2,49 +2,63 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { MealCard } from '@/components/home/meal-card';
+import { useChoiceFormat } from '@/components/plans/useChoiceFormat';
 import { Button, type Action } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { useTimeFormat } from '@/components/ui/useTimeFormat';
-import { nextStep, type NextStep } from '@/core/matches/nextStep';
+import { isTimeToArrive } from '@/core/matches/arrival';
+import { nextStep, proposalToAnswer, type NextStep } from '@/core/matches/nextStep';
 import type { Match } from '@/core/model/match';
+import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
 import { useUnreadIds } from '@/domains/chat/useUnreadIds';
 import { useDirections } from '@/domains/plans/useDirections';
 import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';
+import { ArrivalActions } from '@/screens/plans/arrival-actions';
+import { PlanStep } from '@/screens/plans/plan-step';
 
 export function NextMeal({ match }: { match: Match }) {
   const navigation = useNavigation();
-  const format = useTimeFormat();
+  const describeChoice = useChoiceFormat();
   const now = useNow();
   const { userId } = useAccount();
   const accept = useAccept(match);
   const openDirections = useDirections(match);
   const isUnread = useUnreadIds().includes(match.id);
-  const { id: matchId, timeProposal, placeProposal } = match;
+  const disabled = !useIsOnline();
+  const matchId = match.id;
+  const proposal = proposalToAnswer(match, userId, now);
+  const isChange = Boolean(proposal?.agreed);
+  const isArriving = isTimeToArrive(match, now);
 
   const openChat = () => navigation.navigate('Chat', { matchId });
-  const accepting = (proposalId: string, choice: string) => ({
-    label: `Accept ${choice}`,
+  const accepting = proposal && {
+    label: `Accept ${describeChoice(proposal)}`,
+    disabled,
     pending: accept.isPending,
-    onPress: () => accept.run(proposalId),
-  });
-  const actions: Partial<Record<NextStep, Action | null>> = {
-    acceptTime: accepting(timeProposal.id, format.time(timeProposal.choice)),
-    acceptPlace: placeProposal && accepting(placeProposal.id, placeProposal.choice.name),
+    onPress: () => accept.run(proposal.id),
+  };
+  const actions: Partial<Record<NextStep, Action & { disabled?: boolean }>> = {
+    acceptTime: accepting,
+    acceptPlace: accepting,
     proposeTime: { label: 'Find a new time', onPress: openChat },
     pickPlace: {
       label: 'Pick a place',
+      disabled,
       onPress: () => navigation.navigate('VenueSearch', { matchId }),
     },
     directions: openDirections && { label: 'Get directions', onPress: openDirections },
   };
-  const action = actions[nextStep(match, userId, now)];
+  const action = isChange ? undefined : actions[nextStep(match, userId, now)];
 
   return (
     <MealCard match={match} userId={userId} now={now}>
+      {isChange && <PlanStep match={match} now={now} />}
+      {isArriving && <ArrivalActions match={match} now={now} />}
       <Row wrap>
-        {action && <Button {...action} style={styles.main} />}
+        {action && (
+          <Button {...action} variant={isArriving ? 'tinted' : 'filled'} style={styles.main} />
+        )}
         <Button
           label={action ? 'Chat' : 'Open chat'}
           spokenLabel={isUnread ? 'Open chat, unread' : 'Open chat'}

@@ -2,18 +2,20 @@ import { StyleSheet } from 'react-native';
 
 import { PlaceMap } from '@/components/map/place-map';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Row, Words } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { agreedPlace } from '@/core/matches/plan';
 import type { Match } from '@/core/model/match';
 import { useAddToCalendar } from '@/domains/plans/useAddToCalendar';
 import { useDirections } from '@/domains/plans/useDirections';
+import { useIsInvited } from '@/domains/plans/useIsInvited';
 
 /** The pin of a confirmed plan, and the ways to take the plan along. */
 export function PlaceCard({ match }: { match: Match }) {
   const position = agreedPlace(match)?.position;
   const openDirections = useDirections(match);
   const addToCalendar = useAddToCalendar(match);
+  const isInvited = useIsInvited(match.id);
 
   return (
     <>
@@ -21,7 +23,7 @@ export function PlaceCard({ match }: { match: Match }) {
         {match.venueName}
       </Text>
       {position && <PlaceMap position={position} height={104} />}
-      <Row wrap>
+      <Row wrap gap="md">
         {openDirections && (
           <Button
             label="Directions"
@@ -31,15 +33,23 @@ export function PlaceCard({ match }: { match: Match }) {
             style={styles.button}
           />
         )}
-        <Button
-          label="Add to calendar"
-          icon="calendar"
-          variant="tinted"
-          compact
-          pending={addToCalendar.isPending}
-          onPress={addToCalendar.run}
-          style={styles.button}
-        />
+        {isInvited ? (
+          <Words>
+            <Text variant="small" tone="muted">
+              The calendar invitation is in your work email.
+            </Text>
+          </Words>
+        ) : (
+          <Button
+            label="Add to calendar"
+            icon="calendar"
+            variant="tinted"
+            compact
+            pending={addToCalendar.isPending}
+            onPress={addToCalendar.run}
+            style={styles.button}
+          />
+        )}
       </Row>
     </>
   );

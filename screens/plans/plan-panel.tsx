@@ -5,50 +5,56 @@ import { PlanSummary } from '@/components/plans/plan-summary';
 import { Touchable } from '@/components/ui/touchable';
 import { themedStyles } from '@/constants/theme';
 import { space } from '@/constants/tokens';
-import { isUpcoming, stateAt, type Match } from '@/core/model/match';
+import { arrivalsLeft, isTimeToArrive } from '@/core/matches/arrival';
+import { nextStep } from '@/core/matches/nextStep';
+import { stateAt, type Match } from '@/core/model/match';
 import { useNow } from '@/domains/app/useNow';
+import { useAccount } from '@/domains/session/account';
 
+import { ArrivalActions } from './arrival-actions';
 import { PlaceCard } from './place-card';
-import { PlaceStep, TimeStep } from './plan-steps';
+import { PlanStep } from './plan-step';
 
-// The chat keeps its room: the panel starts folded on a screen that is short for its text size,
-// and what doesn't fit scrolls.
-const MIN_HEIGHT_TO_OPEN = 640;
-const MAX_SHARE_OF_SCREEN = 0.42;
+// What doesn't fit scrolls, so that the thread keeps its room with large text too.
+const MAX_SHARE_OF_SCREEN = 0.35;
 
-/** The plan, pinned above the chat. It is one line while `folded`, and once the meal is over. */
-export function PlanPanel({ match, folded }: { match: Match; folded: boolean }) {
+/** The plan and its next step, pinned above the chat. It is one line while the member types. */
+export function PlanPanel({ match, isTyping }: { match: Match; isTyping: boolean }) {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { userId } = useAccount();
+  const { height } = useWindowDimensions();
   const now = useNow();
-  const [wantsOpen, setWantsOpen] = useState(height / fontScale >= MIN_HEIGHT_TO_OPEN);
-  const isOpen = wantsOpen && !folded;
   const isConfirmed = stateAt(match, now) === 'confirmed';
+  // The place card unfolds by itself only for a plan that gets confirmed while its chat is open.
+  const [wantsCard, setWantsCard] = useState(!isConfirmed);
 
-  function toggle() {
+  const showsCard = isConfirmed && wantsCard && !isTyping;
+  const hasStep = !['directions', 'none'].includes(nextStep(match, userId, now));
+  const isArriving = isTimeToArrive(match, now) && arrivalsLeft(match, userId).length > 0;
+
+  function toggleCard() {
     Keyboard.dismiss();
-    setWantsOpen(!isOpen);
+    setWantsCard(!showsCard);
   }
 
-  if (!isConfirmed && !isUpcoming(match, now)) {
-    return (
-      <View style={styles.panel}>
-        <PlanSummary match={match} now={now} />
-      </View>
-    );
-  }
   return (
     <View style={[styles.panel, { maxHeight: height * MAX_SHARE_OF_SCREEN }]}>
-      <Touchable aria-expanded={isOpen} onPress={toggle}>
-        <PlanSummary match={match} now={now} details={isOpen ? 'open' : 'folded'} />
-      </Touchable>
-      {isOpen && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
-          <TimeStep match={match} now={now} />
-          <PlaceStep match={match} now={now} />
-          {isConfirmed && <PlaceCard match={match} />}
-        </ScrollView>
-      )}
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        {isConfirmed ? (
+          <Touchable aria-expanded={showsCard} onPress={toggleCard}>
+            <PlanSummary match={match} now={now} details={showsCard ? 'open' : 'folded'} />
+          </Touchable>
+        ) : (
+          <PlanSummary match={match} now={now} />
+        )}
+        {!isTyping && (hasStep || isArriving || showsCard) && (
+          <View style={styles.details}>
+            <PlanStep match={match} now={now} />
+            {isArriving && <ArrivalActions match={match} now={now} />}
+            {showsCard && <PlaceCard match={match} />}
+          </View>
+        )}
+      </ScrollView>
     </View>
   );
 }
@@ -59,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  details: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  details: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
 }));

@@ -1,7 +1,6 @@
 import { PlaceMap } from '@/components/map/place-map';
 import { Acceptances } from '@/components/plans/acceptances';
 import { lookOf } from '@/components/plans/proposalLook';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Column, Row } from '@/components/ui/layout';
@@ -10,9 +9,10 @@ import { useTimeFormat } from '@/components/ui/useTimeFormat';
 import { senderName } from '@/core/chat/wording';
 import type { Position } from '@/core/geo/position';
 import { personIn, type Match } from '@/core/model/match';
-import { SYSTEM_SENDER, type MessageOf } from '@/core/model/message';
+import type { MessageOf } from '@/core/model/message';
+import { proposalToAnswer } from '@/core/matches/nextStep';
 import {
-  canAccept,
+  openProposals,
   progressOfPlace,
   progressOfTime,
   type ProposalProgress,
@@ -20,22 +20,25 @@ import {
 import { describeProposal } from '@/core/matches/wording';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
-import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';
+
+import { AnswerButtons } from './answer-buttons';
 
 type Props = { match: Match; message: MessageOf<'time' | 'place'> };
 
 type CardProps = Props & { title: string; progress: ProposalProgress; position?: Position | null };
 
 function captionOf({ match, message: { senderId, type } }: Props, userId: string): string {
-  if (senderId === SYSTEM_SENDER) return 'The first time when everyone is free';
   const sender = senderName(match, senderId, userId);
   return type === 'time' ? `${sender} proposed a time` : `${sender} suggested a place`;
 }
 
 function ProposalCard({ match, message, title, progress, position }: CardProps) {
   const { userId } = useAccount();
-  const accept = useAccept(match);
+  const now = useNow();
+  const open = openProposals(match, now).find(({ id }) => id === message.id);
+  // The pinned plan has the buttons for the member's next step.
+  const isPinned = proposalToAnswer(match, userId, now)?.id === message.id;
   const look = lookOf(message.type, progress);
   const stillCounts = progress.status === 'open' || progress.status === 'agreed';
 
@@ -64,15 +67,7 @@ function ProposalCard({ match, message, title, progress, position }: CardProps) 
           {describeProposal(progress, match, userId)}
         </Text>
       </Row>
-      {canAccept(progress, userId) && (
-        <Button
-          label="Accept"
-          spokenLabel={`Accept ${title}`}
-          compact
-          pending={accept.isPending}
-          onPress={() => accept.run(message.id)}
-        />
-      )}
+      {open && !isPinned && <AnswerButtons matchId={match.id} proposal={open} />}
     </Card>
   );
 }

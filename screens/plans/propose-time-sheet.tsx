@@ -20,7 +20,7 @@ export function ProposeTimeSheet({ match, onClose }: { match: Match; onClose: ()
   const format = useTimeFormat();
   const propose = useProposeTime(match.id, onClose);
   const [tapped, setTapped] = useState<ClockTime>();
-  const times = timesOnOffer(match, now);
+  const times = timesOnOffer(match, now).filter((time) => time !== match.meetTime);
   const chosen = times.find((time) => time === tapped);
 
   return (
@@ -31,7 +31,7 @@ export function ProposeTimeSheet({ match, onClose }: { match: Match; onClose: ()
           ` The plan stays at ${format.time(match.meetTime)} until everyone accepts another time.`}
       </Text>
       {times.length === 0 && (
-        <Banner message="No time is left to propose. Settle it in the chat." />
+        <Banner message="No other time is left to propose. You can still write in the chat." />
       )}
       <Row wrap>
         {times.map((time) => (

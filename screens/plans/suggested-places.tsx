@@ -3,11 +3,13 @@ import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
-import { isUpcoming, type Match } from '@/core/model/match';
+import { nextStep } from '@/core/matches/nextStep';
+import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
 import { useProposePlace } from '@/domains/plans/useProposals';
 import { useSuggestedVenues } from '@/domains/plans/useVenueSearch';
+import { useAccount } from '@/domains/session/account';
 
 const SUGGESTIONS = 3;
 
@@ -39,10 +41,10 @@ function Suggestions({ matchId }: { matchId: string }) {
   );
 }
 
-/** A shortcut past the search, for as long as nobody has suggested a place. */
+/** A shortcut past the search, while a place is the member's next step. */
 export function SuggestedPlaces({ match }: { match: Match }) {
-  const now = useNow();
+  const step = nextStep(match, useAccount().userId, useNow());
   const isOnline = useIsOnline();
-  if (match.placeProposal || !isUpcoming(match, now) || !isOnline) return null;
+  if (step !== 'pickPlace' || !isOnline) return null;
   return <Suggestions matchId={match.id} />;
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { AboutPicker } from '@/components/ratings/about-picker';
 import { StarPicker } from '@/components/ratings/star-picker';
 import { AvatarStack } from '@/components/ui/avatar-stack';
@@ -19,21 +21,27 @@ import type { RatingForm } from '@/domains/ratings/useRatingForm';
 import { useAccount } from '@/domains/session/account';
 import { LeaveGuard } from '@/navigation/leave-guard';
 
+import { MissedMealSheet } from './missed-meal-sheet';
+
 export function RatingEditor({ match, form }: { match: Match; form: RatingForm }) {
   const { userId } = useAccount();
   const partners = partnersOf(match, userId);
   const day = formatDay(match.date, useNow());
   const typed = noteLength(form.note);
+  const [isMissed, setMissed] = useState(false);
 
   return (
     <Screen
       footer={
-        <Button
-          label="Send rating"
-          disabled={form.stars === 0}
-          pending={form.isSaving}
-          onPress={form.submit}
-        />
+        <>
+          <Button
+            label="Send rating"
+            disabled={form.stars === 0}
+            pending={form.isSaving}
+            onPress={form.submit}
+          />
+          <Button label="We didn’t meet" variant="plain" compact onPress={() => setMissed(true)} />
+        </>
       }
     >
       <Heading
@@ -85,6 +93,9 @@ export function RatingEditor({ match, form }: { match: Match; form: RatingForm }
           </Text>
         </Row>
       </Column>
+      {isMissed && !form.isSaved && (
+        <MissedMealSheet match={match} form={form} onClose={() => setMissed(false)} />
+      )}
       <LeaveGuard hasChanges={form.hasChanges} />
     </Screen>
   );

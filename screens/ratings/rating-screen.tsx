@@ -8,6 +8,7 @@ import { whyNotRatable } from '@/core/ratings/rules';
 import { countOf } from '@/core/text/countOf';
 import { useNow } from '@/domains/app/useNow';
 import { useMatch } from '@/domains/matches/useMatches';
+import { useMissedMeals } from '@/domains/ratings/useMissedMeals';
 import { useOwnRating } from '@/domains/ratings/useOwnRating';
 import { useRater } from '@/domains/ratings/useRater';
 import { useRatingForm } from '@/domains/ratings/useRatingForm';
@@ -19,6 +20,7 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
   const { matchId } = route.params;
   const form = useRatingForm(matchId);
   const rating = useOwnRating(matchId).data;
+  const isMissed = useMissedMeals()?.some((missed) => missed.matchId === matchId);
   const rater = useRater();
   const now = useNow();
 
@@ -42,6 +44,9 @@ export function RatingScreen({ navigation, route }: ScreenProps<'Rating'>) {
         'Already rated',
         `You gave this ${match.kind} ${countOf(rating.stars, 'star')}.`,
       );
+    }
+    if (isMissed && !form.isReporting && !form.isSaved) {
+      return closedWith('Already answered', 'You said that you didn’t meet.');
     }
     const obstacle = whyNotRatable(match, rater, now);
     return obstacle ? (

@@ -23,7 +23,7 @@ export function NotificationsScreen() {
 
   return (
     <Screen>
-      <Heading eyebrow="Stay in the loop" title="Tell me about" />
+      <Heading eyebrow="Your choice" title="Tell me about" />
       {isRefused && (
         <Banner
           tone="lunch"
@@ -36,7 +36,7 @@ export function NotificationsScreen() {
         <SwitchRow
           icon="sparkles"
           label="New matches"
-          detail="When a slot finds company"
+          detail="When a slot gets a match"
           {...toggle('matches')}
         />
         <SwitchRow
@@ -50,14 +50,14 @@ export function NotificationsScreen() {
           icon="calendar"
           tone="success"
           label="Plans"
-          detail="When one is confirmed or cancelled"
+          detail="When one is confirmed or cancelled, or a partner arrives"
           {...toggle('plans')}
         />
         <SwitchRow
           icon="alarm"
           tone="coffee"
           label="Reminders"
-          detail="Shortly before you meet"
+          detail="Before you meet, and if you have not answered a match"
           {...toggle('reminders')}
         />
         <SwitchRow
@@ -73,7 +73,7 @@ export function NotificationsScreen() {
           icon="mail"
           tone="rose"
           label="Also by email"
-          detail="New matches and plans. While the app is closed, email is how they reach you."
+          detail="While the app is closed, only email reaches you. Plans come as calendar invitations."
           {...toggle('email')}
         />
       </RowGroup>

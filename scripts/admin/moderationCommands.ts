@@ -1,11 +1,15 @@
 import type { Command } from 'commander';
 import { mapAsync } from 'es-toolkit';
+import { z } from 'zod';
 
 import { idSchema } from '@/core/model/id';
 import { REASON_LABELS } from '@/core/safety/report';
+import { DAY } from '@/core/time/durations';
 import {
   listFlags,
   listHeldRatings,
+  listMissedMeals,
+  listNotes,
   resolveFlag,
   resolveHeldRating,
 } from '@/functions/src/ratings/moderation';
@@ -20,6 +24,14 @@ function onItem(group: Command, name: string, description: string): Command {
     .command(name)
     .description(description)
     .argument('<id>', 'from the list', parsedBy(idSchema, 'an id'));
+}
+
+function overDays(group: Command, name: string, description: string): Command {
+  const days = parsedBy(z.coerce.number().int().min(1).max(365), 'a number from 1 to 365');
+  return group
+    .command(name)
+    .description(description)
+    .option('--days <days>', 'how far back', days, 7);
 }
 
 function describeRating({ stars, note }: { stars: number; note: string | null }): string {
@@ -53,7 +65,7 @@ function addReportCommands(group: Command, project: Project) {
 function addRatingCommands(group: Command, project: Project) {
   group
     .command('list')
-    .description('list the held ones, oldest first')
+    .description('list the held ones, of two stars or fewer, oldest first')
     .action(async () => {
       const db = await project.toRead();
       const records = await mapAsync(await listHeldRatings(db), async (rating) => ({
@@ -64,6 +76,35 @@ function addRatingCommands(group: Command, project: Project) {
       }));
       sayRecords(records);
     });
+
+  overDays(group, 'notes', 'list the notes on three stars or more').action(
+    async ({ days }: { days: number }) => {
+      const ratings = await listNotes(await project.toRead(), Date.now() - days * DAY);
+      sayRecords(
+        ratings.map((rating) => ({
+          Given: inUtc(rating.createdAt),
+          Stars: describeRating(rating),
+        })),
+      );
+    },
+  );
+
+  overDays(group, 'missed', 'list the meals that did not take place').action(
+    async ({ days }: { days: number }) => {
+      const db = await project.toRead();
+      const records = await mapAsync(
+        await listMissedMeals(db, Date.now() - days * DAY),
+        async ({ createdAt, absentIds }) => {
+          const absent = await mapAsync(absentIds, (id) => describeMember(db, id));
+          return {
+            Given: inUtc(createdAt),
+            Absent: absent.join('; ') || 'nobody: nothing was agreed',
+          };
+        },
+      );
+      sayRecords(records);
+    },
+  );
 
   onItem(group, 'uphold', 'let a rating go on counting towards a flag').action(
     async (id: string) => {
@@ -107,7 +148,7 @@ export function addModerationCommands(program: Command, project: Project): void 
     project,
   );
   addRatingCommands(
-    program.command('ratings').description('ratings of two stars or fewer'),
+    program.command('ratings').description('what members said after a meal'),
     project,
   );
   addFlagCommands(program.command('flags').description('members with three low ratings'), project);

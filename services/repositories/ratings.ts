@@ -1,6 +1,6 @@
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
-import type { Rating } from '@/core/model/rating';
+import type { MissedMeal, Rating } from '@/core/model/rating';
 import type { Firebase } from '@/services/firebase/connection';
 import { queryFeed } from '@/services/firebase/feeds';
 
@@ -17,4 +17,12 @@ export function latestRatingsFeed(firebase: Firebase, userId: string, count: num
 export function matchRatingFeed(firebase: Firebase, userId: string, matchId: string) {
   const ofMatch = query(ratingsBy(firebase, userId), where('matchId', '==', matchId));
   return queryFeed<Rating>(`ratings?match=${matchId}`, ofMatch);
+}
+
+export function missedMealsFeed({ db }: Firebase, userId: string, count: number) {
+  const own = query(collection(db, 'missedMeals'), where('reporterId', '==', userId));
+  return queryFeed<MissedMeal>(
+    `missedMeals?latest=${count}`,
+    query(own, orderBy('createdAt', 'desc'), limit(count)),
+  );
 }

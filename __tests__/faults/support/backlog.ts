@@ -1,10 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import type { User } from '@/core/model/user';
 import { DAY, MINUTE } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { metresNorth, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
-import { aText } from '@/dev/testing/messages';
+import { sendText } from '@/dev/testing/messages';
 import { storeAll } from '@/dev/testing/records';
 import { aPost, aRepeat } from '@/dev/testing/slots';
 import type { TestServer } from '@/dev/testing/testServer';
@@ -14,6 +12,7 @@ import { questionsIn } from '@/functions/src/games/collections';
 import { QUESTIONS } from '@/functions/src/games/questions';
 import { matchBatchesIn, newBatch } from '@/functions/src/notices/matchBatches';
 import { emailOnce } from '@/functions/src/notices/emails';
+import { scheduleUnreadCheck } from '@/functions/src/notices/unreadEmails';
 import { usersIn } from '@/functions/src/platform/collections';
 import { repeatsIn } from '@/functions/src/slots/ownSlots';
 
@@ -43,10 +42,23 @@ const STORIES: Record<string, Story> = {
   ],
 
   chatted: ({ backend, kim, lee, matchId }) =>
-    [kim, lee].map(({ id: senderId }) => () => {
-      const text = { ...aText({ matchId, senderId }), sentAt: FieldValue.serverTimestamp() };
-      return messagesIn(backend.db, matchId).doc(text.id).set(text);
-    }),
+    [kim, lee].map(
+      ({ id: senderId }) =>
+        () =>
+          sendText(backend.db, matchId, senderId),
+    ),
+
+  unread: ({ backend, kim, matchId }) => [
+    async () => {
+      await sendText(backend.db, matchId, kim.id);
+      const texts = await messagesIn(backend.db, matchId).where('type', '==', 'text').get();
+      await scheduleUnreadCheck(backend, { ...texts.docs[0].data(), id: 'earlier' });
+    },
+  ],
+
+  silent: ({ backend, matchId }) => [
+    () => backend.db.doc(`matches/${matchId}`).update({ remindsAt: MONDAY_MORNING }),
+  ],
 
   agreed: ({ call, kim, lee, matchId }) =>
     [kim, lee].flatMap((member) => [

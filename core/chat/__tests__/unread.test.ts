@@ -7,6 +7,7 @@ const kim = { userId: 'kim', marks: [], blockedIds: [] };
 const lastFrom = (senderId) => ({
   ...match,
   lastMessage: { id: 'last', senderId, body: 'Hi', sentAt: 100 },
+  lastSentAt: { [senderId]: 100 },
 });
 const havingRead = (readUpTo) => ({ ...kim, marks: [{ matchId: match.id, readUpTo }] });
 
@@ -22,6 +23,12 @@ test('a partner’s message is unread until the mark reaches it', () => {
 
 test('the member’s own message is not unread', () => {
   expect(isUnread(lastFrom('kim'), kim, MONDAY_MORNING)).toBe(false);
+});
+
+test('the member’s own message hides no unread one before it', () => {
+  const answered = { ...lastFrom('kim'), lastSentAt: { lee: 99, kim: 100 } };
+
+  expect(isUnread(answered, havingRead(98), MONDAY_MORNING)).toBe(true);
 });
 
 test('a blocked member’s message is not unread', () => {

@@ -1,8 +1,15 @@
 import { omit } from 'es-toolkit';
 
-import { describeState, partnerNames, partnerTeams, previewOf } from '@/core/chat/wording';
+import {
+  chatTitle,
+  describeState,
+  partnerNames,
+  partnerTeams,
+  previewOf,
+} from '@/core/chat/wording';
 import { HOUR } from '@/core/time/durations';
 import { aMatch, aUser } from '@/dev/testing/fixtures';
+import { aMatchOf } from '@/dev/testing/plans';
 
 const kim = aUser({ id: 'kim' });
 const lee = aUser({ id: 'lee', displayName: 'Lee', team: 'Design' });
@@ -39,4 +46,12 @@ test.each([
 
 test('a preview hides a blocked member’s words', () => {
   expect(preview(group, 'lee', ['lee'])).toBe('Message hidden');
+});
+
+test.each([
+  [['Kim', 'Lee Park'], 'Lee Park'],
+  [['Kim', 'Lee Park', 'Oli Berg'], 'Lee and Oli'],
+  [['Kim', 'Lee Park', 'Lee Berg'], 'Lee Park and Lee Berg'],
+])('the chat of %j has the title "%s"', (names, title) => {
+  expect(chatTitle(aMatchOf(names), 'kim')).toBe(title);
 });

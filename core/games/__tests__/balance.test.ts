@@ -3,12 +3,12 @@ import { describeSplit } from '@/core/games/balance';
 test.each([
   ['', 'Nobody picked'],
   ['B', 'Just one pick'],
-  ['AA', 'Great minds'],
-  ['BBB', 'Great minds'],
-  ['AB', 'A perfect split'],
-  ['ABBA', 'A perfect split'],
-  ['AAB', 'One stands alone'],
-  ['ABBB', 'One stands alone'],
+  ['AA', 'You all agree'],
+  ['BBB', 'You all agree'],
+  ['AB', 'Half and half'],
+  ['ABBA', 'Half and half'],
+  ['AAB', 'All but one agree'],
+  ['ABBB', 'All but one agree'],
 ])('the picks "%s" are summed up as "%s"', (picks, verdict) => {
   const answers = [...picks].map((choice, index) => ({ userId: `member ${index}`, choice }));
 

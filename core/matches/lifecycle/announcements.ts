@@ -17,6 +17,7 @@ function payloadOf(message: Message<unknown>): MatchPayload {
     // A plan can be confirmed more than once, so each confirmation has an id of its own.
     case 'confirmed':
       return { id, type: event, matchId };
+    case 'kept':
     case undefined:
       return { id, type: 'message', matchId, messageId };
   }

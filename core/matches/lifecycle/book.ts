@@ -2,6 +2,7 @@ import { invariant } from 'es-toolkit';
 
 import { snappedMidpoint } from '@/core/geo/privacyGrid';
 import { memberCard } from '@/core/matches/memberCard';
+import { reminderTimeOf } from '@/core/matches/silence';
 import type { Company } from '@/core/model/company';
 import type { Match } from '@/core/model/match';
 import { SYSTEM_SENDER } from '@/core/model/message';
@@ -69,6 +70,11 @@ export function newMatch({ id, batchId, seats, window, sharedMatches, now }: Boo
     venueName: null,
     venueLat: null,
     venueLng: null,
+    planRevision: 0,
+    waitsUntil: {},
+    remindsAt: reminderTimeOf(date, timeZone, now),
+    arrivals: {},
+    lastSentAt: {},
     lastMessage: null,
     batchId,
     createdAt: now,

@@ -11,7 +11,7 @@ test.each([
 });
 
 test('a cancelled match of format 1 keeps who left', () => {
-  expect(upgradeMatch({ state: 'cancelled', cancelledBy: 'kim' })).toMatchObject({
+  expect(upgradeMatch({ memberIds: [], state: 'cancelled', cancelledBy: 'kim' })).toMatchObject({
     endReason: 'memberLeft',
     cancelledBy: 'kim',
   });

@@ -11,7 +11,7 @@ test('a confirmed plan has a reminder a quarter of an hour ahead', () => {
   expect(remindersFor([confirmed], kim)).toMatchObject([
     {
       title: 'Lunch with Lee',
-      body: expect.stringContaining('12:00 · Nokka. Check that the plan still stands'),
+      body: expect.stringContaining('12:00 · Nokka. Before you go, check'),
       showsAt: confirmed.meetsAt - 15 * MINUTE,
     },
   ]);

@@ -6,6 +6,7 @@ import { readMarksIn } from '@/functions/src/chat/readMarks';
 import { directoryIn } from '@/functions/src/company/directory';
 import { withdrawAndErase } from '@/functions/src/company/withdrawAndErase';
 import { noticesIn } from '@/functions/src/notices/inboxPush';
+import { clearCalendar } from '@/functions/src/notices/messageEmails';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
@@ -50,6 +51,7 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
   await withdrawAndErase(backend, userId);
   await Promise.all([
     leaveChats(backend, userId, deletion.erasesMessages),
+    clearCalendar(backend, userId),
     forgetRater(db, userId),
     forgetReporter(db, userId),
     eraseOwnRecords(db, userId),

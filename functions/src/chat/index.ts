@@ -9,7 +9,7 @@ export const chat = {
       'matches/{matchId}/messages/{messageId}',
       async (backend, { before, after }) => {
         const message = after ?? before;
-        if (message) await keepLastMessage(backend, message.matchId);
+        if (message) await keepLastMessage(backend, message.matchId, after);
       },
     ),
   },

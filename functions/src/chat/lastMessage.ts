@@ -1,6 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
+import { afterAnswering } from '@/core/matches/silence';
 import type { Match } from '@/core/model/match';
+import { SYSTEM_SENDER } from '@/core/model/message';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
 
@@ -14,20 +17,39 @@ function summaryOf({ id, senderId, body, sentAt }: StoredMessage): Match['lastMe
   return { id, senderId, body: preview, sentAt: sentAt.toMillis() };
 }
 
-/** Copies a chat's newest message to its match, so that the Matches list reads no chat. */
-export function keepLastMessage({ db }: Backend, matchId: string): Promise<void> {
+function afterSending(match: Match, { senderId, sentAt }: StoredMessage, now: Instant): Match {
+  const latest = Math.max(sentAt.toMillis(), match.lastSentAt[senderId] ?? 0);
+  const after = { ...match, lastSentAt: { ...match.lastSentAt, [senderId]: latest } };
+  return senderId === SYSTEM_SENDER ? after : afterAnswering(after, senderId, now);
+}
+
+/**
+ * Copies a chat's newest message to its match, and notes who sent the `written` one, so that the
+ * Matches list reads no chat.
+ */
+export function keepLastMessage(
+  { db, now }: Backend,
+  matchId: string,
+  written?: StoredMessage,
+): Promise<void> {
   const matchRef = matchesIn(db).doc(matchId);
   const newestFirst = messagesIn(db, matchId).orderBy('sentAt', 'desc');
 
   return db.runTransaction(async (tx) => {
     const match = (await tx.get(matchRef)).data();
+    if (!match) return;
     // Read outside the transaction, which would otherwise hold up the members' next messages.
     const [newest] = (await newestFirst.limit(1).get()).docs;
-    const lastMessage = newest ? summaryOf(newest.data()) : null;
-    if (!match || isEqual(match.lastMessage, lastMessage)) return;
-
+    const found = newest ? summaryOf(newest.data()) : null;
     // Read again inside the transaction, so that a message that was just erased is not copied.
-    const isErased = newest && !(await tx.get(newest.ref)).exists;
-    if (!isErased) tx.update(matchRef, { lastMessage });
+    const isErased =
+      newest && !isEqual(match.lastMessage, found) && !(await tx.get(newest.ref)).exists;
+
+    const after = {
+      ...(written ? afterSending(match, written, now()) : match),
+      lastMessage: isErased ? match.lastMessage : found,
+    };
+    if (!isEqual(match, after))
+      tx.update(matchRef, pick(after, ['lastMessage', 'lastSentAt', 'waitsUntil']));
   });
 }

@@ -4,6 +4,7 @@ import { memberCall } from '@/functions/src/platform/calls';
 import { required } from '@/functions/src/platform/documents';
 
 import { answersIn, roundsIn } from './collections';
+import { readPlayers } from './readPlayers';
 import { closeRound, readOwnRound } from './rounds';
 
 export const answerBalanceRound = memberCall(
@@ -11,6 +12,7 @@ export const answerBalanceRound = memberCall(
   ({ db, now }, { id: userId }, { matchId, roundId, choice }) =>
     db.runTransaction(async (tx) => {
       const round = await readOwnRound(tx, db, { matchId, roundId, userId });
+      const playerIds = await readPlayers(db, matchId, userId);
       const answerRef = answersIn(db, round).doc(userId);
 
       if (round.answeredIds.includes(userId)) {
@@ -23,7 +25,7 @@ export const answerBalanceRound = memberCall(
       }
 
       const answeredIds = [...round.answeredIds, userId];
-      if (answeredIds.length === round.playerIds.length) {
+      if (playerIds.every((id) => answeredIds.includes(id))) {
         await closeRound(tx, db, { ...round, answeredIds }, { userId, choice });
       } else {
         tx.update(roundsIn(db, matchId).doc(roundId), { answeredIds });

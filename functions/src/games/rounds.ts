@@ -1,10 +1,13 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { whyClosed } from '@/core/chat/closed';
 import { describeQuestion } from '@/core/games/balance';
 import type { BalanceAnswer, BalanceRound } from '@/core/model/games';
+import { SYSTEM_SENDER } from '@/core/model/message';
 import { Refusal } from '@/core/refusal';
 import { addMessage } from '@/functions/src/chat/messages';
-import { dataOf, readAll } from '@/functions/src/platform/documents';
+import { matchesIn } from '@/functions/src/platform/collections';
+import { dataOf, readAll, required } from '@/functions/src/platform/documents';
 
 import { answersIn, roundsIn } from './collections';
 
@@ -23,27 +26,31 @@ export async function readOwnRound(
 
 /** Stores a round that has just opened or closed, and tells its chat. */
 export function announceRound(tx: Transaction, db: Firestore, round: BalanceRound): void {
-  const { id: roundId, matchId, optionA, optionB } = round;
+  const { id: roundId, matchId, startedBy, optionA, optionB } = round;
   const isOpen = round.state === 'open';
   tx.set(roundsIn(db, matchId).doc(roundId), round);
   addMessage(tx, db, {
     matchId,
-    // The result has the same sender, so that whoever has blocked the starter sees nothing of the round.
-    senderId: round.startedBy,
+    senderId: isOpen ? startedBy : SYSTEM_SENDER,
     type: 'balance',
-    body: `${isOpen ? 'Balance game' : 'The split is in'}: ${describeQuestion(round)}`,
-    payload: { roundId, optionA, optionB, answers: isOpen ? null : round.answers },
+    body: `${isOpen ? 'Balance game' : 'Game result'}: ${describeQuestion(round)}`,
+    payload: { roundId, startedBy, optionA, optionB, answers: isOpen ? null : round.answers },
   });
 }
 
-/** Reveals the stored answers, with one that this transaction is about to store. */
+/** Reveals the stored answers, with one that this transaction is about to store. A closed chat is not told. */
 export async function closeRound(
   tx: Transaction,
   db: Firestore,
   round: BalanceRound,
   lastAnswer?: BalanceAnswer,
 ): Promise<void> {
-  const answers = dataOf(await tx.get(answersIn(db, round)));
+  const [answers, match] = await Promise.all([
+    tx.get(answersIn(db, round)).then(dataOf),
+    matchesIn(db).doc(round.matchId).get().then(required),
+  ]);
   if (lastAnswer) answers.push(lastAnswer);
-  announceRound(tx, db, { ...round, state: 'closed', answers });
+  const closed: BalanceRound = { ...round, state: 'closed', answers };
+  if (whyClosed(match)) tx.set(roundsIn(db, match.id).doc(round.id), closed);
+  else announceRound(tx, db, closed);
 }

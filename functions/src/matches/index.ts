@@ -3,10 +3,11 @@ import { onWrite, type Feature } from '@/functions/src/platform/feature';
 import { cancelMatch } from './cancelMatch';
 import { followProfile } from './cards';
 import { finishMatches } from './finishMatches';
-import { acceptProposal, proposePlace, proposeTime } from './proposals';
+import { acceptProposal, declineProposal, proposePlace, proposeTime } from './proposals';
+import { reportArrival } from './reportArrival';
 
 export const matches = {
-  calls: { proposeTime, proposePlace, acceptProposal, cancelMatch },
+  calls: { proposeTime, proposePlace, acceptProposal, declineProposal, reportArrival, cancelMatch },
   triggers: { followProfile: onWrite('users/{userId}', followProfile) },
   jobs: [finishMatches],
 } satisfies Feature;

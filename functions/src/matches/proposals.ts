@@ -5,6 +5,7 @@ import * as agree from '@/core/matches/lifecycle/agree';
 import type { Effect } from '@/core/matches/lifecycle/effects';
 import type { ProposalAction } from '@/core/matches/proposals';
 import type { Match, Place } from '@/core/model/match';
+import type { User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import { MINUTE } from '@/core/time/durations';
 import { messagesIn } from '@/functions/src/chat/messages';
@@ -17,6 +18,8 @@ import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateL
 import { applyEffects } from './applyEffects';
 import { readOwnMatch } from './readOwnMatch';
 
+type ProposalIds = { matchId: string; proposalId: string };
+
 const PROPOSAL_LIMIT: RateLimit = {
   name: 'proposals',
   uses: 40,
@@ -27,7 +30,7 @@ const PROPOSAL_LIMIT: RateLimit = {
 async function propose(
   backend: Backend,
   userId: string,
-  { matchId, proposalId: pickedId }: { matchId: string; proposalId: string },
+  { matchId, proposalId: pickedId }: ProposalIds,
   decide: (match: Match, action: ProposalAction) => Effect[],
 ): Promise<void> {
   const { db, now } = backend;
@@ -64,11 +67,13 @@ export const proposePlace = memberCall('proposePlace', async (backend, member, i
   );
 });
 
-export const acceptProposal = memberCall(
-  'acceptProposal',
-  ({ db, now }, { id: userId }, { matchId, proposalId }) =>
+function answerWith(decide: (match: Match, action: ProposalAction) => Effect[]) {
+  return ({ db, now }: Backend, { id: userId }: User, { matchId, proposalId }: ProposalIds) =>
     db.runTransaction(async (tx) => {
       const match = await readOwnMatch(tx, db, { matchId, userId });
-      applyEffects(tx, db, agree.acceptProposal(match, { userId, proposalId, now: now() }));
-    }),
-);
+      applyEffects(tx, db, decide(match, { userId, proposalId, now: now() }));
+    });
+}
+
+export const acceptProposal = memberCall('acceptProposal', answerWith(agree.acceptProposal));
+export const declineProposal = memberCall('declineProposal', answerWith(agree.declineProposal));

@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit';
 
 import { announcementOf, type Announcement } from '@/core/matches/lifecycle/announcements';
+import type { Match } from '@/core/model/match';
 import { upgradeMessage } from '@/core/model/upgrade';
-import type { User } from '@/core/model/user';
 import type { StoredMessage } from '@/functions/src/chat/messages';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -13,33 +13,36 @@ import type { Change } from '@/functions/src/platform/feature';
 import { shouldNotify } from './audience';
 import { emailOnce } from './emails';
 import type { MatchBatch } from './matchBatches';
+import { emailAbout } from './messageEmails';
 
-export async function announce(backend: Backend, { payload, senderId }: Announcement) {
-  const { db, push } = backend;
-  const { type: event, matchId } = payload;
-  const match = (await matchesIn(db).doc(matchId).get()).data();
-  if (!match) return;
-  const userIds = match.memberIds.filter((id) => id !== senderId);
-  const users = await readAll(
-    db,
-    userIds.map((id) => usersIn(db).doc(id)),
-  );
+async function push(backend: Backend, match: Match, { payload, senderId }: Announcement) {
+  const { db } = backend;
+  const refs = match.memberIds.filter((id) => id !== senderId).map((id) => usersIn(db).doc(id));
 
-  const pushTo = async (user: User) => {
-    if (await shouldNotify(backend, user, { event, match, senderId })) {
-      await push.send(user.id, payload);
+  await attemptEach(await readAll(db, refs), async (user) => {
+    if (await shouldNotify(backend, user, { event: payload.type, match, senderId })) {
+      await backend.push.send(user.id, payload);
     }
-  };
-  const emailTo = async ({ id: userId }: User) => {
-    if (event === 'confirmed' || event === 'cancelled') {
-      await emailOnce(backend, `${userId}_${payload.id}`, { userId, event, matchIds: [matchId] });
-    }
-  };
-  await attemptEach([pushTo, emailTo], (sendTo) => attemptEach(users, sendTo));
+  });
+}
+
+/** For an event that has no message in the chat, and no email. */
+export async function announce(backend: Backend, announcement: Announcement) {
+  const match = (await matchesIn(backend.db).doc(announcement.payload.matchId).get()).data();
+  if (match) await push(backend, match, announcement);
 }
 
 export async function announceMessage(backend: Backend, { before, after }: Change<StoredMessage>) {
-  if (after && !before) await announce(backend, announcementOf(upgradeMessage(after)));
+  if (!after || before) return;
+  const message = upgradeMessage(after);
+  const match = (await matchesIn(backend.db).doc(message.matchId).get()).data();
+  if (!match) return;
+
+  const channels = [
+    () => push(backend, match, announcementOf(message)),
+    () => emailAbout(backend, message, match),
+  ];
+  await attemptEach(channels, (tell) => tell());
 }
 
 /** One email to each member, with all the matches that one run of the matcher booked for them. */

@@ -1,19 +1,13 @@
-import { filterAsync } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { writeEmail, type EmailedEvent } from '@/core/notices/emails';
 import { DAY, HOUR, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
-import { collection, matchesIn, usersIn } from '@/functions/src/platform/collections';
-import { expiringAt, readAll, type Expiring } from '@/functions/src/platform/documents';
-import { composeMail } from '@/functions/src/platform/layout';
+import { collection } from '@/functions/src/platform/collections';
+import { expiringAt, type Expiring } from '@/functions/src/platform/documents';
 
-import { shouldNotify } from './audience';
-
-/** Only ids are stored. The text is written at each try, so a late email is still correct. */
-type Email = { userId: string; event: EmailedEvent; matchIds: string[] };
+import { sendEmail, type Email } from './sendEmail';
 
 /** `dueAt` is null once the email has gone out, or has had its last try. */
 type StoredEmail = Email & Expiring & { tries: number; dueAt: Instant | null };
@@ -41,26 +35,11 @@ function claimAttempt({ db, now }: Backend, ref: DocumentReference<StoredEmail>,
   });
 }
 
-async function sendIfWanted(backend: Backend, { userId, event, matchIds }: Email) {
-  const { db, mailer } = backend;
-  const user = (await usersIn(db).doc(userId).get()).data();
-  if (!user?.notifications.email) return;
-
-  const refs = matchIds.map((id) => matchesIn(db).doc(id));
-  const matches = await filterAsync(await readAll(db, refs), (match) =>
-    shouldNotify(backend, user, { event, match }),
-  );
-  if (matches.length === 0) return;
-  const { subject, text } = writeEmail(event, matches, userId);
-  const mail = composeMail(user.email, subject, { heading: subject, paragraphs: text.split('\n') });
-  await mailer.send({ ...mail, text });
-}
-
 /** Sends the email of this id, unless it has gone out or is waiting for its next try. */
 export async function emailOnce(backend: Backend, id: string, email: Email): Promise<void> {
   const ref = emailsIn(backend.db).doc(id);
   if (!(await claimAttempt(backend, ref, email))) return;
-  await sendIfWanted(backend, email);
+  await sendEmail(backend, email);
   await ref.update({ dueAt: null });
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
 import { rateMatch } from './rateMatch';
+import { reportMissedMeal } from './reportMissedMeal';
 
-export const ratings = { calls: { rateMatch } } satisfies Feature;
+export const ratings = { calls: { rateMatch, reportMissedMeal } } satisfies Feature;

@@ -1,13 +1,16 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
+import { isLow } from '@/core/ratings/rules';
 import { Refusal } from '@/core/refusal';
+import type { Instant } from '@/core/time/types';
+import { missedMealsIn } from '@/functions/src/matches/missedMeals';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 
-import { flagsIn, heldRatingsIn, notesIn, talliesIn, type HeldRating } from './collections';
+import { flagsIn, heldRatingsIn, notesIn, ratingsIn, talliesIn } from './collections';
 
 const PAGE_SIZE = 100;
 
-async function withNotes(db: Firestore, ratings: HeldRating[]) {
+async function withNotes<Rated extends { id: string }>(db: Firestore, ratings: Rated[]) {
   const notes = await readAll(
     db,
     ratings.map(({ id }) => notesIn(db).doc(id)),
@@ -20,6 +23,17 @@ async function withNotes(db: Firestore, ratings: HeldRating[]) {
 export async function listHeldRatings(db: Firestore) {
   const waiting = heldRatingsIn(db).where('state', '==', 'held').orderBy('createdAt');
   return withNotes(db, dataOf(await waiting.limit(PAGE_SIZE).get()));
+}
+
+/** The notes on ratings that are not held, the oldest first. */
+export async function listNotes(db: Firestore, since: Instant) {
+  const ratings = dataOf(await ratingsIn(db).where('createdAt', '>=', since).get());
+  const notHeld = ratings.filter(({ stars }) => !isLow(stars));
+  return (await withNotes(db, notHeld)).filter(({ note }) => note !== null);
+}
+
+export async function listMissedMeals(db: Firestore, since: Instant) {
+  return dataOf(await missedMealsIn(db).where('createdAt', '>=', since).get());
 }
 
 /** An upheld rating goes on counting towards a flag, and a dismissed one stops. */

@@ -1,37 +1,25 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
-import { blockedIdsIn } from '@/core/model/block';
-import { isLow, subjectOf, whyNotRatable, type Rater } from '@/core/ratings/rules';
+import { isLow, subjectOf } from '@/core/ratings/rules';
 import { Refusal } from '@/core/refusal';
-import { readOwnMatch } from '@/functions/src/matches/readOwnMatch';
+import { missedMealsIn } from '@/functions/src/matches/missedMeals';
 import { memberCall } from '@/functions/src/platform/calls';
-import { blocksIn } from '@/functions/src/platform/collections';
-import { dataOf } from '@/functions/src/platform/documents';
-import { keyedHash } from '@/functions/src/platform/keyedHash';
 
 import { notesIn, ratingsIn } from './collections';
 import { holdRating } from './holdRating';
-
-async function readRater(db: Firestore, userId: string): Promise<Rater> {
-  const blocks = dataOf(await blocksIn(db).where('blockerId', '==', userId).get());
-  return { userId, blockedIds: blockedIdsIn(blocks) };
-}
+import { ratingIdOf, readRatableMatch } from './readRatableMatch';
+import { ALREADY_MISSED } from './reportMissedMeal';
 
 export const rateMatch = memberCall('rateMatch', async (backend, { id: raterId }, input) => {
   const { db, now } = backend;
   const { matchId, clientId, stars, meetAgain, note, aboutId } = input;
-  // One id for a member and a match, which does not name the member once they have left.
-  const id = keyedHash(backend, `rating/${matchId}/${raterId}`).slice(0, 24);
-
-  const [match, rater] = await Promise.all([
-    readOwnMatch(db, db, { matchId, userId: raterId }),
-    readRater(db, raterId),
-  ]);
-  const obstacle = whyNotRatable(match, rater, now());
-  if (obstacle) throw new Refusal('failed-precondition', obstacle);
+  const id = ratingIdOf(backend, matchId, raterId);
+  const match = await readRatableMatch(backend, matchId, raterId);
 
   await db.runTransaction(async (tx) => {
-    const earlier = await tx.get(ratingsIn(db).doc(id));
+    const [earlier, missed] = await Promise.all([
+      tx.get(ratingsIn(db).doc(id)),
+      tx.get(missedMealsIn(db).doc(id)),
+    ]);
+    if (missed.exists) throw new Refusal('already-exists', ALREADY_MISSED);
     if (earlier.data()?.clientId === clientId) return;
     if (earlier.exists) {
       throw new Refusal('already-exists', `You have already rated this ${match.kind}.`);

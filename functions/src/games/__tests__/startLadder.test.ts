@@ -92,7 +92,7 @@ test('somebody outside the match cannot start one', async () => {
 test('a cancelled match has no games', async () => {
   match = await server.addMatch([kim, lee, max], {}, { state: 'cancelled' });
 
-  await expect(start(kim)).rejects.toThrow('This match was cancelled.');
+  await expect(start(kim)).rejects.toThrow('This match was cancelled');
 });
 
 test('a chat has twenty runs', async () => {

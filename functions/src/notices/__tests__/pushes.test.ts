@@ -1,3 +1,5 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { server } from '@/__tests__/support/server';
 import { DONE_AFTER_MS } from '@/core/model/match';
 import { finishMatches } from '@/functions/src/matches/finishMatches';
@@ -10,7 +12,7 @@ beforeEach(async () => {
   const { db, now } = server.backend;
   backend = { ...server.backend, push: createInboxPush(db, now) };
   const members = [await server.addMember({ id: 'kim' }), await server.addMember({ id: 'lee' })];
-  match = await server.addMatch(members);
+  match = await server.addMatch(members, {}, { state: 'confirmed' });
 });
 
 const update = (path, fields) => backend.db.doc(path).update(fields);
@@ -22,7 +24,14 @@ async function deliver(event) {
 }
 
 function post(fields = {}) {
-  const message = { id: 'message', matchId: match.id, senderId: 'kim', type: 'text', ...fields };
+  const message = {
+    id: 'message',
+    matchId: match.id,
+    senderId: 'kim',
+    type: 'text',
+    sentAt: Timestamp.now(),
+    ...fields,
+  };
   return announceMessage(backend, { after: message });
 }
 
@@ -132,7 +141,7 @@ test('a mail server that is down stops no push', async () => {
   expect(await notifiedIds()).toEqual(['kim', 'lee']);
 });
 
-test.each(['message', 'rate'])('the %s notice makes no email', async (type) => {
+test.each(['message', 'rate'])('the %s notice makes no email at once', async (type) => {
   await EVENTS[type]();
 
   expect(server.mailer.sent).toEqual([]);
