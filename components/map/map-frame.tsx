@@ -7,6 +7,7 @@ import { radius, space } from '@/constants/tokens';
 import { describeDistance } from '@/core/geo/wording';
 import type { Size } from '@/core/map/camera';
 import { roundDistanceWithin } from '@/core/map/scale';
+import { SHOWN_FROM } from '@/core/map/worldScene';
 
 import { useMapPalette } from './useMapPalette';
 
@@ -44,7 +45,9 @@ export function MapFrame({ metresPerPoint, children, style, ...props }: Props) {
           <Text {...text}>{describeDistance(barM)}</Text>
         </View>
         <View style={note}>
-          <Text {...text}>© OpenStreetMap contributors</Text>
+          <Text {...text}>
+            © OpenStreetMap contributors{metresPerPoint >= SHOWN_FROM.towns && ', GeoNames'}
+          </Text>
         </View>
       </View>
     </View>

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { space } from '@/constants/tokens';
 import type { Position } from '@/core/geo/position';
-import { metresPerPointOf, panned, zoomed, type Size } from '@/core/map/camera';
+import { METRES_PER_POINT, metresPerPointOf, panned, zoomed, type Size } from '@/core/map/camera';
 import type { Cover } from '@/core/map/labels';
 
 import { MapFrame } from './map-frame';
@@ -52,13 +52,19 @@ function DraggableMap({ camera, size }: { camera: MapCamera; size: Size }) {
 type Props = {
   /** A new value moves the map there. */
   center: Position;
-  /** Called when the member has moved the map and it has come to rest. */
+  /** How near the map looks at a new `center`. */
+  metresPerPoint?: number;
+  /** Called when the member has moved the map and lets go of it. */
   onCenterChange: (center: Position) => void;
 };
 
 /** A map that moves under a pin. It fills its parent. */
-export function MapView({ center, onCenterChange }: Props) {
-  const camera = useMapCamera(center, onCenterChange);
+export function MapView({
+  center,
+  metresPerPoint = METRES_PER_POINT.street,
+  onCenterChange,
+}: Props) {
+  const camera = useMapCamera(center, metresPerPoint, onCenterChange);
   const zoomBy = (factor: number) =>
     camera.glideTo(zoomed(camera.live.get(), factor, { x: 0, y: 0 }));
 

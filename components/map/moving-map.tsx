@@ -8,6 +8,9 @@ import { MapDrawing } from './map-drawing';
 
 type Props = ComponentProps<typeof MapDrawing> & { live: DerivedValue<Camera> };
 
+/** In points. */
+const ANCHOR_GAP = 16_384;
+
 /** Shows what was laid out for one camera as another one sees it. */
 function transformBetween(from: Camera, to: Camera) {
   'worklet';
@@ -18,9 +21,11 @@ function transformBetween(from: Camera, to: Camera) {
   ];
 }
 
-/** The same all over a city, yet close enough for the 32-bit numbers of a native transform. */
-function anchorNear({ x, y }: Camera): Camera {
-  return { x: Math.round(x * 1024) / 1024, y: Math.round(y * 1024) / 1024, scale: 2 ** 24 };
+/** The same over many views, yet close enough for the 32-bit numbers of a native transform. */
+function anchorNear(camera: Camera): Camera {
+  const scale = 16 ** Math.round(Math.log2(camera.scale) / 4);
+  const snap = (value: number) => (Math.round((value * scale) / ANCHOR_GAP) * ANCHOR_GAP) / scale;
+  return { x: snap(camera.x), y: snap(camera.y), scale };
 }
 
 function AnchoredMap({ anchor, live, ...drawing }: Props & { anchor: Camera }) {
@@ -43,7 +48,7 @@ function AnchoredMap({ anchor, live, ...drawing }: Props & { anchor: Camera }) {
  */
 export function MovingMap(props: Props) {
   const anchor = anchorNear(props.camera);
-  return <AnchoredMap key={`${anchor.x} ${anchor.y}`} anchor={anchor} {...props} />;
+  return <AnchoredMap key={`${anchor.x} ${anchor.y} ${anchor.scale}`} anchor={anchor} {...props} />;
 }
 
 const styles = StyleSheet.create({

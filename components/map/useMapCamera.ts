@@ -9,8 +9,6 @@ import { toPosition } from '@/core/map/mercator';
 /** In points: how far beyond the view the map is drawn, so that a drag uncovers no blank. */
 export const MARGIN = 96;
 
-const OPENING_METRES_PER_POINT = 1.2;
-
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
 
 const isSameLocation = (a: Position, b: Position) => distanceM(a, b) < 1;
@@ -19,18 +17,23 @@ const isSameLocation = (a: Position, b: Position) => distanceM(a, b) < 1;
  * The `live` camera changes with every frame of a gesture, on the UI thread. React is told of it, and
  * draws for it, only when it comes to rest or nears the edge of what is `drawn`.
  */
-export function useMapCamera(center: Position, onCenterChange: (center: Position) => void) {
-  const [placed, setPlaced] = useState(() => cameraAt(center, OPENING_METRES_PER_POINT));
+export function useMapCamera(
+  center: Position,
+  metresPerPoint: number,
+  onCenterChange: (center: Position) => void,
+) {
+  const [placed, setPlaced] = useState(() => cameraAt(center, metresPerPoint));
   const [rested, setRested] = useState(placed);
   const [drawn, setDrawn] = useState(placed);
   const live = useSharedValue(placed);
 
-  const [lastCenter, setLastCenter] = useState(center);
-  if (!isSameLocation(center, lastCenter)) {
-    setLastCenter(center);
+  const [asked, setAsked] = useState({ center, metresPerPoint });
+  const isNewZoom = metresPerPoint !== asked.metresPerPoint;
+  if (isNewZoom || !isSameLocation(center, asked.center)) {
+    setAsked({ center, metresPerPoint });
     // A parent that passes back the position that it was given has not asked for a move.
-    if (!isSameLocation(center, toPosition(rested))) {
-      const camera = cameraAt(center, OPENING_METRES_PER_POINT);
+    if (isNewZoom || !isSameLocation(center, toPosition(rested))) {
+      const camera = cameraAt(center, metresPerPoint);
       setPlaced(camera);
       setRested(camera);
       setDrawn(camera);
@@ -45,17 +48,18 @@ export function useMapCamera(center: Position, onCenterChange: (center: Position
     },
   );
 
-  function rest(camera: Camera) {
+  /** Reports where a glide will end as it starts, so that a tap during it acts on that place. */
+  function headFor(camera: Camera) {
     setRested(camera);
-    setDrawn(camera);
     if (!isSameLocation(toPosition(camera), center)) onCenterChange(toPosition(camera));
   }
 
   function glideTo(camera: Camera) {
     'worklet';
+    scheduleOnRN(headFor, camera);
     live.set(
       withTiming(camera, GLIDE, (finished) => {
-        if (finished) scheduleOnRN(rest, camera);
+        if (finished) scheduleOnRN(setDrawn, camera);
       }),
     );
   }

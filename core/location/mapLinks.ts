@@ -15,6 +15,9 @@ const PATTERNS = [
   `[?&]mlat=${LAT}&mlon=${LNG}`,
   `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${LAT}${COMMA}${LNG}`,
   `/(?:place|search)/${LAT}${COMMA}${LNG}`,
+  // Kakao may put the place's name first, and Naver gives the two in either order.
+  `/link/(?:map|to|roadview)/(?:[^/]*(?:,|%2C))?${LAT}${COMMA}${LNG}`,
+  `^(?=.*[?&]lat=${LAT})(?=.*[?&](?:lng|lon)=${LNG})`,
   `geo:${LAT},${LNG}`,
   `[?&](?:ll|center)=${LAT}${COMMA}${LNG}`,
   `/@${LAT},${LNG}`,

@@ -3,7 +3,12 @@ import { hasLocation, type LocationSource, type User } from '@/core/model/user';
 import { MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
-export type OwnLocation = { position: Position; source: LocationSource; locatedAt: Instant };
+export type OwnLocation = {
+  position: Position;
+  source: LocationSource;
+  locatedAt: Instant;
+  isRough: boolean;
+};
 
 type LocationRequest = { position: Position; isRefresh: boolean };
 
@@ -14,8 +19,8 @@ const DRIFT_M = 25;
 
 export function locationOf(user: User): OwnLocation | null {
   if (!hasLocation(user)) return null;
-  const { lat, lng, locationSource, locatedAt } = user;
-  return { position: { lat, lng }, source: locationSource, locatedAt };
+  const { lat, lng, locationSource, locatedAt, isLocationRough } = user;
+  return { position: { lat, lng }, source: locationSource, locatedAt, isRough: isLocationRough };
 }
 
 /** `triedAt` is when the phone last looked for a fix, whatever came of it. */

@@ -3,6 +3,8 @@ import { memoize, minBy } from 'es-toolkit';
 import { boundsAround, contains } from '@/core/geo/bounds';
 import { distanceM, type Position } from '@/core/geo/position';
 import type { Region } from '@/core/map/region';
+import type { Atlas } from '@/core/map/search';
+import { townsOf } from '@/core/map/towns';
 import type { Office } from '@/core/model/company';
 
 /** As "Near Kaivokatu 8" in "Central Helsinki". */
@@ -12,17 +14,22 @@ type Named = Position & { name: string };
 
 const AT_OFFICE_M = 60;
 const NEAR_M = 200;
+const NEAR_TOWN_M = 40_000;
 
 export function formatCoordinates({ lat, lng }: Position): string {
   const degrees = (value: number, side: string) => `${Math.abs(value).toFixed(4)}°\u00a0${side}`;
   return `${degrees(lat, lat < 0 ? 'S' : 'N')}, ${degrees(lng, lng < 0 ? 'W' : 'E')}`;
 }
 
-function nearest(places: Named[], position: Position, withinM: number): Named | undefined {
+function nearest<Place extends Named>(places: Place[], position: Position, withinM: number) {
   const box = boundsAround(position, withinM);
   const close = places.filter((place) => contains(box, place));
   const place = minBy(close, (other) => distanceM(position, other));
   return place && distanceM(position, place) <= withinM ? place : undefined;
+}
+
+export function officeAt(position: Position, offices: Office[]): Office | undefined {
+  return nearest(offices, position, AT_OFFICE_M);
 }
 
 /** Leaves out places to eat, as nobody says where they work by the café downstairs. */
@@ -36,12 +43,26 @@ const landmarksOf = memoize((region: Region): Named[] => {
   ];
 });
 
-export function namePlace(position: Position, offices: Office[], regions: Region[]): PlaceName {
-  const region = regions.find(({ bounds }) => contains(bounds, position));
-  const area = region?.name ?? 'No map here, but matching works';
-  const office = nearest(offices, position, AT_OFFICE_M);
-  if (office) return { title: office.name, area };
+function regionAt(position: Position, regions: Region[]): Region | undefined {
+  return regions.find(({ bounds }) => contains(bounds, position));
+}
 
+/** After an office or a landmark, if there is one. This needs none of the world's data. */
+export function nameNearby(position: Position, offices: Office[], regions: Region[]) {
+  const office = officeAt(position, offices);
+  if (office) return office.name;
+  const region = regionAt(position, regions);
   const landmark = region && nearest(landmarksOf(region), position, NEAR_M);
-  return { title: landmark ? `Near ${landmark.name}` : formatCoordinates(position), area };
+  return landmark && `Near ${landmark.name}`;
+}
+
+export function namePlace(position: Position, offices: Office[], atlas: Atlas): PlaceName {
+  const title = nameNearby(position, offices, atlas.regions);
+  const region = regionAt(position, atlas.regions);
+  if (region) return { title: title ?? formatCoordinates(position), area: region.name };
+
+  const town = nearest(townsOf(atlas.world), position, NEAR_TOWN_M);
+  if (!town) return { title: title ?? formatCoordinates(position), area: 'No town nearby' };
+  const nearTown = `Near ${town.name}`;
+  return title ? { title, area: nearTown } : { title: nearTown, area: town.area };
 }

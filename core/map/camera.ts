@@ -7,7 +7,16 @@ export type Camera = Point & { scale: number };
 
 export type Size = { width: number; height: number };
 
-export const METRES_PER_POINT = { closest: 0.5, widest: 40 };
+export const METRES_PER_POINT = {
+  closest: 0.5,
+  street: 1.2,
+  town: 24,
+  country: 1500,
+  world: 30_000,
+};
+
+/** The widest view shows a third of the world on a phone. */
+export const MIN_SCALE = 1024;
 
 const EQUATOR_M = 2 * Math.PI * EARTH_RADIUS_M;
 
@@ -38,11 +47,11 @@ export function panned({ x, y, scale }: Camera, by: Point): Camera {
 /** Zooms as far as the limits allow. `focus`, in points from the view's middle, stays in place. */
 export function zoomed(camera: Camera, factor: number, focus: Point): Camera {
   'worklet';
-  const now = metresPerPointOf(camera);
-  const next = Math.min(METRES_PER_POINT.widest, Math.max(METRES_PER_POINT.closest, now / factor));
-  const scale = (camera.scale * now) / next;
+  const maxFactor = metresPerPointOf(camera) / METRES_PER_POINT.closest;
+  const scale = Math.max(MIN_SCALE, camera.scale * Math.min(factor, maxFactor));
   const shift = 1 / camera.scale - 1 / scale;
-  return { x: camera.x + focus.x * shift, y: camera.y + focus.y * shift, scale };
+  const y = Math.min(1, Math.max(0, camera.y + focus.y * shift));
+  return { x: camera.x + focus.x * shift, y, scale };
 }
 
 /** Whether a drawing made for one camera, with `margin` points to spare, no longer serves another. */

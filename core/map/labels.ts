@@ -9,12 +9,13 @@ import type { LabelKind } from './region';
 /** A name and a point for it, in screen points. */
 export type ScreenLabel = Point & {
   text: string;
-  kind: LabelKind | 'distance';
+  kind: LabelKind | 'distance' | 'town';
   angle: number;
   room: number;
 };
 
 const BY_IMPORTANCE: ScreenLabel['kind'][] = [
+  'town',
   'distance',
   'station',
   'avenue',
@@ -32,9 +33,10 @@ export const BADGE_RADIUS = 8;
 
 const MAX_LABELS = 36;
 const MAX_NAME_EMS = 15;
-/** In points: the least gap between repeats of a name, and between two badges or districts. */
+/** In points: the least gap between repeats of a name, two badges or districts, and two towns. */
 const REPEAT_GAP = 260;
 const PLACE_GAP = 84;
+const TOWN_GAP = 56;
 
 /** Whether something on top of the map, such as a pin, hides a point of the view. */
 export type Cover = (point: Point, size: Size) => boolean;
@@ -74,6 +76,7 @@ const isWithin = (gap: number, a: Point, b: Point) =>
 
 function crowds(a: ScreenLabel, b: ScreenLabel): boolean {
   if (a.text === b.text) return isWithin(REPEAT_GAP, a, b);
+  if (a.kind === 'town' && b.kind === 'town') return isWithin(TOWN_GAP, a, b);
   const areAlike = [a, b].every(hasBadge) || [a, b].every(({ kind }) => kind === 'district');
   return areAlike && isWithin(PLACE_GAP, a, b);
 }

@@ -5,7 +5,11 @@ import { describeDistance } from '@/core/geo/wording';
 import type { ScreenLabel } from './labels';
 import type { Point } from './mercator';
 
-const ROUND_DISTANCES_M = [5000, 2000, 1000, 500, 200, 100, 50, 20];
+const ROUND_DISTANCES_M = [1e6, 1e5, 1e4, 1000, 100, 10].flatMap((unit) => [
+  5 * unit,
+  2 * unit,
+  unit,
+]);
 
 const RINGS = 12;
 const MAX_RING_GAP = 85;

@@ -9,21 +9,24 @@ import type { Instant } from '@/core/time/types';
 import type { Locator } from '@/services/locator';
 import type { StoredValue } from '@/storage/storedValue';
 
-export type LocationChoice = Pick<OwnLocation, 'position' | 'source'>;
+export type LocationChoice = Pick<OwnLocation, 'position' | 'source'> & { isRough?: boolean };
 
 type Parts = {
   locator: Locator;
   now: () => Instant;
   setSpot: (input: CallInput<'setSpot'>) => Promise<void>;
   savedEarlier: StoredValue<Position | null>;
+  /** The pin that the member had before they chose to follow their phone. */
+  savedPin: StoredValue<LocationChoice>;
 };
 
 /** The phone's side of a member's location: finding it, saving it and keeping it fresh. */
-export function createLocationTracker({ locator, now, setSpot, savedEarlier }: Parts) {
+export function createLocationTracker({ locator, now, setSpot, savedEarlier, savedPin }: Parts) {
   // The app opens with a refresh, so there is nothing to ask until that has ended.
   const store = createStore<Tracking>(() => ({
     earlier: null,
     access: 'granted',
+    miss: null,
     isRefreshing: true,
   }));
   let triedAt: Instant | null = null;
@@ -44,14 +47,23 @@ export function createLocationTracker({ locator, now, setSpot, savedEarlier }: P
   }
 
   /** The earlier location is kept, so that the member can go back to it. */
-  async function choose({ position, source }: LocationChoice, current: OwnLocation | null) {
-    await setSpot({ lat: position.lat, lng: position.lng, source });
+  async function choose(choice: LocationChoice, current: OwnLocation | null) {
+    const { position, source, isRough = false } = choice;
+    if (source === 'gps' && current?.source === 'manual') await savedPin.write(current);
+    await setSpot({ lat: position.lat, lng: position.lng, source, isRough });
+    store.setState({ miss: null });
     await setEarlier(source === 'gps' && current ? current.position : null);
+  }
+
+  /** Goes back to the member's pin. Whoever never had one is pinned where they are. */
+  async function stopFollowing(current: OwnLocation) {
+    await choose((await savedPin.read()) ?? { ...current, source: 'manual' }, current);
   }
 
   async function moveToPhone(location: OwnLocation) {
     triedAt = now();
     const located = checkAccuracy(await locator.readFix());
+    store.setState({ miss: 'problem' in located ? located : null });
     if ('problem' in located) return;
     // Saved first, as the server may move the location even if its reply is lost.
     if (!store.getState().earlier) await setEarlier(location.position);
@@ -72,5 +84,5 @@ export function createLocationTracker({ locator, now, setSpot, savedEarlier }: P
     }
   }
 
-  return { store, locate, choose, refresh, forgetEarlier: () => setEarlier(null) };
+  return { store, locate, choose, stopFollowing, refresh, forgetEarlier: () => setEarlier(null) };
 }

@@ -9,5 +9,6 @@ export const useLocationTracker = perAccount(({ storage }, { firebase, locator, 
     now,
     setSpot: (input) => call(firebase, 'setSpot', input),
     savedEarlier: storage.value('earlierSpot'),
+    savedPin: storage.value('pinBeforeFollowing'),
   }),
 );

@@ -10,6 +10,7 @@ import { PositionPicker } from './position-picker';
 
 export function LocationPickerScreen({ route }: ScreenProps<'LocationPicker'>) {
   const location = locationOf(useMember());
+  const { start, problem } = route.params ?? {};
   const offices = useCompany().data?.offices;
   const leave = useLeaveSaved();
   const save = useSaveLocation(() => {
@@ -20,12 +21,13 @@ export function LocationPickerScreen({ route }: ScreenProps<'LocationPicker'>) {
 
   return (
     <PositionPicker
-      start={route.params?.start ?? location?.position ?? offices?.[0]}
-      problem={route.params?.problem}
+      start={start ?? location?.position}
+      isRough={start ? problem !== undefined : location?.isRough}
+      problem={problem}
       offices={offices}
       confirmLabel="Pin this location"
       pending={save.isPending}
-      onPick={(position) => save.run({ position, source: 'manual' })}
+      onPick={(position, { isRough }) => save.run({ position, source: 'manual', isRough })}
     />
   );
 }

@@ -13,48 +13,61 @@ import { Screen } from '@/components/ui/screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { space } from '@/constants/tokens';
 import type { Position } from '@/core/geo/position';
-import type { LocationProblem } from '@/core/location/fix';
+import { exactPin, pinAt, type Pin } from '@/core/location/pin';
 import type { Office } from '@/core/model/company';
 import { usePlaceName } from '@/domains/location/places';
-import { usePositionPicker } from '@/domains/location/usePositionPicker';
+import { usePositionPicker, type PickerStart } from '@/domains/location/usePositionPicker';
 
 import { ProblemBanner } from './problem-banner';
 
-type Props = {
-  start?: Position;
-  /** Why the phone couldn't give the position itself. */
-  problem?: LocationProblem;
+type Props = PickerStart & {
   offices?: Office[];
   confirmLabel: string;
   pending?: boolean;
-  onPick: (position: Position) => void;
+  onPick: (position: Position, precision: { isRough: boolean }) => void;
+  /** Called whenever the member moves the pin. */
+  onMove?: () => void;
   /** Shown above the button, such as a field for the place's name. */
   children?: ReactNode;
 };
 
+function PinSummary({ pin: { position, precision } }: { pin: Pin }) {
+  const { title, area } = usePlaceName(position);
+  const summary = {
+    unset: { icon: 'search', title: 'No place chosen yet', detail: 'Search, or move the map.' },
+    rough: { icon: 'earth', title, detail: `${area} · Not exact` },
+    exact: { icon: 'location', title, detail: area },
+  } as const;
+  useAnnouncement(summary[precision].title);
+  return <PlaceSummary {...summary[precision]} />;
+}
+
 /** A whole screen: a map under a pin, which search, pasted coordinates and the phone can move. */
 export function PositionPicker({
-  start,
-  problem,
   offices,
   confirmLabel,
   pending,
   onPick,
+  onMove,
   children,
+  ...opening
 }: Props) {
-  const picker = usePositionPicker(start, problem);
-  const { position, found, locate } = picker;
-  const { title, area } = usePlaceName(position);
-  useAnnouncement(title);
+  const picker = usePositionPicker(opening, onMove);
+  const { pin, search, locate, jumpTo } = picker;
+  const { found } = search;
 
-  const backToMap = () => picker.jumpTo(position);
   const footer = found ? (
-    <Button label="Back to the map" icon="map" variant="tinted" onPress={backToMap} />
+    <Button label="Back to the map" icon="map" variant="tinted" onPress={search.close} />
   ) : (
     <Column gap="md">
-      <PlaceSummary title={title} detail={area} />
+      <PinSummary pin={pin} />
       {children}
-      <Button label={confirmLabel} pending={pending} onPress={() => onPick(position)} />
+      <Button
+        label={confirmLabel}
+        pending={pending}
+        disabled={pin.precision === 'unset'}
+        onPress={() => onPick(pin.position, { isRough: pin.precision === 'rough' })}
+      />
     </Column>
   );
 
@@ -62,17 +75,18 @@ export function PositionPicker({
     <Screen footer={footer}>
       <Field
         label="Search or paste"
-        placeholder="Address, place or coordinates"
-        hint="Not on this map? Paste from any maps app."
-        value={picker.query}
-        onChangeText={picker.setQuery}
-        onSubmitEditing={() => found?.places[0] && picker.jumpTo(found.places[0].position)}
+        placeholder="Town, address or map link"
+        value={search.query}
+        onChangeText={search.setQuery}
+        onSubmitEditing={search.submit}
         error={found?.error}
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"
       />
-      {found && !found.error && <PlaceResults places={found.places} onChoose={picker.jumpTo} />}
+      {found && !found.error && (
+        <PlaceResults places={found.places} onChoose={(place) => jumpTo(pinAt(place))} />
+      )}
       {!found && picker.problem && (
         <ProblemBanner
           problem={picker.problem}
@@ -82,8 +96,14 @@ export function PositionPicker({
       )}
       {!found && (
         <View style={styles.map}>
-          <MapView center={position} onCenterChange={picker.setPosition} />
-          {offices && <OfficeChips offices={offices} onChoose={picker.jumpTo} />}
+          <MapView
+            center={pin.position}
+            metresPerPoint={pin.metresPerPoint}
+            onCenterChange={picker.dragTo}
+          />
+          {offices && (
+            <OfficeChips offices={offices} onChoose={(office) => jumpTo(exactPin(office))} />
+          )}
           <LocateButton pending={locate.isPending} onPress={locate.run} />
         </View>
       )}

@@ -50,6 +50,16 @@ function pathOf(features: LegacyFeature[]): string {
   return subpaths.join('').replaceAll(' -', '-');
 }
 
+/** One tile's path data for each layer, where the id of a feature names its layer. */
+export function pathsIn(index: GeoJSONVT, zoom: number, { x, y }: Point) {
+  const cut = index.getTile(zoom, x, y)?.features ?? [];
+  const paths = mapValues(
+    groupBy(cut, ({ id }) => String(id)),
+    pathOf,
+  );
+  return pickBy(paths, (path) => path !== '');
+}
+
 function shapeCutter(shapes: Shape[], detail: Detail): (tile: Point) => Tile['shapes'] {
   const features = shapes
     .filter((shape) => isDrawnAt(detail, shape))
@@ -65,14 +75,7 @@ function shapeCutter(shapes: Shape[], detail: Detail): (tile: Point) => Tile['sh
     { maxZoom: TILE_ZOOM[detail] + 1, extent: TILE_UNITS, tolerance: 1.5, buffer: 2 },
   );
 
-  return ({ x, y }) => {
-    const cut = index.getTile(TILE_ZOOM[detail], x, y)?.features ?? [];
-    const paths = mapValues(
-      groupBy(cut, ({ id }) => String(id)),
-      pathOf,
-    );
-    return pickBy(paths, (path) => path !== '');
-  };
+  return (tile) => pathsIn(index, TILE_ZOOM[detail], tile);
 }
 
 function labelIn(tile: Point, { text, kind, x, y, angle, room }: Anchor, detail: Detail): Label {

@@ -43,9 +43,9 @@ async function hold(testId, updates, start = {}) {
       await jest.advanceTimersByTimeAsync(17);
     });
   }
-  return async () => {
-    gesture.end();
-    await comeToRest();
+  return async (wait = comeToRest) => {
+    await act(async () => gesture.end());
+    await wait();
   };
 }
 
@@ -88,6 +88,16 @@ test('outside every region there are distance rings and no streets', async () =>
   expect(drawn('Path').filter(({ props }) => props.d)).toEqual([]);
 });
 
+test.each([
+  ['Helsinki', HELSINKI, 'Tallinn'],
+  ['the date line', { lat: -17, lng: -179.5 }, 'Suva'],
+])('a wide view of %s shows land and towns', async (_, center, town) => {
+  await render(<MapDrawing camera={cameraAt(center, 1400)} size={PHONE} isCovered={isUnderPin} />);
+
+  expect(namesOnMap()).toContain(town);
+  expect(drawn('Path').filter(({ props }) => props.d)).not.toEqual([]);
+});
+
 describe('the movable map', () => {
   const onCenterChange = jest.fn();
   const onRender = jest.fn();
@@ -109,6 +119,14 @@ describe('the movable map', () => {
     expect(onCenterChange).not.toHaveBeenCalled();
 
     await letGo();
+
+    expect(distanceM(reported(), metresNorth(120))).toBeLessThan(1);
+  });
+
+  test('reports it before the map has come to rest', async () => {
+    const letGo = await dragDown(100);
+
+    await letGo(() => act(() => jest.advanceTimersByTimeAsync(17)));
 
     expect(distanceM(reported(), metresNorth(120))).toBeLessThan(1);
   });

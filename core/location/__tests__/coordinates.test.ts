@@ -119,3 +119,13 @@ test('reads back any coordinates that the app shows', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  'https://map.kakao.com/link/map/Office,37.5,127.0365',
+  'https://map.kakao.com/link/to/강남 (본사),37.5,127.0365',
+  'https://map.kakao.com/link/map/37.5,127.0365',
+  'https://map.naver.com/?lng=127.0365&lat=37.5&title=Office',
+  'https://map.naver.com/p?lat=37.5&title=Office&lng=127.0365',
+])('reads the Korean map link %s', (link) => {
+  expect(readCoordinates(link)).toEqual({ position: { lat: 37.5, lng: 127.0365 } });
+});

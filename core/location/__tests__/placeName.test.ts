@@ -1,3 +1,4 @@
+import { world } from '@/assets/world';
 import { boundsAround } from '@/core/geo/bounds';
 import { namePlace } from '@/core/location/placeName';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
@@ -14,10 +15,11 @@ const region = {
     addresses: [['Kaivokatu', [['8', metresNorth(30).lat, lng]]]],
   }),
 };
-const titleAt = (position, offices = []) => namePlace(position, offices, [region]).title;
+const atlas = { regions: [region], world };
+const titleAt = (position, offices = []) => namePlace(position, offices, atlas).title;
 
 test('names a position by the nearest address, passing over places to eat', () => {
-  expect(namePlace(HELSINKI, [], [region])).toEqual({
+  expect(namePlace(HELSINKI, [], atlas)).toEqual({
     title: 'Near Kaivokatu 8',
     area: 'Downtown',
   });
@@ -35,6 +37,13 @@ test('doesn’t name it after an office down the street', () => {
   expect(titleAt(HELSINKI, [{ name: 'HQ', ...metresNorth(100) }])).toBe('Near Kaivokatu 8');
 });
 
-test('gives coordinates outside every region', () => {
-  expect(titleAt({ lat: -34.6037, lng: -58.3816 })).toBe('34.6037°\u00a0S, 58.3816°\u00a0W');
+test('names it after a town outside every region', () => {
+  expect(namePlace({ lat: 60.205, lng: 24.652 }, [], atlas)).toEqual({
+    title: 'Near Espoo',
+    area: 'Uusimaa, Finland',
+  });
+});
+
+test('gives coordinates far from any town', () => {
+  expect(titleAt({ lat: -34.6037, lng: -28.3816 })).toBe('34.6037°\u00a0S, 28.3816°\u00a0W');
 });

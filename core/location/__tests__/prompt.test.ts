@@ -41,3 +41,9 @@ test('still asks to confirm a stale location that can’t follow the phone', () 
 test('doesn’t trouble a pinned location about permission', () => {
   expect(promptWhen({ source: 'manual', access: 'blocked' })).toBeNull();
 });
+
+test('offers to set the exact place of a pin that is only a town', () => {
+  const location = { position: HELSINKI, source: 'manual', locatedAt: 0, isRough: true };
+
+  expect(promptFor(location, {}, MONDAY_MORNING)).toEqual({ kind: 'rough' });
+});

@@ -1,7 +1,15 @@
 import { distanceM } from '@/core/geo/position';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 
-import { cameraAt, METRES_PER_POINT, metresPerPointOf, panned, toScreen, zoomed } from '../camera';
+import {
+  cameraAt,
+  METRES_PER_POINT,
+  metresPerPointOf,
+  MIN_SCALE,
+  panned,
+  toScreen,
+  zoomed,
+} from '../camera';
 import { toPosition, toWorld } from '../mercator';
 
 const SIZE = { width: 400, height: 400 };
@@ -34,9 +42,12 @@ test('what lies under the fingers stays there in a zoom', () => {
   expect(toScreen(toWorld(metresNorth(200)), camera, SIZE).y).toBeCloseTo(100, 1);
 });
 
-test.each([
-  [1000, METRES_PER_POINT.closest],
-  [0.001, METRES_PER_POINT.widest],
-])('a zoom by %d stops at the limit', (factor, limit) => {
-  expect(metresPerPointOf(zoomed(cameraAt(HELSINKI, 2), factor, MIDDLE))).toBeCloseTo(limit);
+test('zooming in stops at the closest view', () => {
+  const camera = zoomed(cameraAt(HELSINKI, 2), 1000, MIDDLE);
+
+  expect(metresPerPointOf(camera)).toBeCloseTo(METRES_PER_POINT.closest);
+});
+
+test('zooming out stops at the widest view', () => {
+  expect(zoomed(cameraAt(HELSINKI, 2), 1e-9, MIDDLE).scale).toBe(MIN_SCALE);
 });

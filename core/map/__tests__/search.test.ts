@@ -1,7 +1,8 @@
 import { regions } from '@/assets/maps';
+import { world } from '@/assets/world';
 import { HELSINKI } from '@/dev/testing/fixtures';
 
-import { searchRegions } from '../search';
+import { searchAtlas } from '../search';
 import { aPlace, aRegion } from './aRegion';
 
 const town = aRegion({
@@ -26,11 +27,14 @@ const town = aRegion({
   ],
 });
 
+const noTowns = { towns: () => ({ names: [], byStart: {} }) };
+
 const namesFor = (query, among = [town]) =>
-  searchRegions(among, query, HELSINKI).map(({ name }) => name);
+  searchAtlas({ regions: among, world: noTowns }, query, HELSINKI).map(({ name }) => name);
 
 test.each([
   [' LONNROT', 'Lönnrotinkatu'],
+  ['lonnrotinktu', 'Lönnrotinkatu'],
   ['sejong', '세종대로'],
   ['대로', '세종대로'],
   ['pier 17', 'Pier 17'],
@@ -61,9 +65,37 @@ test('a place in two overlapping regions is found once', () => {
   expect(namesFor('pier', [town, { ...town }])).toEqual(['Pier 17']);
 });
 
-test('the bundled map knows the streets of Helsinki', () => {
-  expect(searchRegions(regions, 'mannerheimintie', HELSINKI)[0]).toMatchObject({
-    name: 'Mannerheimintie',
-    detail: 'Street · Central Helsinki',
+describe('on the bundled maps', () => {
+  const NEW_YORK = { lat: 40.71, lng: -74 };
+
+  function bestFor(query, near = HELSINKI) {
+    const [{ name, detail }] = searchAtlas({ regions, world }, query, near);
+    return `${name} (${detail})`;
+  }
+
+  test.each([
+    ['mannerheimintie', 'Mannerheimintie (Street · Central Helsinki)'],
+    ['Mannerheimintie Helsinki', 'Mannerheimintie (Street · Central Helsinki)'],
+    ['Acme Oy, Aleksanterinkatu 15', 'Aleksanterinkatu 15 (Address · Central Helsinki)'],
+    ['Seoul', 'Seoul (South Korea)'],
+    ['Teheran-ro 152, Seoul', 'Seoul (South Korea)'],
+    ['pasila helsinki', 'Pasila (Helsinki area, Uusimaa, Finland)'],
+    ['Shibuya', 'Shibuya (Tokyo area, Japan)'],
+    ['sao paulo', 'São Paulo (Brazil)'],
+    ['Paris, Texas', 'Paris (Texas, United States)'],
+    ['stokholm', 'Stockholm (Sweden)'],
+    ['350 Fifth Avenue, New York', 'New York City (New York, United States)'],
+  ])('"%s" finds %s', (query, best) => {
+    expect(bestFor(query)).toBe(best);
+  });
+
+  test('with the pin in New York, "Manhattan" is the borough', () => {
+    expect(bestFor('Manhattan', NEW_YORK)).toMatch(/^Manhattan \(New York City area/);
+  });
+
+  test('an address in another town offers that town too', () => {
+    const found = searchAtlas({ regions, world }, 'Aleksanterinkatu 15, Lahti', HELSINKI);
+
+    expect(found).toContainEqual(expect.objectContaining({ name: 'Lahti', kind: 'town' }));
   });
 });

@@ -6,11 +6,12 @@ import { createLocationTracker } from '@/domains/location/locationTracker';
 
 const HOME = metresNorth(5000);
 
-let now, location, saved, locator, setSpot, tracker;
+let now, location, saved, pin, locator, setSpot, tracker;
 
 function startApp() {
   const savedEarlier = { read: async () => saved, write: async (value) => (saved = value) };
-  tracker = createLocationTracker({ locator, now: () => now, setSpot, savedEarlier });
+  const savedPin = { read: async () => pin, write: async (value) => (pin = value) };
+  tracker = createLocationTracker({ locator, now: () => now, setSpot, savedEarlier, savedPin });
 }
 
 function openAfter(wait, { isOnline = true } = {}) {
@@ -28,7 +29,7 @@ const prompt = () => promptFor(location, tracker.store.getState(), now);
 beforeEach(() => {
   now = MONDAY_MORNING;
   location = { position: OFFICE, source: 'gps', locatedAt: now };
-  saved = undefined;
+  saved = pin = undefined;
   locator = new FakeLocator({ fix: { position: HOME, accuracyM: 20 } });
   setSpot = jest.fn(async ({ lat, lng, source }) => {
     location = { position: { lat, lng }, source, locatedAt: now };
@@ -99,6 +100,53 @@ describe('opening the app', () => {
     await expect(openAfter(8 * DAY)).rejects.toThrow('No reply.');
 
     expect(prompt()).toEqual({ kind: 'stale', days: 8 });
+  });
+});
+
+describe('a rough fix', () => {
+  function openWithRoughFixAt(position) {
+    locator.fix = { position, accuracyM: 900 };
+    return openAfter(DAY);
+  }
+
+  test('somewhere else is reported', async () => {
+    await openWithRoughFixAt(HOME);
+
+    expect(prompt()).toEqual({ kind: 'notFound', problem: 'poorFix' });
+  });
+
+  test('at the location is not', async () => {
+    await openWithRoughFixAt(metresNorth(100));
+
+    expect(prompt()).toBeNull();
+  });
+
+  test('is forgotten after a good one', async () => {
+    await openWithRoughFixAt(HOME);
+    await openAt(OFFICE);
+
+    expect(prompt()).toBeNull();
+  });
+});
+
+describe('no longer following the phone', () => {
+  test('brings the pin back, also after the move was accepted and the app restarted', async () => {
+    location.source = 'manual';
+    await tracker.choose({ position: HOME, source: 'gps' }, location);
+    await tracker.forgetEarlier();
+    startApp();
+
+    await tracker.stopFollowing(location);
+
+    expect(location).toMatchObject({ position: OFFICE, source: 'manual' });
+  });
+
+  test('pins the location where it is if there never was a pin', async () => {
+    await openAt(HOME);
+
+    await tracker.stopFollowing(location);
+
+    expect(location).toMatchObject({ position: HOME, source: 'manual' });
   });
 });
 

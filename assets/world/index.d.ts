@@ -1,0 +1,3 @@
+import type { World } from '@/core/map/world';
+
+export const world: World;
