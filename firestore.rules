@@ -50,6 +50,7 @@ service cloud.firestore {
       // The sizes are four times the app's limits, which count a letter with its marks as one.
       function isProfile(user) {
         return isText(user.displayName, 160)
+          && !user.displayName.lower().matches('[\\pZ\\pP\\pC]*former[\\pZ\\pP\\pC]*member[\\pZ\\pP\\pC]*')
           && isText(user.team, 160)
           && (user.title == null || isText(user.title, 240))
           && (user.photoUrl == null || isOwnPhoto(user.photoUrl))

@@ -32,7 +32,11 @@ export type Routes = {
   Notifications: undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;
+  ConfirmEmail: undefined;
+  AdminRequest: undefined;
   CompanyAdmin: undefined;
+  Members: undefined;
+  Teams: undefined;
   Offices: undefined;
   OfficeEditor: { officeId?: string } | undefined;
 };

@@ -7,9 +7,13 @@ import type { ReactNode } from 'react';
 import { BackHeader, BrandHeader } from '@/components/ui/header';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { ChatScreen } from '@/screens/chat/chat-screen';
+import { AdminOnly } from '@/screens/company/admin-only';
+import { AdminRequestScreen } from '@/screens/company/admin-request-screen';
 import { CompanyAdminScreen } from '@/screens/company/company-admin-screen';
+import { MembersScreen } from '@/screens/company/members-screen';
 import { OfficeEditorScreen } from '@/screens/company/office-editor-screen';
 import { OfficesScreen } from '@/screens/company/offices-screen';
+import { TeamsScreen } from '@/screens/company/teams-screen';
 import { BalanceScreen } from '@/screens/games/balance-screen';
 import { LadderScreen } from '@/screens/games/ladder-screen';
 import { LocationSetupScreen } from '@/screens/location/location-setup-screen';
@@ -27,6 +31,7 @@ import { NotificationsScreen } from '@/screens/settings/notifications-screen';
 import { PrivacyScreen } from '@/screens/settings/privacy-screen';
 import { SlotDefaultsScreen } from '@/screens/settings/slot-defaults-screen';
 import { CodeScreen } from '@/screens/signIn/code-screen';
+import { ConfirmEmailScreen } from '@/screens/signIn/confirm-email-screen';
 import { SignInScreen } from '@/screens/signIn/sign-in-screen';
 import { AwayScreen } from '@/screens/slots/away-screen';
 import { SlotEditorScreen } from '@/screens/slots/slot-editor-screen';
@@ -57,6 +62,23 @@ const deleteAccount = (
     component={DeleteAccountScreen}
     options={{ title: 'Delete account' }}
   />
+);
+const adminOnly = (
+  <Stack.Group screenLayout={({ children }) => <AdminOnly>{children}</AdminOnly>}>
+    <Stack.Screen
+      name="CompanyAdmin"
+      component={CompanyAdminScreen}
+      options={{ title: 'Company admin' }}
+    />
+    <Stack.Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
+    <Stack.Screen name="Teams" component={TeamsScreen} options={{ title: 'Teams' }} />
+    <Stack.Screen name="Offices" component={OfficesScreen} options={{ title: 'Offices' }} />
+    <Stack.Screen
+      name="OfficeEditor"
+      component={OfficeEditorScreen}
+      options={{ title: 'Office' }}
+    />
+  </Stack.Group>
 );
 
 /** Each flow opens on its first screen. */
@@ -133,16 +155,16 @@ const SCREENS: Record<Flow, ReactNode> = {
       />
       {deleteAccount}
       <Stack.Screen
-        name="CompanyAdmin"
-        component={CompanyAdminScreen}
-        options={{ title: 'Company admin' }}
+        name="ConfirmEmail"
+        component={ConfirmEmailScreen}
+        options={{ title: 'Confirm email' }}
       />
-      <Stack.Screen name="Offices" component={OfficesScreen} options={{ title: 'Offices' }} />
       <Stack.Screen
-        name="OfficeEditor"
-        component={OfficeEditorScreen}
-        options={{ title: 'Office' }}
+        name="AdminRequest"
+        component={AdminRequestScreen}
+        options={{ title: 'Manage Noonish' }}
       />
+      {adminOnly}
       {locationPicker}
       {privacy}
     </>

@@ -15,7 +15,12 @@ describe.each([
   'usage',
   'errorReports',
   'signInCodes',
+  'signInBudgets',
   'domains',
+  'domainRules',
+  'adminRequests',
+  'teamMerges',
+  'upgrades',
   'rateLimits',
 ])('in %s, even an admin whom a document names', (name) => {
   let ref;

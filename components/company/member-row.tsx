@@ -32,10 +32,11 @@ function RowEnd({ member, isRemoved, onChange }: Props) {
 
 export function MemberRow(props: Props) {
   const { member } = props;
+  const detail = member.displayName ? `${member.team}\n${member.email}` : 'No profile yet';
   return (
     <PersonRow
       person={{ ...member, displayName: nameOf(member) }}
-      detail={member.displayName ? `${member.team}\n${member.email}` : 'No profile yet'}
+      detail={member.hasLapsed ? `${detail}\nEmail not confirmed` : detail}
     >
       <RowEnd {...props} />
     </PersonRow>

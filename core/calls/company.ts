@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
-import { MAX_QUERY_LENGTH, type ListedMember } from '@/core/company/directory';
+import { adminRequestSchema } from '@/core/company/adminRequest';
+import { listedStatusSchema, MAX_QUERY_LENGTH, type ListedMember } from '@/core/company/directory';
 import { officeNameSchema } from '@/core/company/offices';
 import { positionSchema } from '@/core/geo/position';
 import { idSchema } from '@/core/model/id';
+import { teamSchema } from '@/core/profile/profileSchema';
+import type { Team } from '@/core/profile/teams';
 
 import { takes } from './contract';
 
 const memberListSchema = z.object({
-  status: z.enum(['active', 'removed']),
+  status: listedStatusSchema,
   query: z.string().max(MAX_QUERY_LENGTH, `Search with at most ${MAX_QUERY_LENGTH} characters.`),
   /** The `next` of the page before, or empty for the first. */
   after: z.string().max(1000),
@@ -18,8 +21,20 @@ const memberListSchema = z.object({
 export const companyCalls = {
   listMembers: takes(memberListSchema).returns<{ members: ListedMember[]; next: string | null }>(),
   countMembers: takes(z.object({})).returns<{ count: number }>(),
+  countTeams: takes(z.object({})).returns<{ teams: Team[] }>(),
+  renameTeam: takes(z.object({ from: z.string().min(1).max(1000), to: teamSchema })).returns(),
   removeMember: takes(z.object({ userId: idSchema })).returns(),
   restoreMember: takes(z.object({ userId: idSchema })).returns(),
   saveOffice: takes(positionSchema.extend({ id: idSchema, name: officeNameSchema })).returns(),
   deleteOffice: takes(z.object({ officeId: idSchema })).returns(),
+};
+
+/** For any member, about their own company. */
+export const colleagueCalls = {
+  readCompanySize: takes(z.object({})).returns<{ atLeast: number }>(),
+  readAdminStatus: takes(z.object({})).returns<{
+    hasOtherAdmin: boolean;
+    hasOpenRequest: boolean;
+  }>(),
+  requestAdminRights: takes(adminRequestSchema).returns(),
 };

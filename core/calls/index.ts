@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { accountCalls } from './account';
-import { companyCalls } from './company';
+import { colleagueCalls, companyCalls } from './company';
 import { diagnosticCalls } from './diagnostics';
 import { gameCalls } from './games';
 import { locationCalls } from './location';
@@ -30,6 +30,7 @@ export const contracts = {
   ...safetyCalls,
   ...accountCalls,
   ...companyCalls,
+  ...colleagueCalls,
   ...diagnosticCalls,
 };
 

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { Profile } from '@/core/model/user';
+import { nameInAddress } from '@/core/profile/nameInAddress';
 import { jpegUri } from '@/core/profile/photo';
 import { profileSchema } from '@/core/profile/profileSchema';
-import { suggestTeams } from '@/core/profile/teams';
+import { mergedNameOf, nearestTeam, suggestTeams } from '@/core/profile/teams';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 import { useAnswer } from '@/domains/feedback/useCall';
@@ -17,7 +19,8 @@ const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 export function useProfileForm(onSaved?: () => void) {
   const { firebase, newId, pickPhoto } = useServices();
   const member = useMember();
-  const companyTeams = useAnswer('listTeams', {}).data?.teams ?? [];
+  const [opened] = useState<Profile>(member);
+  const { teams = [], merges = [] } = useAnswer('listTeams', {}).data ?? {};
   const [pickedJpeg, setPickedJpeg] = useState<string | null>(null);
 
   const { control, handleSubmit, setValue, formState } = useForm({
@@ -39,9 +42,16 @@ export function useProfileForm(onSaved?: () => void) {
     if (jpegBase64) setPhoto(jpegBase64);
   });
   const save = useAction(
-    (profile: Profile) => saveProfile(firebase, member.id, profile, pickedJpeg),
+    (changes: Partial<Profile>) => saveProfile(firebase, member.id, changes, pickedJpeg),
     { onDone: onSaved },
   );
+
+  /** Only what was edited, as an admin may have renamed the team since the form opened. */
+  function saveChanges(profile: Profile) {
+    save.run(pickBy(profile, (value, field) => !isEqual(value, opened[field])));
+  }
+
+  const mergedTeam = mergedNameOf(merges, team);
 
   return {
     control,
@@ -49,13 +59,17 @@ export function useProfileForm(onSaved?: () => void) {
     pickedPhotoUri: pickedJpeg ? jpegUri(pickedJpeg) : undefined,
     choosePhoto,
     removePhoto: () => setPhoto(null),
-    teamSuggestions: suggestTeams(companyTeams, team),
+    suggestedName: displayName === '' ? nameInAddress(member.email) : undefined,
+    setName: (name: string) => setValue('displayName', name, AS_EDIT),
+    mergedTeam,
+    nearestTeam: mergedTeam ? undefined : nearestTeam(teams, team),
+    teamSuggestions: suggestTeams(teams, team),
     setTeam: (team: string) => setValue('team', team, AS_EDIT),
     tags,
     setTags: (tags: string[]) => setValue('tags', tags, AS_EDIT),
     hasChanges: formState.isDirty,
     isSaving: save.isPending,
-    submit: () => void handleSubmit((profile) => save.run(profile))(),
+    submit: () => void handleSubmit(saveChanges)(),
   };
 }
 

@@ -10,11 +10,14 @@ import { useCall } from '@/domains/feedback/useCall';
 import { useStoredUser } from '@/domains/session/member';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { OnlyAdminWarning } from './only-admin-warning';
+
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const [erasesMessages, setErasesMessages] = useState(false);
   const [isAsking, setAsking] = useState(false);
   const deletion = useCall('deleteAccount');
-  const hasBegun = useStoredUser().data?.status === 'deleting';
+  const { data: user } = useStoredUser();
+  const hasBegun = user?.status === 'deleting';
 
   // From there on the locked-out screen shows the progress, and signs out at the end.
   useEffect(() => {
@@ -25,7 +28,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen
       footer={<Button label="Delete my account" variant="danger" onPress={() => setAsking(true)} />}
     >
-      <Heading eyebrow="Your account" title="Leave the table" message="This can’t be undone." />
+      <Heading eyebrow="Your account" title="Leave Noonish" message="This can’t be undone." />
+      {user?.isAdmin && user.status === 'active' && <OnlyAdminWarning />}
       <DeletionEffects erasesMessages={erasesMessages} />
       <RowGroup>
         <SwitchRow

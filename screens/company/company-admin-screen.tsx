@@ -1,63 +1,23 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Heading } from '@/components/ui/heading';
+import { Screen } from '@/components/ui/screen';
+import { countOf } from '@/core/text/countOf';
+import { useCompany } from '@/domains/company/useCompany';
+import { useAnswer } from '@/domains/feedback/useCall';
 
-import { MemberList } from '@/components/company/member-list';
-import { NoMembers } from '@/components/company/no-members';
-import { Field } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { space } from '@/constants/tokens';
-import { MAX_QUERY_LENGTH, type ListedMember } from '@/core/company/directory';
-import { useMembers, type ListedStatus } from '@/domains/company/useMembers';
-
-import { CompanySummary } from './company-summary';
-import { RemoveDialog, RestoreDialog } from './membership-dialogs';
-
-const LISTS = [
-  { value: 'active', label: 'Members' },
-  { value: 'removed', label: 'Removed' },
-] as const;
+import { AdminRows } from './admin-rows';
 
 export function CompanyAdminScreen() {
-  const [status, setStatus] = useState<ListedStatus>('active');
-  const [typed, setTyped] = useState('');
-  const [chosen, setChosen] = useState<ListedMember | null>(null);
-  const members = useMembers(status, typed);
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
-  const ChangeDialog = status === 'active' ? RemoveDialog : RestoreDialog;
-
-  const header = (
-    <Column gap="lg" style={styles.header}>
-      {/* It makes room for the results above the keyboard. */}
-      {!isTyping && typed === '' && <CompanySummary memberCount={members.count} />}
-      <Field
-        label="Search members"
-        placeholder="Name, team or email"
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="always"
-        enterKeyHint="search"
-      />
-      <SegmentedControl label="List" options={LISTS} value={status} onChange={setStatus} />
-    </Column>
-  );
+  const { data: company } = useCompany();
+  const { data: members } = useAnswer('countMembers', {});
 
   return (
-    <>
-      <MemberList
-        members={members}
-        areRemoved={status === 'removed'}
-        header={header}
-        empty={<NoMembers isSearching={members.query !== ''} />}
-        onChange={setChosen}
+    <Screen>
+      <Heading
+        eyebrow={company?.name ?? 'Your company'}
+        title={members ? countOf(members.count, 'member') : 'Members'}
+        message="You see totals, never who meets whom, what they say or where they are."
       />
-      {chosen && <ChangeDialog member={chosen} onClose={() => setChosen(null)} />}
-    </>
+      <AdminRows />
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

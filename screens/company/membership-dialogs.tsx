@@ -15,7 +15,11 @@ export function RemoveDialog({ member, onClose }: Props) {
     <Dialog
       title={`Remove ${nameOf(member)}?`}
       message={`${member.email} will be locked out at once. Their slots and matches end, and their location and photo are erased. You can restore their access later.`}
-      confirm={{ label: 'Remove', onPress: () => remove.run(member.id), pending: remove.isPending }}
+      confirm={{
+        label: 'Remove',
+        onPress: () => remove.run({ userId: member.id }),
+        pending: remove.isPending,
+      }}
       destructive
       closeLabel="Keep them"
       onClose={onClose}
@@ -35,7 +39,7 @@ export function RestoreDialog({ member, onClose }: Props) {
       message={`${member.email} will be able to sign in again, pick a location and post new slots.`}
       confirm={{
         label: 'Restore',
-        onPress: () => restore.run(member.id),
+        onPress: () => restore.run({ userId: member.id }),
         pending: restore.isPending,
       }}
       closeLabel="Not now"

@@ -4,13 +4,13 @@ import { ProfileCard } from '@/components/settings/profile-card';
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/heading';
 import { Column } from '@/components/ui/layout';
-import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { hasAdminRights } from '@/core/model/company';
 import { APP_VERSION } from '@/domains/app/version';
 import { useCompany } from '@/domains/company/useCompany';
 import { useMember } from '@/domains/session/member';
+import { CompanySection } from '@/screens/company/company-section';
+import { ConfirmEmailBanner } from '@/screens/signIn/confirm-email-banner';
 
 import { AppearanceSection, PreferencesSection, SafetySection } from './settings-sections';
 import { SignOutButton } from './sign-out-button';
@@ -28,17 +28,8 @@ export function SettingsScreen() {
         companyName={company?.name}
         onEdit={() => navigation.navigate('EditProfile')}
       />
-      {company && hasAdminRights(member, company) && (
-        <RowGroup>
-          <LinkRow
-            icon="business"
-            tone="sky"
-            label="Company admin"
-            detail={`Members and offices of ${company.name}`}
-            onPress={() => navigation.navigate('CompanyAdmin')}
-          />
-        </RowGroup>
-      )}
+      <ConfirmEmailBanner />
+      <CompanySection />
       <PreferencesSection />
       <AppearanceSection />
       <SafetySection />

@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { companyNameSchema } from '@/core/company/adminRequest';
 import type { Company } from '@/core/model/company';
 import { Refusal } from '@/core/refusal';
 import { addressSchema, domainOf } from '@/core/signIn/address';
@@ -9,6 +10,10 @@ import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 import { dataOf, required } from '@/functions/src/platform/documents';
 import { domainsIn, findOrCreateCompany } from '@/functions/src/signIn/companies';
 import { asciiAddress, isWorkDomain } from '@/functions/src/signIn/workAddress';
+
+import { parsedBy } from './operator';
+
+export const parseCompanyName = parsedBy(companyNameSchema, 'a name of 1 to 60 characters');
 
 /** The domain as sign-in would read it from an address. */
 export function parseDomain(text: string): string {
@@ -35,6 +40,9 @@ export async function findCompany(db: Firestore, domain: string): Promise<Compan
 export const membersOf = (db: Firestore, companyId: string) =>
   usersIn(db).where('companyId', '==', companyId);
 
+export const adminsOf = (db: Firestore, companyId: string) =>
+  membersOf(db, companyId).where('isAdmin', '==', true);
+
 export const domainsOf = (db: Firestore, companyId: string) =>
   domainsIn(db).where('companyId', '==', companyId);
 
@@ -51,7 +59,7 @@ export async function verifyCompany(db: Firestore, domain: string, name: string)
 /** The admins lose their flag too, so that verifying again gives nobody their rights back. */
 export function unverifyCompany(db: Firestore, companyId: string): Promise<void> {
   return db.runTransaction(async (tx) => {
-    const admins = await tx.get(membersOf(db, companyId).where('isAdmin', '==', true));
+    const admins = await tx.get(adminsOf(db, companyId));
     for (const { ref } of admins.docs) tx.update(ref, { isAdmin: false });
     tx.update(companiesIn(db).doc(companyId), { verified: false });
   });

@@ -1,24 +1,20 @@
 import type { Command } from 'commander';
 
-import { lineSchema } from '@/core/text/characters';
+import { activeMembersOf } from '@/functions/src/company/activeMembers';
 import { dataOf } from '@/functions/src/platform/documents';
 
 import {
+  adminsOf,
   domainsOf,
   findCompany,
   joinDomain,
-  membersOf,
+  parseCompanyName,
   parseDomain,
   unverifyCompany,
   verifyCompany,
 } from './companies';
-import { parsedBy, type Project } from './operator';
+import type { Project } from './operator';
 import { say, sayRecords } from './terminal';
-
-const parseName = parsedBy(
-  lineSchema(60).refine((name) => name !== ''),
-  'a name of 1 to 60 characters',
-);
 
 export function addCompanyCommands(program: Command, project: Project): void {
   const group = program.command('company').description('verify, name and join companies');
@@ -32,8 +28,8 @@ export function addCompanyCommands(program: Command, project: Project): void {
     const db = await project.toRead();
     const { id, name, verified, offices } = await findCompany(db, domain);
     const domains = await domainsOf(db, id).get();
-    const members = await membersOf(db, id).where('status', '==', 'active').count().get();
-    const admins = dataOf(await membersOf(db, id).where('isAdmin', '==', true).get());
+    const members = await activeMembersOf(db, id).count().get();
+    const admins = dataOf(await adminsOf(db, id).get());
     sayRecords([
       {
         Company: name,
@@ -47,7 +43,7 @@ export function addCompanyCommands(program: Command, project: Project): void {
   });
 
   command('verify', 'verify a company and name it, or rename it')
-    .argument('<name>', 'as its members and their matches see it', parseName)
+    .argument('<name>', 'as its members and their matches see it', parseCompanyName)
     .action(async (domain: string, name: string) => {
       await verifyCompany(await project.toChange(), domain, name);
       say(`${domain} is verified as ${name}.`);

@@ -1,12 +1,10 @@
 import type { Command } from 'commander';
 
-import { Refusal } from '@/core/refusal';
 import { banEndsAt } from '@/core/slots/ban';
 import { beginDeletion } from '@/functions/src/account/deletions';
-import { companiesIn, usersIn } from '@/functions/src/platform/collections';
-import { required } from '@/functions/src/platform/documents';
+import { usersIn } from '@/functions/src/platform/collections';
 
-import { findMember, parseMember, requireActiveMember, setSuspended } from './members';
+import { findMember, grantAdmin, parseMember, setSuspended } from './members';
 import type { Project } from './operator';
 import { inUtc, say, sayRecords } from './terminal';
 
@@ -28,6 +26,8 @@ export function addMemberCommands(program: Command, project: Project): void {
         Name: user.displayName,
         Team: user.team,
         Status: user.status,
+        'Email state': user.emailState,
+        'Confirm by': user.confirmEmailBy && inUtc(user.confirmEmailBy),
         Admin: user.isAdmin ? 'yes' : 'no',
         'Banned until': banEnd && inUtc(banEnd),
         Joined: inUtc(user.createdAt),
@@ -38,11 +38,7 @@ export function addMemberCommands(program: Command, project: Project): void {
   command('grant-admin', 'make a member an admin of their company').action(
     async (member: string) => {
       const db = await project.toChange();
-      const { id, email, companyId } = requireActiveMember(await findMember(db, member));
-      const { name, verified } = required(await companiesIn(db).doc(companyId).get());
-      if (!verified) throw new Refusal('failed-precondition', `Verify ${name} first.`);
-      await usersIn(db).doc(id).update({ isAdmin: true });
-      say(`${email} is an admin of ${name}.`);
+      say(await grantAdmin(db, await findMember(db, member)));
     },
   );
 

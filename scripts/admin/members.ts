@@ -1,11 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { idSchema } from '@/core/model/id';
-import type { User } from '@/core/model/user';
+import { hasLapsed, type User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 import { addressSchema } from '@/core/signIn/address';
-import { formerMembersIn, usersIn } from '@/functions/src/platform/collections';
-import { dataOf } from '@/functions/src/platform/documents';
+import { adminRequestsIn } from '@/functions/src/company/adminRequests';
+import { companiesIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
+import { dataOf, required } from '@/functions/src/platform/documents';
 import { asciiAddress } from '@/functions/src/signIn/workAddress';
 
 import { parsedBy } from './operator';
@@ -40,6 +41,20 @@ export function requireActiveMember(user: User): User {
     'failed-precondition',
     `${user.email} is ${user.status}, so cannot be an admin.`,
   );
+}
+
+/** Also closes their request, if they have made one. Returns what to tell the operator. */
+export async function grantAdmin(db: Firestore, user: User): Promise<string> {
+  const { id, email, companyId } = requireActiveMember(user);
+  const { name, verified } = required(await companiesIn(db).doc(companyId).get());
+  if (!verified) throw new Refusal('failed-precondition', `Verify ${name} first.`);
+  await db
+    .batch()
+    .update(usersIn(db).doc(id), { isAdmin: true })
+    .delete(adminRequestsIn(db).doc(id))
+    .commit();
+  const condition = hasLapsed(user) ? ', once they have confirmed their email in the app' : '';
+  return `${email} is an admin of ${name}${condition}.`;
 }
 
 /** The address comes first, as a name is the member's to choose and could pose as one. */

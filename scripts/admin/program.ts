@@ -7,6 +7,7 @@ import { addMemberCommands } from './memberCommands';
 import { addModerationCommands } from './moderationCommands';
 import type { Project } from './operator';
 import type { openProject } from './project';
+import { addRequestCommands } from './requestCommands';
 
 export function createProgram(open: typeof openProject): Command {
   const program = new Command('npm run admin --')
@@ -28,6 +29,7 @@ export function createProgram(open: typeof openProject): Command {
   addCompanyCommands(program, project);
   addDomainCommands(program, project);
   addMemberCommands(program, project);
+  addRequestCommands(program, project);
   addModerationCommands(program, project);
   addDataCommands(program, project);
   return program;

@@ -19,7 +19,7 @@ export function savePreferences({ db }: Firebase, userId: string, change: Update
 export function saveProfile(
   { db }: Firebase,
   userId: string,
-  profile: Profile,
+  changes: Partial<Profile>,
   jpegBase64: string | null,
 ) {
   const userRef = doc(db, 'users', userId);
@@ -27,11 +27,12 @@ export function saveProfile(
   return acknowledged(
     runTransaction(db, async (tx) => {
       const { photoUrl: storedUrl } = (await tx.get(userRef)).data() as User;
-      tx.update(userRef, profile);
-      if (profile.photoUrl === storedUrl) return;
+      tx.update(userRef, changes);
+      const { photoUrl = storedUrl } = changes;
+      if (photoUrl === storedUrl) return;
       if (storedUrl) tx.delete(doc(db, storedUrl));
-      if (profile.photoUrl && jpegBase64) {
-        tx.set(doc(db, profile.photoUrl), { ownerId: userId, jpegBase64 } satisfies Photo);
+      if (photoUrl && jpegBase64) {
+        tx.set(doc(db, photoUrl), { ownerId: userId, jpegBase64 } satisfies Photo);
       }
     }),
   );

@@ -1,4 +1,5 @@
 import type { User } from '@/core/model/user';
+import { EMAIL_LAPSED, emailConfirmedAt } from '@/core/signIn/confirmation';
 import { DAY, MINUTE } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { metresNorth, MONDAY, MONDAY_MORNING } from '@/dev/testing/fixtures';
@@ -14,6 +15,7 @@ import { matchBatchesIn, newBatch } from '@/functions/src/notices/matchBatches';
 import { emailOnce } from '@/functions/src/notices/emails';
 import { scheduleUnreadCheck } from '@/functions/src/notices/unreadEmails';
 import { usersIn } from '@/functions/src/platform/collections';
+import { teamMergesIn } from '@/functions/src/profile/mergedTeams';
 import { repeatsIn } from '@/functions/src/slots/ownSlots';
 
 import type { Mirror } from './mirror';
@@ -81,6 +83,31 @@ const STORIES: Record<string, Story> = {
 
   suspended: ({ backend, kim }) => [
     () => usersIn(backend.db).doc(kim.id).update({ status: 'suspended' }),
+  ],
+
+  unconfirmed: ({ backend, kim, lee }) => [
+    () => usersIn(backend.db).doc(kim.id).update({ confirmEmailBy: MONDAY_MORNING }),
+    () =>
+      usersIn(backend.db)
+        .doc(lee.id)
+        .update({ confirmEmailBy: MONDAY_MORNING + DAY }),
+  ],
+
+  confirmedLate: ({ backend, kim }) => [
+    () =>
+      storeAll(repeatsIn(backend.db), [
+        aRepeat(kim, { id: kim.id, renewsAt: MONDAY_MORNING + DAY }),
+      ]),
+    () => usersIn(backend.db).doc(kim.id).update(EMAIL_LAPSED),
+    () => usersIn(backend.db).doc(kim.id).update(emailConfirmedAt(MONDAY_MORNING)),
+  ],
+
+  typedOldTeamName: ({ backend, kim }) => [
+    () =>
+      teamMergesIn(backend.db)
+        .doc(kim.companyId)
+        .set({ merges: [{ key: 'dev', name: 'IT' }] }),
+    () => editProfile(backend, kim.id, { team: 'Dev' }),
   ],
 
   leaving: ({ backend, kim }) => [() => beginDeletion(backend.db, kim.id, true)],

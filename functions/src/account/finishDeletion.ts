@@ -1,8 +1,9 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { recentCancellations } from '@/core/slots/ban';
 import { readMarksIn } from '@/functions/src/chat/readMarks';
+import { adminRequestsIn } from '@/functions/src/company/adminRequests';
+import { deleteAuthUser } from '@/functions/src/company/authUser';
 import { directoryIn } from '@/functions/src/company/directory';
 import { withdrawAndErase } from '@/functions/src/company/withdrawAndErase';
 import { noticesIn } from '@/functions/src/notices/inboxPush';
@@ -31,15 +32,6 @@ async function eraseOwnRecords(db: Firestore, userId: string) {
 async function forgetReporter(db: Firestore, userId: string) {
   const reports = await reportsIn(db).where('reporterId', '==', userId).get();
   await attemptEach(reports.docs, ({ ref }) => ref.update({ reporterId: null }));
-}
-
-async function deleteAuthUser({ auth }: Backend, userId: string) {
-  try {
-    await auth.deleteUser(userId);
-  } catch (error) {
-    const isGoneAlready = error instanceof FirebaseAuthError && error.hasCode('user-not-found');
-    if (!isGoneAlready) throw error;
-  }
 }
 
 /** Each step is safe to repeat, and the last one closes the deletion, so any run can finish it. */
@@ -75,6 +67,7 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
     });
     tx.delete(usersIn(db).doc(userId));
     tx.delete(directoryIn(db).doc(userId));
+    tx.delete(adminRequestsIn(db).doc(userId));
     tx.delete(deletionsIn(db).doc(userId));
   });
 }

@@ -1,10 +1,25 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
+import { readCompanySize } from './activeMembers';
+import { readAdminStatus, requestAdminRights } from './adminRequests';
+import { lapseOverdueMembers, remindToConfirmEmail, renewAfterLapse } from './leavers';
 import { countMembers, listMembers } from './listMembers';
 import { followMembership, removeMember, restoreMember } from './membership';
 import { deleteOffice, saveOffice } from './offices';
+import { upgradeMembers } from './upgradeMembers';
 
 export const company = {
-  calls: { listMembers, countMembers, removeMember, restoreMember, saveOffice, deleteOffice },
-  triggers: { followMembership },
+  calls: {
+    readCompanySize,
+    readAdminStatus,
+    requestAdminRights,
+    listMembers,
+    countMembers,
+    removeMember,
+    restoreMember,
+    saveOffice,
+    deleteOffice,
+  },
+  triggers: { followMembership, renewAfterLapse },
+  jobs: [upgradeMembers, lapseOverdueMembers, remindToConfirmEmail],
 } satisfies Feature;

@@ -1,9 +1,10 @@
 import { minBy, uniq } from 'es-toolkit';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
-import { searchWords, wordsOfMember } from '@/core/company/directory';
+import { searchWords, wordsOfMember, type ListedStatus } from '@/core/company/directory';
 import type { User } from '@/core/model/user';
 import { HOUR } from '@/core/time/durations';
+import { isVisible } from '@/core/text/tidy';
 import { relevance, termOfWord } from '@/core/text/wordSearch';
 import { dataOf } from '@/functions/src/platform/documents';
 import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
@@ -19,8 +20,11 @@ const LIMIT = {
   message: 'That was too many searches. Try again in an hour.',
 };
 
-function entriesOf(db: Firestore, { companyId }: User, status: User['status']) {
-  return directoryIn(db).where('companyId', '==', companyId).where('status', '==', status);
+function entriesOf(db: Firestore, admin: User, status: ListedStatus): Query<Entry> {
+  if (status === 'lapsed') {
+    return entriesOf(db, admin, 'active').where('member.hasLapsed', '==', true);
+  }
+  return directoryIn(db).where('companyId', '==', admin.companyId).where('status', '==', status);
 }
 
 async function countOf(entries: Query<Entry>): Promise<number> {
@@ -41,6 +45,7 @@ async function narrowDown(entries: Query<Entry>, words: string[]): Promise<Query
 export const listMembers = adminCall('listMembers', async (backend, admin, input) => {
   await enforceRateLimit(backend, admin.id, LIMIT);
   const words = searchWords(input.query);
+  if (words.length === 0 && isVisible(input.query)) return { members: [], next: null };
   const byName = entriesOf(backend.db, admin, input.status).orderBy('sortKey');
   const candidates = (await narrowDown(byName, words)).limit(PAGE_SIZE);
 

@@ -9,6 +9,7 @@ import { onWrite } from '@/functions/src/platform/feature';
 import { withdrawMember } from '@/functions/src/slots/withdrawMember';
 
 import { adminCall } from './adminCall';
+import { endSessions } from './authUser';
 import { keepDirectory, updateListed } from './directory';
 import { withdrawAndErase } from './withdrawAndErase';
 
@@ -26,6 +27,14 @@ async function readColleague(
     throw new Refusal('not-found', 'That member is no longer in your company.');
   }
   return user;
+}
+
+async function enforceStatus(backend: Backend, userId: string): Promise<void> {
+  const user = (await usersIn(backend.db).doc(userId).get()).data();
+  if (user?.status !== 'removed' && user?.status !== 'suspended') return;
+  await endSessions(backend, userId);
+  if (user.removedAt === null) await withdrawMember(backend, userId);
+  else await withdrawAndErase(backend, userId);
 }
 
 /** It locks the member out. `followMembership` then ends their matches and erases the rest. */
@@ -46,7 +55,7 @@ export const restoreMember = adminCall('restoreMember', async (backend, admin, {
   const { removedAt } = await readColleague(db, db, admin, userId);
   if (removedAt === null) return;
   // The removal's trigger may not have run yet, and does nothing once the member is restored.
-  await withdrawAndErase(backend, userId);
+  await enforceStatus(backend, userId);
 
   await db.runTransaction(async (tx) => {
     const user = await readColleague(tx, db, admin, userId);
@@ -54,13 +63,6 @@ export const restoreMember = adminCall('restoreMember', async (backend, admin, {
     updateListed(tx, db, user, { status, removedAt: null });
   });
 });
-
-async function enforceStatus(backend: Backend, userId: string): Promise<void> {
-  const user = (await usersIn(backend.db).doc(userId).get()).data();
-  if (user?.status !== 'removed' && user?.status !== 'suspended') return;
-  if (user.removedAt === null) await withdrawMember(backend, userId);
-  else await withdrawAndErase(backend, userId);
-}
 
 /** Keeps the admin's list, and carries out removals and the operator's suspensions. */
 export const followMembership = onWrite<User>('users/{userId}', async (backend, change) => {

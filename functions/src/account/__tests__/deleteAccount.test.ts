@@ -72,6 +72,8 @@ beforeEach(async () => {
   await auth.createUser({ uid: zelda.id });
   await db.doc(ZELDA.photoUrl).set({ ownerId: zelda.id, jpegBase64: JPEG });
 
+  await server.call(zelda, 'requestAdminRights', { companyName: 'Acme', role: ZELDA.title });
+
   lunch = await server.addMatch([zelda, lee]);
   await haveLunch();
   upcoming = await server.addMatch([zelda, lee], { date: '2027-01-14' });

@@ -7,6 +7,8 @@ const HQ = { id: 'hq', name: 'HQ', lat: 60.17, lng: 24.94 };
 const INPUTS = {
   listMembers: { status: 'active', query: '', after: '' },
   countMembers: {},
+  countTeams: {},
+  renameTeam: { from: 'Design', to: 'Brand' },
   removeMember: { userId: 'lee' },
   restoreMember: { userId: 'lee' },
   saveOffice: { ...HQ, name: 'Renamed' },
@@ -18,12 +20,13 @@ const officesOfAcme = async () => (await server.read('companies/acme')).offices;
 
 beforeEach(async () => {
   await server.addCompany({ verified: true, offices: [HQ] });
-  await addListed(server.backend.db, [{ id: 'lee' }]);
+  await addListed(server.backend.db, [{ id: 'lee', team: 'Design' }]);
 });
 
 describe.each(Object.keys(companyCalls))('%s', (name) => {
   test.each([
     ['a plain member', {}],
+    ['a lapsed admin', { isAdmin: true, emailState: 'lapsed' }],
     ['an admin of an unverified company', { isAdmin: true, companyId: 'other' }],
   ])('refuses %s', async (_, fields) => {
     const caller = await server.addMember(fields);
@@ -46,6 +49,18 @@ describe('the admin of another company', () => {
 
   test('counts none of its members', async () => {
     expect(await callAs(outsider, 'countMembers')).toEqual({ count: 0 });
+  });
+
+  test('counts none of its teams', async () => {
+    expect((await callAs(outsider, 'countTeams')).teams).toEqual([
+      { name: outsider.team, memberCount: 1 },
+    ]);
+  });
+
+  test('renames none of its teams', async () => {
+    await callAs(outsider, 'renameTeam');
+
+    expect((await server.read('users/lee')).team).toBe('Design');
   });
 
   test.each(['removeMember', 'restoreMember'])('finds nobody for %s', (name) =>

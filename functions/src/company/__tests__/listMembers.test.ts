@@ -33,6 +33,7 @@ test('shows nothing of a member but who they are', async () => {
       email: 'lee@acme.test',
       photoUrl: null,
       isAdmin: false,
+      hasLapsed: false,
     },
   ]);
 });
@@ -45,11 +46,14 @@ test.each([
   ['ZM+lunch@Acme.test', 'Zoë Mäkinen'],
   ['obrien', 'Seán O’Brien'],
   ['민준', '김민준'],
+  ['γιωργος', 'Γιώργος'],
+  ['ΓΙΩΡΓΟΣ', 'Γιώργος'],
 ])('"%s" finds %s', async (query, name) => {
   await add([
     { id: 'zm', displayName: 'Zoë Mäkinen', team: 'Finance' },
     { displayName: 'Seán O’Brien' },
     { displayName: '김민준' },
+    { displayName: 'Γιώργος' },
   ]);
 
   expect(await namesIn({ query })).toEqual([name]);
@@ -82,4 +86,16 @@ test('the count leaves out whoever is locked out', async () => {
   await add([{}, {}, { status: 'removed' }, { status: 'suspended' }]);
 
   expect(await server.call(admin, 'countMembers', {})).toEqual({ count: 2 });
+});
+
+test('a search without a letter or a digit finds nobody', async () => {
+  await add([{ displayName: 'Lee' }]);
+
+  expect(await namesIn({ query: '!!!' })).toEqual([]);
+});
+
+test('lapsed members can be listed alone', async () => {
+  await add([{ displayName: 'Lee' }, { displayName: 'Gone', emailState: 'lapsed' }]);
+
+  expect(await namesIn({ status: 'lapsed' })).toEqual(['Gone']);
 });

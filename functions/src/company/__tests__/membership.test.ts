@@ -132,3 +132,14 @@ test('an edit that is delivered after a deletion lists nobody', async () => {
 
   expect(await server.list('directory')).toEqual([]);
 });
+
+test.each(['suspended', 'removed'])('becoming %s ends the member’s sessions', async (status) => {
+  const { auth } = server.backend;
+  await auth.importUsers([{ uid: 'lee' }]);
+  const revoke = jest.spyOn(auth, 'revokeRefreshTokens');
+  const deliver = await write({ status });
+
+  await deliver();
+
+  expect(revoke).toHaveBeenCalledWith('lee');
+});

@@ -1,0 +1,36 @@
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { describeSmallCompany } from '@/core/company/invitation';
+import { useInvite } from '@/domains/company/useInvite';
+import { useCompanySize, useIsSmallCompany } from '@/domains/company/useIsSmallCompany';
+
+/** Tells a member of a small company why matches are rare, and what helps. */
+export function InviteCard() {
+  const size = useCompanySize();
+  const invite = useInvite();
+  if (!useIsSmallCompany() || size === undefined) return null;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge icon="people" />
+        <Column fill>
+          <Text variant="label">{describeSmallCompany(size)}</Text>
+          <Text variant="small" tone="muted">
+            With more people, more slots find a match.
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        label="Invite colleagues"
+        icon="share-outline"
+        variant="tinted"
+        compact
+        onPress={invite}
+      />
+    </Card>
+  );
+}
