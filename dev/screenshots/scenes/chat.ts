@@ -63,8 +63,12 @@ export const chatting: Scene = async ({ page, stage, signIn, tap, type, see, sna
   await signIn(maya);
   await tap(/^Matches/);
   await tap('Arjun Mehta');
-  await see('Places between you');
+  await see(/^Staff engineer/);
   await snap('chat-new');
+  await tap(/^Staff engineer/);
+  await see('Block or report');
+  await snap('chat-partner');
+  await tap('Close');
 
   await addTexts(stage.backend.db, match, [
     [arjun, 'Hi Maya! I hear you climb too.'],

@@ -36,7 +36,7 @@ export const runningLadder: Scene = async (tools) => {
   await tap('Back to chat');
   await snap('ladder-in-chat');
 
-  const roles = ['Pays', 'Off the hook', 'Off the hook'];
+  const roles = ['Pays', 'Doesn’t pay', 'Doesn’t pay'];
   await stage.call(jonas, 'startLadder', { matchId, resultId: 'again', roles });
   await see('Watch the run');
   await snap('ladder-in-chat-covered');

@@ -1,5 +1,7 @@
 import type { Match } from '@/core/model/match';
+import { MINUTE } from '@/core/time/durations';
 import type { Scene, SceneTools } from '@/dev/screenshots/scene';
+import { matchesIn } from '@/functions/src/platform/collections';
 import { seedVenues } from '@/scripts/map/seedVenues';
 
 async function openChat({ stage, signIn, tap }: SceneTools, partnerNames: string[]) {
@@ -28,15 +30,15 @@ async function openChat({ stage, signIn, tap }: SceneTools, partnerNames: string
 export const agreeingOnAPlan: Scene = async (tools) => {
   const { stage, tap, see, snap } = tools;
   const { matchId, jonas, partnersAccept } = await openChat(tools, ['Jonas Berg']);
-  await see('Tap to suggest');
-  await snap('plan-new');
   await tap(/^Accept 11:30/);
+  await see('Tap to suggest');
+  await snap('plan-places');
   await partnersAccept('timeProposal');
   await tap(/\sm · /);
   await see('You suggested a place');
   await snap('plan-waiting');
   await partnersAccept('placeProposal');
-  await see('Add to calendar');
+  await see(/calendar invitation/);
   await snap('plan-confirmed');
   await stage.call(jonas, 'proposeTime', { matchId, proposalId: 'later', time: '12:15' });
   await see('Jonas Berg proposed a time');
@@ -44,11 +46,28 @@ export const agreeingOnAPlan: Scene = async (tools) => {
   await tap('Propose a time');
   await tap(/^12:30/);
   await snap('plan-time-sheet');
+  await tap('Close');
+  await tap('Back');
+  await tap('Home');
+  await snap('plan-change-on-home');
+  await tap(/^Decline 12:15/);
+
+  await matchesIn(stage.backend.db)
+    .doc(matchId)
+    .update({ meetsAt: Date.now() + 20 * MINUTE });
+  await stage.call(jonas, 'reportArrival', { matchId, arrival: 'here' });
+  await see('Jonas has arrived');
+  await snap('plan-arriving-on-home');
+  await tap(/^Open chat/);
+  await see('The plan stays as it was');
+  await snap('plan-arriving');
 };
 
 export const searchingForAPlace: Scene = async (tools) => {
   const { page, tap, type, see, snap } = tools;
   await openChat(tools, ['Jonas Berg', 'Alexandria Wolfeschlegelsteinhausen-Berg', '김민준']);
+  await see(/^Meet at/);
+  await snap('plan-new-group');
   await tap('Suggest a place');
   await see(/Distances are/);
   await snap('venues');

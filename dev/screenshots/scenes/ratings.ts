@@ -7,6 +7,8 @@ export const ratingMeal: Scene = async ({ stage, signIn, tap, type, see, snap })
   const priya = await stage.addMember({ displayName: 'Priya Nair', team: 'Platform' });
   await stage.addMatch([maya, jonas, priya], { date: inDays(-1) }, { venueName: 'Kappeli' });
   await signIn(maya);
+  await see('How was lunch?');
+  await snap('rating-on-home');
   await tap('Matches');
   await tap(/Jonas/);
   await see('Ladder game');
@@ -19,4 +21,7 @@ export const ratingMeal: Scene = async ({ stage, signIn, tap, type, see, snap })
   await tap('2 stars');
   await type('Note (optional)', 'We waited for twenty minutes, and then had to rush.');
   await snap('rating-low');
+  await tap('We didn’t meet');
+  await tap('Jonas didn’t come');
+  await snap('rating-missed');
 };
