@@ -1,6 +1,7 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { isLow } from '@/core/ratings/rules';
+import { LOW_RATINGS_TO_FLAG } from '@/core/ratings/rules';
 import { Refusal } from '@/core/refusal';
 import type { Instant } from '@/core/time/types';
 import { missedMealsIn } from '@/functions/src/matches/missedMeals';
@@ -36,6 +37,14 @@ export async function listMissedMeals(db: Firestore, since: Instant) {
   return dataOf(await missedMealsIn(db).where('createdAt', '>=', since).get());
 }
 
+/** A flag goes once too few ratings are left to raise it. */
+async function stopCounting(tx: Transaction, db: Firestore, key: string, ratingId: string) {
+  const tally = await tx.get(talliesIn(db).doc(key));
+  const ratingIds = (tally.data()?.ratingIds ?? []).filter((id) => id !== ratingId);
+  tx.update(tally.ref, { ratingIds });
+  if (ratingIds.length < LOW_RATINGS_TO_FLAG) tx.delete(flagsIn(db).doc(key));
+}
+
 /** An upheld rating goes on counting towards a flag, and a dismissed one stops. */
 export function resolveHeldRating(db: Firestore, id: string, verdict: 'upheld' | 'dismissed') {
   return db.runTransaction(async (tx) => {
@@ -43,10 +52,8 @@ export function resolveHeldRating(db: Firestore, id: string, verdict: 'upheld' |
     const held = (await tx.get(ref)).data();
     if (held?.state !== 'held') throw new Refusal('not-found', 'No held rating has that id.');
 
+    if (verdict === 'dismissed' && held.subject) await stopCounting(tx, db, held.subject.key, id);
     tx.update(ref, { state: verdict });
-    if (verdict === 'dismissed' && held.subject) {
-      tx.update(talliesIn(db).doc(held.subject.key), { ratingIds: FieldValue.arrayRemove(id) });
-    }
   });
 }
 

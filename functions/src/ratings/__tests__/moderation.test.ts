@@ -103,6 +103,18 @@ describe('after two low ratings', () => {
     expect(await listFlags(db)).toEqual([]);
   });
 
+  test.each([
+    [1, 0],
+    [2, 1],
+  ])('with %i more, dismissing one leaves %i flags', async (more, flags) => {
+    await rateLow(kim, lee, more);
+    const [{ id }] = await listHeldRatings(db);
+
+    await resolveHeldRating(db, id, 'dismissed');
+
+    expect(await listFlags(db)).toHaveLength(flags);
+  });
+
   test('the count starts again once a flag is resolved', async () => {
     await rateLow(kim, lee, 1);
     const [{ id }] = await listFlags(db);
