@@ -14,9 +14,9 @@ export function ConfirmDeletion({ isPending, onConfirm, onClose }: Props) {
 
   return (
     <Dialog
-      title="Delete for good?"
+      title="Delete your account?"
       message="Nobody can bring your account back."
-      confirm={{ label: 'Delete for good', onPress: confirm, pending: isPending }}
+      confirm={{ label: 'Delete forever', onPress: confirm, pending: isPending }}
       destructive
       closeLabel="Keep my account"
       onClose={onClose}

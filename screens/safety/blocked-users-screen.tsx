@@ -25,7 +25,7 @@ function BlockList({ blocks }: { blocks: Block[] }) {
     <>
       <Heading
         eyebrow="Safety"
-        title="Not at your table"
+        title="People you blocked"
         message="You are never matched with them, and they aren’t told."
       />
       <RowGroup>

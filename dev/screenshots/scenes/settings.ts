@@ -36,11 +36,11 @@ export const deletingAccount: Scene = async ({ stage, signIn, type, tap, see, sn
   await tap('Delete account');
   await snap('delete-account');
   await tap('Delete my account');
-  await tap('Delete for good');
+  await tap('Delete forever');
   await see('Type the word DELETE first.');
   await snap('delete-account-confirm');
   await type('Type delete to confirm', 'DELETE');
-  await tap('Delete for good');
+  await tap('Delete forever');
   await see('Your account is deleted.');
   await snap('delete-account-done');
 };

@@ -25,7 +25,7 @@ async function openChatWithLee() {
 async function deleteAccount() {
   await tapEach(/Delete account/, 'Delete my account');
   await type('Type delete to confirm', 'Delete ');
-  await tap('Delete for good');
+  await tap('Delete forever');
 }
 
 const expectStored = (path, fields) =>
@@ -135,7 +135,7 @@ test('an admin finds a member and removes them', async () => {
     { companyId, displayName: 'Lee' },
   ]);
   await openSettings({ isAdmin: true });
-  await tap(/Company admin/);
+  await tapEach(/Company admin/, /Find, remove or restore/);
   await expectToSee('Lee');
 
   await type('Search members', 'zoe');
