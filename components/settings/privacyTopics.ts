@@ -11,6 +11,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'Your work email',
     paragraphs: [
       'It signs you in, tells us your company, and brings news of your matches. Your matches never see it. Noonish never reads your contacts.',
+      'You confirm it with a code every 90 days. To stop misuse, requests for codes are counted for a day under a scrambled form of your network address.',
     ],
   },
   {
@@ -36,8 +37,8 @@ export const PRIVACY_TOPICS: Topic[] = [
     tone: 'lunch',
     title: 'Chats, ratings and reports',
     paragraphs: [
-      'Only the people in a match can open its chat. Chats are stored on our server, and are not end-to-end encrypted.',
-      'No member sees your ratings, notes, reports or blocks. Our moderators read reports, a reported message, and ratings of two stars or fewer with their notes.',
+      'Only the people in a match can open its chat. Chats are stored on our server, and are not end-to-end encrypted. The others see whether you have answered or arrived, never what you have read.',
+      'No member sees your ratings, notes, reports or blocks. Our moderators read reports, a reported message, rating notes, ratings of two stars or fewer, who did not come to a meal, and requests to become an admin.',
     ],
   },
   {
@@ -45,8 +46,9 @@ export const PRIVACY_TOPICS: Topic[] = [
     tone: 'sky',
     title: 'What your company sees',
     paragraphs: [
-      'Its admin sees your name, team, photo and email, and can remove you. They never see your slots, matches, chats, location or ratings.',
-      'Emails about a match name who is in it, and go to your work inbox. You can switch them off.',
+      'Its admin sees your name, team, photo and email, and whether that email is confirmed. They can remove you and rename your team.',
+      'They never see your slots, matches, chats, location or ratings. They see only totals by week and month, each about five people or more.',
+      'Emails about a match name its people, time and place, but quote no message. They go to your work inbox. You can switch them off.',
     ],
   },
   {
