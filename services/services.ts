@@ -12,6 +12,7 @@ import { locator, type Locator } from './locator';
 import { openDirections } from './mapsApp';
 import type { Notifier } from './notifier';
 import { pickPhoto } from './photoPicker';
+import { shareCsv } from './shareCsv';
 import { shareText } from './shareText';
 
 /** All that the app touches outside itself. The entry point builds it and hands it in. */
@@ -27,6 +28,7 @@ export type Services = {
   pickPhoto: typeof pickPhoto;
   copyText: (text: string) => Promise<unknown>;
   shareText: typeof shareText;
+  shareCsv: typeof shareCsv;
   openDirections: typeof openDirections;
   addToCalendar: typeof addToCalendar;
   isScreenReaderOn: () => Promise<boolean>;
@@ -46,6 +48,7 @@ export function createPhoneServices(chosen: Chosen): Services {
     pickPhoto,
     copyText: setStringAsync,
     shareText,
+    shareCsv,
     openDirections,
     addToCalendar,
     isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),

@@ -26,6 +26,7 @@ export function createPreviewServices(): Services {
     locator: createPreviewLocator(),
     ...otherApps,
     shareText,
+    shareCsv: (_, csv) => shareText(csv),
     isScreenReaderOn: () => Promise.resolve(false),
     setSystemScheme: noop,
   };

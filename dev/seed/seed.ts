@@ -5,9 +5,11 @@ import type { User } from '@/core/model/user';
 import { metresNorth } from '@/dev/testing/fixtures';
 import { createStage, inDays } from '@/dev/testing/stage';
 import { seedQuestions } from '@/functions/src/games/seedQuestions';
+import { rollUpsIn } from '@/functions/src/overview/collections';
 import type { Backend } from '@/functions/src/platform/backend';
 import { seedVenues } from '@/scripts/map/seedVenues';
 
+import { addStaff } from './staff';
 import { TEST_COMPANIES, TEST_LOGINS } from './testLogins';
 
 const METRES_BETWEEN_DESKS = 15;
@@ -20,6 +22,10 @@ export async function seed(backend: Backend): Promise<User[]> {
     seedQuestions(backend.db),
     ...TEST_COMPANIES.map(stage.addCompany),
   ]);
+  await addStaff(backend, 'acme');
+  // The real roll-up starts today, so that it leaves the made-up past as it is.
+  const today = inDays(0);
+  await rollUpsIn(backend.db).doc('slots').set({ since: today, date: today, afterId: null });
 
   const members: User[] = [];
   for (const { everyWeekday, ...fields } of TEST_LOGINS) {

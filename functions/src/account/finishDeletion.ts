@@ -8,6 +8,7 @@ import { directoryIn } from '@/functions/src/company/directory';
 import { withdrawAndErase } from '@/functions/src/company/withdrawAndErase';
 import { noticesIn } from '@/functions/src/notices/inboxPush';
 import { clearCalendar } from '@/functions/src/notices/messageEmails';
+import { forgetInTallies } from '@/functions/src/overview/forgetInTallies';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
@@ -46,6 +47,7 @@ export async function finishDeletion(backend: Backend, userId: string): Promise<
     clearCalendar(backend, userId),
     forgetRater(db, userId),
     forgetReporter(db, userId),
+    forgetInTallies(db, userId),
     eraseOwnRecords(db, userId),
   ]);
   await deleteAuthUser(backend, userId);
