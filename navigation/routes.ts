@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Position } from '@/core/geo/position';
 import type { LocationProblem } from '@/core/location/fix';
+import type { CalendarDate } from '@/core/time/types';
 import type { CodeStep } from '@/domains/signIn/useCodeRequest';
 
 export type TabRoutes = { Home: undefined; Matches: undefined; Settings: undefined };
@@ -17,9 +18,14 @@ export type Routes = {
   LocationSetup: undefined;
   LocationPicker: { start?: Position; problem?: LocationProblem } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SlotEditor: { editId?: string; copyId?: string } | undefined;
+  SlotEditor: { editId?: string; copyId?: string; date?: CalendarDate } | undefined;
   Slot: { slotId: string };
+  Routine: { repeatId: string };
   Away: undefined;
+  SavedPlaces: undefined;
+  SavedPlaceEditor: { placeId?: string } | undefined;
+  AvoidedAddresses: undefined;
+  ClosedDays: undefined;
   Spot: undefined;
   Chat: { matchId: string };
   VenueSearch: { matchId: string };

@@ -9,6 +9,7 @@ import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { ChatScreen } from '@/screens/chat/chat-screen';
 import { AdminOnly } from '@/screens/company/admin-only';
 import { AdminRequestScreen } from '@/screens/company/admin-request-screen';
+import { ClosedDaysScreen } from '@/screens/company/closed-days-screen';
 import { CompanyAdminScreen } from '@/screens/company/company-admin-screen';
 import { MembersScreen } from '@/screens/company/members-screen';
 import { OfficeEditorScreen } from '@/screens/company/office-editor-screen';
@@ -19,10 +20,13 @@ import { LadderScreen } from '@/screens/games/ladder-screen';
 import { LocationSetupScreen } from '@/screens/location/location-setup-screen';
 import { LocationPickerScreen } from '@/screens/location/location-picker-screen';
 import { LocationScreen } from '@/screens/location/location-screen';
+import { SavedPlaceEditorScreen } from '@/screens/location/saved-place-editor-screen';
+import { SavedPlacesScreen } from '@/screens/location/saved-places-screen';
 import { VenueSearchScreen } from '@/screens/plans/venue-search-screen';
 import { EditProfileScreen } from '@/screens/profile/edit-profile-screen';
 import { ProfileSetupScreen } from '@/screens/profile/profile-setup-screen';
 import { RatingScreen } from '@/screens/ratings/rating-screen';
+import { AvoidedAddressesScreen } from '@/screens/safety/avoided-addresses-screen';
 import { BlockedUsersScreen } from '@/screens/safety/blocked-users-screen';
 import { ReportScreen } from '@/screens/safety/report-screen';
 import { LoadingScreen } from '@/screens/session/loading-screen';
@@ -34,6 +38,7 @@ import { CodeScreen } from '@/screens/signIn/code-screen';
 import { ConfirmEmailScreen } from '@/screens/signIn/confirm-email-screen';
 import { SignInScreen } from '@/screens/signIn/sign-in-screen';
 import { AwayScreen } from '@/screens/slots/away-screen';
+import { RoutineScreen } from '@/screens/slots/routine-screen';
 import { SlotEditorScreen } from '@/screens/slots/slot-editor-screen';
 import { SlotScreen } from '@/screens/slots/slot-screen';
 
@@ -72,6 +77,11 @@ const adminOnly = (
     />
     <Stack.Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
     <Stack.Screen name="Teams" component={TeamsScreen} options={{ title: 'Teams' }} />
+    <Stack.Screen
+      name="ClosedDays"
+      component={ClosedDaysScreen}
+      options={{ title: 'Closed days' }}
+    />
     <Stack.Screen name="Offices" component={OfficesScreen} options={{ title: 'Offices' }} />
     <Stack.Screen
       name="OfficeEditor"
@@ -121,6 +131,22 @@ const SCREENS: Record<Flow, ReactNode> = {
         options={{ title: 'New slot' }}
       />
       <Stack.Screen name="Slot" component={SlotScreen} options={{ title: 'Your slot' }} />
+      <Stack.Screen name="Routine" component={RoutineScreen} options={{ title: 'Your routine' }} />
+      <Stack.Screen
+        name="SavedPlaces"
+        component={SavedPlacesScreen}
+        options={{ title: 'Saved locations' }}
+      />
+      <Stack.Screen
+        name="SavedPlaceEditor"
+        component={SavedPlaceEditorScreen}
+        options={{ title: 'Saved location' }}
+      />
+      <Stack.Screen
+        name="AvoidedAddresses"
+        component={AvoidedAddressesScreen}
+        options={{ title: 'Don’t match me with' }}
+      />
       <Stack.Screen name="Away" component={AwayScreen} options={{ title: 'I’m away' }} />
       <Stack.Screen name="Spot" component={LocationScreen} options={{ title: 'Your location' }} />
       <Stack.Screen name="Chat" component={ChatScreen} options={{ title: 'Chat' }} />

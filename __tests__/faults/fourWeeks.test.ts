@@ -45,6 +45,12 @@ test.each([
   ['for three', ({ slots }) => slots.length === 3],
   ['for four', ({ slots }) => slots.length === 4],
   ['for somebody who waits for someone new', ({ slots }) => slots.some((slot) => slot.waitsForNew)],
+  [
+    'smaller than somebody asked for',
+    ({ slots }) => slots.some((slot) => slot.groupSize > slots.length),
+  ],
+  ['under a weekly limit', ({ slots }) => slots.some((slot) => slot.perWeek)],
+  ['at an office', ({ slots }) => slots.some((slot) => slot.place)],
   ['on a post', ({ step }) => step === 'post'],
   ['on an edit', ({ step }) => step === 'edit'],
   ['by the sweep', ({ step }) => step === 'sweep'],

@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 
+import { MINUTE } from '@/core/time/durations';
 import { createTestServer } from '@/dev/testing/testServer';
 import { jobs, triggers } from '@/functions/src/features';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
@@ -45,7 +46,10 @@ async function outcomeOf(deliver: (deliveries: Delivery[], mirror: Mirror) => Pr
     await deliver([...mirror.takeEvents(), ...others], mirror);
     await mirror.catchUp();
   }
-  const sweep = jobs.map((job) => ({ name: job.name, run: () => job(backend) }));
+  const sweep = jobs.map((job) => ({
+    name: job.name,
+    run: () => job(backend, backend.now() + MINUTE),
+  }));
   await deliverWithEvents(sweep);
   await deliverWithEvents(sweep);
   while (mirror.hasEvents) await deliverWithEvents([]);

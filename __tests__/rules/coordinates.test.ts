@@ -24,7 +24,13 @@ const LUNCH = {
 
 const pin = (member, position) => server.call(member, 'setSpot', { ...position, source: 'manual' });
 
-describe('Kim’s coordinates', () => {
+const save = (member, position) =>
+  server.call(member, 'saveOwnPlace', { ...position, id: 'studio', name: 'Studio' });
+
+describe.each([
+  { which: 'location', setUp: pin, placeId: null, storedAt: 'users/kim' },
+  { which: 'saved location', setUp: save, placeId: 'studio', storedAt: 'users/kim.savedPlaces.0' },
+])('the coordinates of Kim’s $which', ({ setUp, placeId, storedAt }) => {
   /** The fields that tell her location to within a few metres: as a number, in a text or as a geohash. */
   function fieldsThatTell(data) {
     const { lat, lng } = KIMS_LOCATION;
@@ -60,13 +66,14 @@ describe('Kim’s coordinates', () => {
     const ask = async (member, name, input) =>
       replies[member.id].push(await server.call(member, name, input));
     const [venue] = await addVenues(server.backend.db, [{ name: 'Nokka' }]);
-    await pin(kim, KIMS_LOCATION);
+    await setUp(kim, KIMS_LOCATION);
 
     for (const member of [kim, lee, oli]) {
-      await ask(member, 'countFits', { settings: LUNCH, dates: [MONDAY] });
+      const settings = member === kim ? { ...LUNCH, placeId } : LUNCH;
+      await ask(member, 'countFits', { settings, dates: [MONDAY] });
       await ask(member, 'postSlots', {
         seriesId: member.id,
-        settings: LUNCH,
+        settings,
         weekdays: [1],
         repeats: true,
       });
@@ -105,8 +112,8 @@ describe('Kim’s coordinates', () => {
   test('reach Kim herself', async () => {
     expect(fieldsThatTell(await allThatReaches(kim))).toEqual(
       expect.arrayContaining([
-        'users/kim.lat',
-        'users/kim.lng',
+        `${storedAt}.lat`,
+        `${storedAt}.lng`,
         expect.stringMatching(/^slots.*geohash/),
       ]),
     );
@@ -125,7 +132,7 @@ describe('Kim’s coordinates', () => {
   test('are not in the admin’s list of members', async () => {
     await server.addCompany({ verified: true });
     const admin = await server.addMember({ isAdmin: true });
-    await pin(kim, KIMS_LOCATION);
+    await setUp(kim, KIMS_LOCATION);
     await keepDirectory(server.backend.db, { after: kim });
 
     const reply = await server.call(admin, 'listMembers', {
@@ -164,7 +171,7 @@ describe('wherever in her grid cell Kim is, Lee gets the same', () => {
 
     const [south, north] = await answersAtBothEnds(countAtEachRadius);
 
-    expect(south).toEqual(expect.arrayContaining(['none', 'few']));
+    expect(south).toEqual(expect.arrayContaining(['none', 'maybe']));
     expect(north).toEqual(south);
   });
 

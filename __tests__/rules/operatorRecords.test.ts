@@ -21,6 +21,7 @@ describe.each([
   'adminRequests',
   'teamMerges',
   'upgrades',
+  'status',
   'rateLimits',
 ])('in %s, even an admin whom a document names', (name) => {
   let ref;

@@ -11,12 +11,8 @@ import { tint } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
 import { TOUCH_TARGET } from '@/constants/tokens';
 import type { Position } from '@/core/geo/position';
-import {
-  describePlacesToEat,
-  describeRadius,
-  nearestStep,
-  RADIUS_STEPS_M,
-} from '@/core/map/radius';
+import { describePlacesToEat, describeRadius, nearestStep } from '@/core/map/radius';
+import { RADIUS_STEPS_M } from '@/core/model/slot';
 
 import { RadiusMap } from './radius-map';
 

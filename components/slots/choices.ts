@@ -1,12 +1,13 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/palette';
 import type { Slot, Target } from '@/core/model/slot';
+import type { PeopleMet } from '@/core/slots/draft';
 
 export const TARGETS: Record<Target, { label: string; detail: string; icon: IconName }> = {
   company: { label: 'My company', detail: 'Only colleagues from other teams.', icon: 'business' },
   open: {
-    label: 'Open to all',
-    detail: 'Also people from other companies whose slots are open to all.',
+    label: 'Any company',
+    detail: 'Also people from other companies who choose this too.',
     icon: 'earth',
   },
 };
@@ -18,8 +19,20 @@ export const SLOT_STATES: Record<Slot['state'], { label: string; tone: Tone }> =
   cancelled: { label: 'Cancelled', tone: 'muted' },
 };
 
-export const WAIT_FOR_NEW = {
-  label: 'Wait for someone new',
-  detail: 'Skips people you’ve met, until a day before.',
-  icon: 'sparkles',
-} as const;
+export const PEOPLE_MET_CHOICES: Record<
+  PeopleMet,
+  { label: string; detail: string; icon: IconName }
+> = {
+  newFirst: {
+    label: 'New people first',
+    detail:
+      'Your first date is matched at once. Later dates look for someone new until the afternoon before, then take anyone.',
+    icon: 'sparkles',
+  },
+  onlyNew: {
+    label: 'Only new people',
+    detail: 'Never someone you’ve met in the last 30 days.',
+    icon: 'person-add',
+  },
+  anyone: { label: 'Anyone', detail: 'Every date is matched at once.', icon: 'people' },
+};

@@ -6,7 +6,7 @@ import { useColors } from '@/constants/theme';
 import { radius } from '@/constants/tokens';
 import type { FitBand } from '@/core/matching/hints';
 
-const BARS_LIT: Record<FitBand, number> = { none: 0, few: 1, several: 2, many: 3 };
+const BARS_LIT: Record<FitBand, number> = { none: 0, maybe: 0, few: 1, several: 2, many: 3 };
 
 /** Signal bars for how many people fit, beside a sentence. */
 export function FitMeter({ band = 'none', text }: { band?: FitBand; text: string }) {
@@ -20,7 +20,7 @@ export function FitMeter({ band = 'none', text }: { band?: FitBand; text: string
           return <View key={bar} style={[styles.bar, { height: 4 + 4 * bar, backgroundColor }]} />;
         })}
       </View>
-      <Text variant="smallStrong" tone={band === 'none' ? 'muted' : 'success'}>
+      <Text variant="smallStrong" tone={BARS_LIT[band] === 0 ? 'muted' : 'success'}>
         {text}
       </Text>
     </Row>

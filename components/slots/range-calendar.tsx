@@ -11,13 +11,14 @@ import { tint } from '@/constants/palette';
 import { themedStyles } from '@/constants/theme';
 import { radius, TOUCH_TARGET } from '@/constants/tokens';
 import { WEEKDAYS } from '@/core/model/slot';
-import { isAwayOn, type Away } from '@/core/slots/away';
+import type { Absence } from '@/core/model/user';
+import { isAwayOn } from '@/core/slots/away';
 import { workWeeksOf } from '@/core/slots/dates';
 import { nameOfWeekday } from '@/core/slots/wording';
 import { formatDate } from '@/core/time/format';
 import type { CalendarDate } from '@/core/time/types';
 
-type Props = { today: CalendarDate; range: Away | null; onPick: (date: CalendarDate) => void };
+type Props = { today: CalendarDate; range: Absence | null; onPick: (date: CalendarDate) => void };
 
 /** A month of weekdays, as slots have no others, with a range marked on it. */
 export function RangeCalendar({ today, range, onPick }: Props) {
@@ -26,7 +27,7 @@ export function RangeCalendar({ today, range, onPick }: Props) {
 
   function renderDay(date: CalendarDate) {
     if (!isSameMonth(parseISO(date), month)) return <View key={date} style={styles.cell} />;
-    const isInRange = isAwayOn(date, range);
+    const isInRange = range !== null && isAwayOn(date, [range]);
     const isEnd = date === range?.from || date === range?.to;
     return (
       <Touchable

@@ -1,37 +1,45 @@
+import type { ReactNode } from 'react';
+
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { describeRadius } from '@/core/map/radius';
-import type { Repeat, Slot } from '@/core/model/slot';
-import { describeRepeat } from '@/core/slots/wording';
+import type { SlotSettings } from '@/core/model/slot';
+import { peopleMetOf } from '@/core/slots/draft';
+import { describeWeeklyLimit } from '@/core/slots/wording';
 import { countOf } from '@/core/text/countOf';
 
-import { TARGETS, WAIT_FOR_NEW } from './choices';
+import { PEOPLE_MET_CHOICES, TARGETS } from './choices';
 
-export function SlotDetails({ slot, repeat }: { slot: Slot; repeat: Repeat | undefined }) {
-  const tone = slot.kind;
+type Props = { settings: SlotSettings; placeName?: string; children?: ReactNode };
+
+export function SlotDetails({ settings, placeName = 'your location', children }: Props) {
+  const { kind: tone, groupSize, smallestGroup, perWeek } = settings;
+  const { icon, label } = PEOPLE_MET_CHOICES[peopleMetOf(settings)];
+  const takesSmaller = smallestGroup !== null && smallestGroup < groupSize;
+
   return (
     <RowGroup>
       <InfoRow
         icon="people"
         tone={tone}
-        label={`${slot.groupSize} people`}
-        detail={`You and ${countOf(slot.groupSize - 1, 'other')}.`}
+        label={`${groupSize} people`}
+        detail={
+          takesSmaller
+            ? `Or as few as ${smallestGroup}.`
+            : `You and ${countOf(groupSize - 1, 'other')}.`
+        }
       />
       <InfoRow
         icon="walk"
         tone={tone}
-        label={describeRadius(slot.radiusM)}
-        detail="From your location."
+        label={describeRadius(settings.radiusM)}
+        detail={`From ${placeName}.`}
       />
-      <InfoRow {...TARGETS[slot.target]} tone={tone} />
-      {slot.waitsForNew && <InfoRow {...WAIT_FOR_NEW} tone={tone} />}
-      {repeat && (
-        <InfoRow
-          icon="repeat"
-          tone={tone}
-          label={describeRepeat(repeat)}
-          detail="Part of a weekly repeat."
-        />
+      <InfoRow {...TARGETS[settings.target]} tone={tone} />
+      {settings.waitsForNew && <InfoRow icon={icon} tone={tone} label={label} />}
+      {perWeek !== null && (
+        <InfoRow icon="calendar-number" tone={tone} label={describeWeeklyLimit(perWeek)} />
       )}
+      {children}
     </RowGroup>
   );
 }

@@ -1,67 +1,49 @@
-import { format, parseISO } from 'date-fns';
-import { xor } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { WEEKDAYS, type SlotSettings } from '@/core/model/slot';
-import { isAwayOn, type Away } from '@/core/slots/away';
-import { datesAhead, type LocalClock } from '@/core/slots/dates';
+import { WEEKDAYS, type Kind } from '@/core/model/slot';
 import { nameOfWeekday } from '@/core/slots/wording';
 
 import { Tile } from './tile';
 
+/** Five columns have to fit the narrowest phone. */
+export const MAX_DAY_SCALE = 1.2;
+
 type Props = {
+  kind: Kind;
   weekdays: number[];
-  onChange: (weekdays: number[]) => void;
-  settings: SlotSettings;
-  clock: LocalClock;
-  away: Away | null;
+  onToggle: (weekday: number) => void;
+  renderDates?: (weekday: number) => ReactNode;
 };
 
-/** A chip for each weekday, with the two dates that it stands for. */
-export function WeekdayPicker({ weekdays, onChange, settings, clock, away }: Props) {
+export function WeekdayPicker({ kind, weekdays, onToggle, renderDates }: Props) {
   return (
-    <Row wrap gap="xs">
+    <Row gap="xs" style={{ alignItems: 'flex-start' }}>
       {WEEKDAYS.map((weekday) => {
         const isChosen = weekdays.includes(weekday);
-        const days = datesAhead([weekday], settings.startTime, clock).map((date) => ({
-          label: date === clock.date ? 'Today' : format(parseISO(date), 'd MMM'),
-          isAway: isAwayOn(date, away),
-        }));
-        const spoken = days.map(({ label, isAway }) => (isAway ? `away ${label}` : label));
-
+        const { long, short } = nameOfWeekday(weekday);
         return (
-          <Tile
-            key={weekday}
-            role="checkbox"
-            aria-label={nameOfWeekday(weekday).long}
-            accessibilityHint={spoken.join(', ')}
-            kind={settings.kind}
-            isChosen={isChosen}
-            onPress={() => onChange(xor(weekdays, [weekday]))}
-          >
-            <Text variant="label" tone={isChosen ? 'onFill' : 'text'}>
-              {nameOfWeekday(weekday).short}
-            </Text>
-            <Column>
-              {days.map(({ label, isAway }) => (
-                <Text
-                  key={label}
-                  variant="small"
-                  tone={isChosen ? 'onFill' : 'muted'}
-                  centered
-                  style={isAway && styles.away}
-                >
-                  {label}
-                </Text>
-              ))}
-            </Column>
-          </Tile>
+          <Column key={weekday} gap="xs" fill>
+            <Tile
+              role="checkbox"
+              aria-label={long}
+              kind={kind}
+              isChosen={isChosen}
+              onPress={() => onToggle(weekday)}
+            >
+              <Text
+                variant="label"
+                tone={isChosen ? 'onFill' : 'text'}
+                maxFontSizeMultiplier={MAX_DAY_SCALE}
+              >
+                {short}
+              </Text>
+            </Tile>
+            {renderDates?.(weekday)}
+          </Column>
         );
       })}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ away: { textDecorationLine: 'line-through' } });

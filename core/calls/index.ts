@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountCalls } from './account';
+import { closedDayCalls } from './closedDays';
 import { colleagueCalls, companyCalls } from './company';
 import { diagnosticCalls } from './diagnostics';
 import { gameCalls } from './games';
@@ -30,6 +31,7 @@ export const contracts = {
   ...safetyCalls,
   ...accountCalls,
   ...companyCalls,
+  ...closedDayCalls,
   ...colleagueCalls,
   ...diagnosticCalls,
 };

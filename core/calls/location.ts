@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { positionSchema } from '@/core/geo/position';
+import { savedPlaceNameSchema } from '@/core/location/savedPlaces';
+import { idSchema, pickedIdSchema } from '@/core/model/id';
 
 import { takes } from './contract';
 
@@ -15,4 +17,8 @@ export const locationCalls = {
       isRough: z.boolean().default(false),
     }),
   ).returns(),
+  saveOwnPlace: takes(
+    positionSchema.extend({ id: pickedIdSchema, name: savedPlaceNameSchema }),
+  ).returns(),
+  deleteOwnPlace: takes(z.object({ placeId: idSchema })).returns(),
 };

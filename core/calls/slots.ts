@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '@/core/model/id';
 import { slotSettingsSchema, WEEKDAYS } from '@/core/model/slot';
-import { awaySchema } from '@/core/slots/away';
+import { absenceSchema } from '@/core/slots/away';
 import { calendarDateSchema, type CalendarDate } from '@/core/time/types';
 
 import { takes } from './contract';
@@ -30,6 +30,8 @@ export const slotCalls = {
       weekdays: weekdaysSchema,
       skippedDates: skippedDatesSchema,
       repeats: z.boolean().default(false),
+      /** Without it, the first date waits for new people like the others. */
+      matchesFirstDateAtOnce: z.boolean().default(false),
     }),
   ).returns<SaveReply>(),
   editSlot: takes(
@@ -43,10 +45,29 @@ export const slotCalls = {
   /** A matched slot is refused: it goes through `cancelMatch`, once the member has been warned. */
   deleteSlot: takes(z.object({ slotId: idSchema, scope: scopeSchema })).returns(),
   cancelMatch: takes(z.object({ matchId: idSchema })).returns(),
+  /** A repeat has the id of its series, so `start` can make one for slots that are posted. */
   changeRepeat: takes(
-    z.object({ repeatId: idSchema, change: z.enum(['stop', 'resume']) }),
+    z.object({ repeatId: idSchema, change: z.enum(['start', 'stop', 'resume']) }),
   ).returns(),
-  setAway: takes(z.object({ away: awaySchema.nullable() })).returns(),
-  /** Lets the phone read the wall clock at the location without knowing any time zone's rules. */
-  readSpotClock: takes(z.object({})).returns<{ utcOffsetMinutes: number }>(),
+  editRepeat: takes(
+    z.object({
+      repeatId: idSchema,
+      settings: slotSettingsSchema,
+      weekdays: weekdaysSchema,
+      skippedDates: skippedDatesSchema,
+    }),
+  ).returns<SaveReply>(),
+  /** Adds an absence. Null ends all of them. */
+  setAway: takes(
+    z.object({
+      away: absenceSchema.nullable(),
+      /** The matches that the member was told it would cancel. With any other, it is refused. */
+      shownMatchIds: z.array(idSchema).max(100).optional(),
+    }),
+  ).returns(),
+  endAbsence: takes(z.object({ absence: absenceSchema })).returns(),
+  /** Lets the phone read the wall clock at a location without knowing any time zone's rules. */
+  readSpotClock: takes(z.object({ placeId: idSchema.nullable().default(null) })).returns<{
+    utcOffsetMinutes: number;
+  }>(),
 };

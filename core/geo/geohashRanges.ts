@@ -28,7 +28,10 @@ export function geohashRanges(box: Bounds): GeohashRange[] {
   return cutAtCoarsestLine(box.south, box.north).flatMap(({ start: south, end: north }) =>
     cutAtCoarsestLine(box.west, box.east).map(({ start: west, end: east }) => ({
       bounds: { west, south, east, north },
-      from: geohashForLocation([south + JUST_PAST, west + JUST_PAST]),
+      from: geohashForLocation([
+        Math.min(south + JUST_PAST, north),
+        Math.min(west + JUST_PAST, east),
+      ]),
       to: geohashForLocation([north, east]),
     })),
   );

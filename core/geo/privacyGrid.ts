@@ -1,8 +1,8 @@
 import { clamp, sumBy } from 'es-toolkit';
 
-import { EARTH_RADIUS_M, toDegrees, toRadians, type Position } from './position';
+import { distanceM, EARTH_RADIUS_M, toDegrees, toRadians, type Position } from './position';
 
-const CELL_M = 250;
+export const CELL_M = 250;
 const ROW_HEIGHT = toDegrees(CELL_M / EARTH_RADIUS_M);
 
 function middleOfCell(value: number, cellSize: number): number {
@@ -18,6 +18,17 @@ export function snapToGrid(position: Position): Position {
   const cellsInRow = Math.max(1, Math.round((360 * Math.cos(toRadians(lat))) / ROW_HEIGHT));
   const lng = middleOfCell((position.lng + 180) % 360, 360 / cellsInRow) - 180;
   return { lat, lng };
+}
+
+/** The least and the greatest distance that two positions can have, going by their cells alone. */
+export function distanceRangeM(a: Position, b: Position): { least: number; greatest: number } {
+  const [from, to] = [snapToGrid(a), snapToGrid(b)];
+  const north = distanceM(from, { ...from, lat: to.lat });
+  const east = distanceM(from, { ...from, lng: to.lng });
+  return {
+    least: Math.hypot(Math.max(0, north - CELL_M), Math.max(0, east - CELL_M)),
+    greatest: Math.hypot(north + CELL_M, east + CELL_M),
+  };
 }
 
 /** The middle of a group. It averages on the sphere, so it holds across the date line. */

@@ -1,23 +1,15 @@
-import { minBy, range, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { boundsAround, contains, intersects } from '@/core/geo/bounds';
 import { distanceM, type Position } from '@/core/geo/position';
 import { describeDistance, walkingMinutes } from '@/core/geo/wording';
-import { RADIUS_M } from '@/core/model/slot';
+import { RADIUS_M, RADIUS_STEPS_M, roundRadius } from '@/core/model/slot';
 import { countOf } from '@/core/text/countOf';
 
 import type { Region } from './region';
 
-/** The slider's stops: fine where a step changes the walk most, and coarser further out. */
-export const RADIUS_STEPS_M = [
-  ...range(RADIUS_M.min, 1000, 100),
-  ...range(1000, 2000, 250),
-  ...range(2000, RADIUS_M.max + 1, 500),
-];
-
 export function nearestStep(radiusM: number): number {
-  const nearest = minBy(RADIUS_STEPS_M, (step) => Math.abs(step - radiusM));
-  return RADIUS_STEPS_M.findIndex((step) => step === nearest);
+  return RADIUS_STEPS_M.indexOf(roundRadius(radiusM));
 }
 
 /** The ring's share of the map's height. It grows with the radius while the map zooms out. */

@@ -1,34 +1,55 @@
-import type { Slot } from '@/core/model/slot';
-import { clashingDates } from '@/core/slots/overlap';
+import { minBy } from 'es-toolkit';
+
+import { GROUP_SIZES, type Slot } from '@/core/model/slot';
+import { overlapsAny } from '@/core/slots/overlap';
 import type { Instant } from '@/core/time/types';
 
+import { chanceOfFit, snapped, snappedView } from './grid';
 import type { OpenReason, SlotExplanation } from './hints';
 import { findGroup } from './planner/exhaustiveSearch';
 import { buildGraph } from './planner/graph';
 import type { Candidate, Pool } from './pool';
-import { overlapEnough, pairFits } from './rules';
-import { snapped, snappedView } from './snappedView';
+import { acceptsSize, isResting, overlapEnough, pairFits } from './rules';
 import { variantsOf } from './variants';
 
 type Question = {
   slot: Slot;
-  /** The owner's slots of that date, which a longer window must not overlap. */
+  /** The owner's slots, which a longer window must not overlap. */
   ownSlots: Slot[];
-  pool: Pool;
+  pool: Pool & { isComplete: boolean };
   now: Instant;
 };
 
 const because = (reason: OpenReason): SlotExplanation => ({ reason, change: null });
 
+function canFill(slot: Slot, partners: Candidate[], now: Instant): boolean {
+  return GROUP_SIZES.filter((size) => acceptsSize(slot, size, now)).some((size) => {
+    const willing = partners.filter((partner) => acceptsSize(partner.slot, size, now));
+    return findGroup(buildGraph(willing, size, now), size - 1);
+  });
+}
+
+function seemsToFill(slot: Slot, pool: Pool, now: Instant): boolean {
+  const { own, others } = snappedView(slot, pool);
+  const partners = others.filter((other) => pairFits(own, other, now));
+  return canFill(slot, partners, now);
+}
+
+/** Of some drafts for other dates, the date of the nearest that is likely to be matched. */
+export function suggestDate({ slot, pool, now }: Question, drafts: Slot[]) {
+  const likely = drafts.filter((draft) => seemsToFill(draft, pool, now));
+  return minBy(likely, ({ startsAt }) => Math.abs(startsAt - slot.startsAt))?.date;
+}
+
 export function explain({ slot, ownSlots, pool, now }: Question): SlotExplanation {
+  if (isResting(slot)) return because('resting');
+
   const { own, others } = snappedView(slot, pool);
   const partnersOf = (tried: Slot) =>
     others.filter((other) => pairFits({ ...own, slot: snapped(tried) }, other, now));
-  const canFill = (tried: Slot, partners: Candidate[]) =>
-    findGroup(buildGraph(partners, now), tried.groupSize - 1) !== undefined;
 
   const present = partnersOf(slot);
-  const seemsToFit = canFill(slot, present);
+  const seemsToFit = canFill(slot, present, now);
   if (seemsToFit && slot.dueAt !== null && slot.dueAt <= now) return because('searching');
 
   // The matcher has found no group, so one that the grid shows is really just out of reach.
@@ -36,15 +57,21 @@ export function explain({ slot, ownSlots, pool, now }: Question): SlotExplanatio
   function wouldMatch(tried: Slot): boolean {
     const isReached = (other: Candidate) =>
       !outOfReach.has(other) || Math.min(tried.radiusM, other.slot.radiusM) > slot.radiusM;
-    return canFill(tried, partnersOf(tried).filter(isReached));
+    return (
+      !overlapsAny(tried, ownSlots) && canFill(tried, partnersOf(tried).filter(isReached), now)
+    );
   }
-  const canBeSaved = (tried: Slot) => clashingDates([tried], ownSlots).length === 0;
 
   const variants = variantsOf(slot);
-  const smallest = variants.find((variant) => canBeSaved(variant.slot) && wouldMatch(variant.slot));
+  const fitsAtCutOff = !seemsToFit && now < slot.cutOffAt && seemsToFill(slot, pool, slot.cutOffAt);
+  const offered = fitsAtCutOff ? variants.filter(({ reason }) => reason === 'waiting') : variants;
+  const smallest = offered.find((variant) => wouldMatch(variant.slot));
   if (smallest) return { reason: smallest.reason, change: smallest.change };
+  if (fitsAtCutOff) return because('cutOff');
+
   if (!overlapEnough(slot, slot, now)) return because('tooLate');
   if (present.length > 0) return because(seemsToFit ? 'noFit' : 'tooFew');
-  const isAnybodyClose = variants.some((variant) => partnersOf(variant.slot).length > 0);
-  return because(isAnybodyClose ? 'noFit' : 'nobody');
+  if (others.some((other) => chanceOfFit(own, other, now))) return because('noFit');
+  if (variants.some((variant) => partnersOf(variant.slot).length > 0)) return because('noFit');
+  return because(pool.isComplete ? 'nobody' : 'unknown');
 }

@@ -3,8 +3,8 @@ import KDBush from 'kdbush';
 import { boxesAround } from '@/core/geo/bounds';
 import type { Instant } from '@/core/time/types';
 
+import { slotsMayFit, widenToCells } from './grid';
 import type { PoolSlot } from './pool';
-import { slotsFit } from './rules';
 
 /** Indexes items by position. The result finds those within a slot's radius, and a few beyond. */
 export function nearbyFinder<Item extends { slot: PoolSlot }>(items: Item[]) {
@@ -23,8 +23,9 @@ export function nearbyFinder<Item extends { slot: PoolSlot }>(items: Item[]) {
   };
 }
 
-/** A test for slots that fit at least one of these, as far as slots alone can tell. */
-export function fittingAny(slots: PoolSlot[], now: Instant): (slot: PoolSlot) => boolean {
+/** A test for slots that may fit at least one of these, as far as slots and the grid can tell. */
+export function mayFitAny(slots: PoolSlot[], now: Instant): (slot: PoolSlot) => boolean {
   const findNearby = nearbyFinder(slots.map((slot) => ({ slot })));
-  return (slot) => findNearby(slot).some((other) => slotsFit(slot, other.slot, now));
+  return (slot) =>
+    findNearby(widenToCells(slot)).some((other) => slotsMayFit(slot, other.slot, now));
 }

@@ -25,8 +25,24 @@ export function sharedWindow(slots: PoolSlot[], now: Instant) {
   return { startsAt, endsAt };
 }
 
-function wantSameMeal(a: PoolSlot, b: PoolSlot): boolean {
-  return a.date === b.date && a.kind === b.kind && a.groupSize === b.groupSize;
+export function smallestSizeAt(
+  { groupSize, smallestGroup, cutOffAt }: PoolSlot,
+  now: Instant,
+): number {
+  return smallestGroup === null || now < cutOffAt ? groupSize : Math.min(smallestGroup, groupSize);
+}
+
+export function acceptsSize(slot: PoolSlot, size: number, now: Instant): boolean {
+  return smallestSizeAt(slot, now) <= size && size <= slot.groupSize;
+}
+
+function wantSameMeal(a: PoolSlot, b: PoolSlot, now: Instant): boolean {
+  const shareASize = smallestSizeAt(a, now) <= b.groupSize && smallestSizeAt(b, now) <= a.groupSize;
+  return a.date === b.date && a.kind === b.kind && shareASize;
+}
+
+export function isResting(slot: PoolSlot): boolean {
+  return slot.matchesLeft === 0;
 }
 
 export function overlapEnough(a: PoolSlot, b: PoolSlot, now: Instant): boolean {
@@ -48,46 +64,52 @@ function areTeammates(a: Member, b: Member): boolean {
   return a.companyId === b.companyId && a.teamKey === b.teamKey;
 }
 
-function eitherBlocked(a: Member, b: Member): boolean {
-  return a.blocked.includes(b) || b.blocked.includes(a);
-}
-
-function hasCancelledOn({ member, slot }: Candidate, other: Candidate): boolean {
-  return member.cancelledOn.some(
-    ({ date, memberIds }) => date === slot.date && memberIds.includes(other.member.id),
-  );
+function avoids(a: Member, b: Member): boolean {
+  return a.blocked.includes(b) || a.avoidedAddresses.includes(b.email);
 }
 
 export function haveMet(a: Member, b: Member): boolean {
   return a.met.includes(b);
 }
 
-export function waitEndsAt(slot: PoolSlot): Instant {
-  return slot.startsAt - DAY;
+function cancelledForThatDate(a: Candidate, b: Candidate): boolean {
+  return a.member.cancelledWith.some(
+    ({ member, date }) => member === b.member && date === a.slot.date,
+  );
 }
 
 export function isWaitingForNew(slot: PoolSlot, now: Instant): boolean {
-  return slot.waitsForNew && now < waitEndsAt(slot);
+  return (slot.waitsForNew || slot.onlyNew) && !slot.isFirstDate && now < slot.cutOffAt;
 }
 
 function eitherPassesOver(a: Candidate, b: Candidate, now: Instant): boolean {
-  const eitherWaits = isWaitingForNew(a.slot, now) || isWaitingForNew(b.slot, now);
-  return eitherWaits && haveMet(a.member, b.member);
+  if ((a.slot.onlyNew || b.slot.onlyNew) && haveMet(a.member, b.member)) return true;
+  if (a.slot.isFirstDate || b.slot.isFirstDate) return false;
+  if (!isWaitingForNew(a.slot, now) && !isWaitingForNew(b.slot, now)) return false;
+  // A cancellation counts too, or cancelling Monday would book the same two for Wednesday.
+  return (
+    haveMet(a.member, b.member) || a.member.cancelledWith.some(({ member }) => member === b.member)
+  );
 }
 
 /** The rules that can be checked before the slots' owners have been read. */
 export function slotsFit(a: PoolSlot, b: PoolSlot, now: Instant): boolean {
-  return wantSameMeal(a, b) && overlapEnough(a, b, now) && withinBothRadii(a, b);
+  if (isResting(a) || isResting(b)) return false;
+  return wantSameMeal(a, b, now) && overlapEnough(a, b, now) && withinBothRadii(a, b);
+}
+
+/** The rules that hold for any slots. The history of one of the two tells all about the pair. */
+export function membersFit(a: Member, b: Member): boolean {
+  if (!a.isHistoryKnown && !b.isHistoryKnown) return false;
+  return !areTeammates(a, b) && !avoids(a, b) && !avoids(b, a);
 }
 
 export function pairFits(a: Candidate, b: Candidate, now: Instant): boolean {
   return (
     targetsAllow(a, b) &&
-    !areTeammates(a.member, b.member) &&
     slotsFit(a.slot, b.slot, now) &&
-    !eitherBlocked(a.member, b.member) &&
-    !hasCancelledOn(a, b) &&
-    !hasCancelledOn(b, a) &&
+    membersFit(a.member, b.member) &&
+    !cancelledForThatDate(a, b) &&
     !eitherPassesOver(a, b, now)
   );
 }
@@ -101,6 +123,6 @@ export function pairsIn<Item>(items: Item[]): [Item, Item][] {
  * and the earliest end.
  */
 export function groupFits(group: Candidate[], now: Instant): boolean {
-  const isFull = group.length === group[0]?.slot.groupSize;
+  const isFull = group.every(({ slot }) => acceptsSize(slot, group.length, now));
   return isFull && pairsIn(group).every(([a, b]) => pairFits(a, b, now));
 }

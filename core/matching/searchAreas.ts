@@ -2,9 +2,12 @@ import { groupBy, omit, partition } from 'es-toolkit';
 
 import { boxesAround, enclosing, intersects, type Bounds } from '@/core/geo/bounds';
 import type { Position } from '@/core/geo/position';
-import type { CalendarDate } from '@/core/time/types';
+import { GROUP_SIZES } from '@/core/model/slot';
+import type { CalendarDate, Instant } from '@/core/time/types';
 
+import { widenToCells } from './grid';
 import type { PoolSlot } from './pool';
+import { smallestSizeAt } from './rules';
 
 /** Where to look for slots of one date, kind and size. */
 export type Search = Position &
@@ -17,6 +20,15 @@ export type Area = Pick<Search, 'kind' | 'groupSize'> & {
   box: Bounds;
   dates: CalendarDate[];
 };
+
+/** From the cut-off on, slots that were posted for a larger group can fit too. */
+export function searchesFor(slot: PoolSlot, now: Instant): Search[] {
+  const sizes =
+    now < slot.cutOffAt
+      ? [slot.groupSize]
+      : GROUP_SIZES.filter((size) => size >= smallestSizeAt(slot, now));
+  return sizes.map((groupSize) => ({ ...widenToCells(slot), groupSize }));
+}
 
 /** Another company's slots can fit only if both sides are open to all. */
 function areasOf(search: Search): Area[] {

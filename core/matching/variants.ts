@@ -11,13 +11,13 @@ import type { OpenReason } from './hints';
 type Suggestion = { reason: OpenReason; change: Partial<SlotSettings>; effort: number };
 
 // Fixed steps: a radius or a time that was fitted exactly would describe one colleague.
-const RADIUS_STEPS_M = [500, 800, 1200, 2000, 3000];
+const SUGGESTED_RADII_M = [500, 800, 1250, 2000, 3000];
 const TIME_STEPS_MINUTES = [15, 30, 60];
 
 const MINUTES_A_DAY = 24 * 60;
 
 function widerRadii({ radiusM }: Slot): Suggestion[] {
-  return RADIUS_STEPS_M.filter((step) => step > radiusM).map((step) => ({
+  return SUGGESTED_RADII_M.filter((step) => step > radiusM).map((step) => ({
     reason: 'distance',
     change: { radiusM: step },
     effort: walkingMinutes(step - radiusM),
@@ -52,6 +52,10 @@ function otherSizes({ groupSize }: Slot): Suggestion[] {
 
 const OPEN_UP: Suggestion = { reason: 'target', change: { target: 'open' }, effort: 40 };
 const STOP_WAITING: Suggestion = { reason: 'waiting', change: { waitsForNew: false }, effort: 50 };
+const ALLOW_PEOPLE_MET: Suggestion = {
+  ...STOP_WAITING,
+  change: { waitsForNew: false, onlyNew: false },
+};
 
 function changed(slot: Slot, change: Partial<SlotSettings>): Slot {
   const next = { ...slot, ...change };
@@ -67,6 +71,7 @@ export function variantsOf(slot: Slot): (Suggestion & { slot: Slot })[] {
     ...otherSizes(slot),
     ...(slot.target === 'company' ? [OPEN_UP] : []),
     ...(slot.waitsForNew ? [STOP_WAITING] : []),
+    ...(slot.onlyNew ? [ALLOW_PEOPLE_MET] : []),
   ];
   return sortBy(suggestions, ['effort']).map((suggestion) => ({
     ...suggestion,

@@ -7,23 +7,29 @@ import { minutesOfDay } from '@/core/time/wallClock';
 import type { FitBand, OpenReason } from './hints';
 
 const FIT_SENTENCES: Record<FitBand, string> = {
-  none: 'Nobody fits these settings yet',
-  few: '1 to 4 people fit these settings',
-  several: '5 to 14 people fit these settings',
-  many: '15 or more people fit these settings',
+  none: 'No fitting slots so far',
+  maybe: 'Someone nearby may fit',
+  few: 'About 1 to 4 people fit',
+  several: 'About 5 to 14 people fit',
+  many: 'About 15 or more people fit',
 };
 
 const OPEN_SENTENCES: Record<OpenReason, string> = {
   searching: 'Looking for a match. This takes a few minutes at most.',
   tooLate: 'Too little of this window is left to meet.',
-  nobody: 'Nobody from another team has a slot like this near you yet.',
-  tooFew: 'This slot fits someone, but the table isn’t full yet.',
+  nobody: 'No other team seems to have a slot like this near you yet.',
+  tooFew: 'Someone probably fits, but the group isn’t full yet.',
   noFit: 'There are slots near you that day, but none fits yours yet.',
-  distance: 'Someone who fits is a little farther away.',
-  time: 'Someone nearby is free at a slightly different time.',
-  groupSize: 'Someone nearby is looking for another group size.',
-  target: 'Someone from another company nearby would fit.',
-  waiting: 'You’re waiting for someone new. Someone you’ve met would fit.',
+  resting:
+    'This week has all the matches that you asked for. If someone else cancels, this slot can be matched again.',
+  cutOff: 'Someone probably fits, but is waiting for new people or a full group first.',
+  unknown:
+    'There are too many slots near you to check here. You’ll be matched as soon as one fits.',
+  distance: 'Someone a little farther away may fit.',
+  time: 'Someone nearby may fit at a slightly different time.',
+  groupSize: 'Someone nearby may fit with another group size.',
+  target: 'Someone from another company nearby may fit.',
+  waiting: 'You’re looking for someone new. Someone you know may fit.',
 };
 
 const GROUP_NAMES: Record<number, string> = {
@@ -50,7 +56,7 @@ export function describeChange(slot: SlotSettings, change: Partial<SlotSettings>
   if (endTime) return `End ${minutesOfDay(endTime) - minutesOfDay(slot.endTime)} minutes later`;
   if (groupSize) return `Try ${GROUP_NAMES[groupSize] ?? `a group of ${groupSize}`}`;
   if (target) return 'Open to other companies';
-  return 'Stop waiting';
+  return 'Match with anyone';
 }
 
 /** Why a match came about, as "First time meeting · you both like climbing". */

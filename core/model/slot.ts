@@ -1,9 +1,13 @@
+import { minBy, range } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Position } from '@/core/geo/position';
 import { DAY } from '@/core/time/durations';
 import { clockTimeSchema, type CalendarDate, type Instant } from '@/core/time/types';
 import { minutesOfDay } from '@/core/time/wallClock';
+
+import { idSchema } from './id';
+import type { NamedSite } from './user';
 
 export const kindSchema = z.enum(['lunch', 'coffee']);
 export type Kind = z.infer<typeof kindSchema>;
@@ -15,7 +19,20 @@ export const MIN_OVERLAP_MINUTES: Record<Kind, number> = { lunch: 30, coffee: 15
 
 export const RADIUS_M = { min: 200, max: 3000, initial: 500 } as const;
 
+/** Radii come in steps, as widening metre by metre would measure a colleague's distance. */
+export const RADIUS_STEPS_M = [
+  ...range(RADIUS_M.min, 1000, 100),
+  ...range(1000, 2000, 250),
+  ...range(2000, RADIUS_M.max + 1, 500),
+];
+
+export function roundRadius(radiusM: number): number {
+  return minBy(RADIUS_STEPS_M, (step) => Math.abs(step - radiusM)) ?? RADIUS_M.initial;
+}
+
 export const GROUP_SIZES = [2, 3, 4];
+
+export const WEEKLY_LIMITS = [1, 2, 3];
 
 /** Monday to Friday, numbered as in ISO 8601. */
 export const WEEKDAYS = [1, 2, 3, 4, 5];
@@ -27,10 +44,18 @@ export const slotSettingsSchema = z
     startTime: clockTimeSchema,
     endTime: clockTimeSchema,
     groupSize: z.literal(GROUP_SIZES),
-    radiusM: z.int().min(RADIUS_M.min).max(RADIUS_M.max),
+    /** From the cut-off on, the slot also joins smaller groups down to this size. */
+    smallestGroup: z.literal(GROUP_SIZES).nullable().default(null),
+    radiusM: z.int().min(RADIUS_M.min).max(RADIUS_M.max).overwrite(roundRadius),
     target: targetSchema,
-    /** Pass over people whom the member has met, until a day before the start. */
+    /** Pass over people whom the member has met, until the cut-off. */
     waitsForNew: z.boolean(),
+    /** Pass over them after the cut-off too, and on a first date. */
+    onlyNew: z.boolean().default(false),
+    /** The most matches that the series may have in a calendar week. */
+    perWeek: z.literal(WEEKLY_LIMITS).nullable().default(null),
+    /** A saved place or an office, or null for the member's own location. */
+    placeId: idSchema.nullable().default(null),
   })
   .superRefine(({ kind, startTime, endTime }, context) => {
     const minutes = minutesOfDay(endTime) - minutesOfDay(startTime);
@@ -44,12 +69,18 @@ export type SlotSettings = z.infer<typeof slotSettingsSchema>;
 export type SlotEndReason =
   /** Its window passed without a match. */
   | 'unmatched'
+  /** Its window passed after its week had enough matches. */
+  | 'rested'
   /** Its owner cancelled its match. */
   | 'cancelled'
   | 'deleted'
   | 'away'
   /** Its repeat was paused. */
   | 'paused'
+  /** Its weekday was taken out of its repeat. */
+  | 'dayRemoved'
+  /** An admin closed the company or the office for that day. */
+  | 'closed'
   /** A move to another time zone made it overlap another slot. */
   | 'overlap'
   /** Its owner was removed or suspended, or deleted their account. */
@@ -64,7 +95,12 @@ export type Slot = SlotSettings &
     /** Shared by the slots of one save and by their weekly renewals. */
     seriesId: string;
     date: CalendarDate;
+    /** The first date of a post does not wait for new people, and overrides others' waiting. */
+    isFirstDate: boolean;
+    /** A copy of what `placeId` names, so that deleting the place leaves the slot where it is. */
+    place: NamedSite | null;
     timeZone: string;
+    cutOffAt: Instant;
     startsAt: Instant;
     endsAt: Instant;
     geohash: string;
@@ -75,6 +111,12 @@ export type Slot = SlotSettings &
     pendingEndReason: SlotEndReason | null;
     /** A slot keeps the match that its owner cancelled. */
     matchId: string | null;
+    /** True from a booking on, unless the match ends through no choice of the owner's. */
+    usesWeeklyLimit: boolean;
+    /** What `perWeek` still allows in this slot's week. At 0 the slot rests. */
+    matchesLeft: number | null;
+    /** Somebody who may fit is passing over the owner until the cut-off. */
+    hasWaitingPartner: boolean;
     /** When the matcher next needs to check this open slot, if ever. */
     dueAt: Instant | null;
     /** Rises whenever the slot becomes due, so that a check that is under way sees the change. */
@@ -87,8 +129,9 @@ export type Repeat = {
   id: string;
   userId: string;
   settings: SlotSettings;
+  place: NamedSite | null;
   weekdays: number[];
-  /** Coming dates that were left out because another slot was in the way. */
+  /** Coming dates that were switched off, or on which another slot was in the way. */
   skippedDates: CalendarDate[];
   /** When the repeat is next renewed, or null while it is paused. */
   renewsAt: Instant | null;

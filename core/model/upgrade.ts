@@ -1,9 +1,11 @@
+import { estimateCutOff } from '@/core/slots/cutOff';
+
 // Documents of an earlier format are upgraded as they are read, on the server and on the phone.
 
 import type { Company } from './company';
 import type { Match } from './match';
 import { SYSTEM_SENDER, type Message } from './message';
-import type { Slot } from './slot';
+import type { Repeat, Slot } from './slot';
 import type { User } from './user';
 import type { Venue } from './venue';
 
@@ -38,16 +40,38 @@ export function upgradeCompany(company: Stored<Company, 'places' | 'closedDays'>
   return { places: [], closedDays: [], ...company };
 }
 
-export function upgradeSlot(
-  slot: Stored<Slot, 'endReason' | 'pendingEndReason' | 'revision'>,
-): Slot {
+const ADDED_SETTINGS = { smallestGroup: null, onlyNew: false, perWeek: null, placeId: null };
+
+const ADDED_SLOT_FIELDS = {
+  ...ADDED_SETTINGS,
+  isFirstDate: false,
+  place: null,
+  pendingEndReason: null,
+  matchesLeft: null,
+  hasWaitingPartner: false,
+  revision: 0,
+};
+
+type AddedToSlot = keyof typeof ADDED_SLOT_FIELDS | 'endReason' | 'cutOffAt' | 'usesWeeklyLimit';
+
+export function upgradeRepeat(repeat: Stored<Repeat, 'place'>): Repeat {
+  return { place: null, ...repeat, settings: { ...ADDED_SETTINGS, ...repeat.settings } };
+}
+
+export function upgradeSlot(slot: Stored<Slot, AddedToSlot>): Slot {
   const endReasons = {
     open: null,
     matched: null,
     expired: 'unmatched',
     cancelled: slot.matchId ? 'cancelled' : 'deleted',
   } as const;
-  return { endReason: endReasons[slot.state], pendingEndReason: null, revision: 0, ...slot };
+  return {
+    ...ADDED_SLOT_FIELDS,
+    endReason: endReasons[slot.state],
+    usesWeeklyLimit: slot.matchId !== null,
+    ...slot,
+    cutOffAt: slot.cutOffAt ?? estimateCutOff(slot),
+  };
 }
 
 export function upgradeMatch(

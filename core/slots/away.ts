@@ -1,11 +1,13 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { Absence } from '@/core/model/user';
 import { calendarDateSchema, type CalendarDate } from '@/core/time/types';
 
 const MAX_AWAY_DAYS = 365;
 
-export const awaySchema = z
+export const absenceSchema = z
   .object({ from: calendarDateSchema, to: calendarDateSchema })
   .refine(({ from, to }) => from <= to, 'The last day can’t be before the first.')
   .refine(
@@ -13,15 +15,18 @@ export const awaySchema = z
     'Choose at most a year.',
   );
 
-/** Days on which a member wants no slots, the first and the last included. */
-export type Away = z.infer<typeof awaySchema>;
+export function isAwayOn(date: CalendarDate, absences: Absence[]): boolean {
+  return absences.some(({ from, to }) => from <= date && date <= to);
+}
 
-export function isAwayOn(date: CalendarDate, away: Away | null): boolean {
-  return away !== null && away.from <= date && date <= away.to;
+/** Those that are not over, the earliest first. */
+export function comingAbsences(absences: Absence[], today: CalendarDate): Absence[] {
+  const coming = absences.filter(({ to }) => today <= to);
+  return sortBy(coming, ['from']);
 }
 
 /** After a tap on a calendar: a later day closes a range of one, and any other starts a new one. */
-export function withDayPicked(away: Away | null, date: CalendarDate): Away {
+export function withDayPicked(away: Absence | null, date: CalendarDate): Absence {
   const closesRange = away !== null && away.from === away.to && away.from < date;
   return { from: closesRange ? away.from : date, to: date };
 }

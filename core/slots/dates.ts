@@ -28,6 +28,11 @@ export function weekdayOf(date: CalendarDate): number {
   return getISODay(parseISO(date));
 }
 
+/** Monday to Friday of the calendar week that holds a date. */
+export function workWeekOf(date: CalendarDate): CalendarDate[] {
+  return WEEKDAYS.map((weekday) => daysAfter(date, weekday - weekdayOf(date)));
+}
+
 /**
  * The dates of these weekdays whose start lies after now and up to the same time 14 days on.
  * Counting on the wall clock gives each weekday exactly two, also across a clock change.

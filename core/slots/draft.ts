@@ -18,15 +18,53 @@ const USUAL_WINDOWS = {
   coffee: { startTime: '15:00', endTime: '15:30' },
 };
 
-export function defaultSettings(member: Preferences, waitsForNew: boolean): SlotSettings {
+export const PEOPLE_MET = {
+  newFirst: { waitsForNew: true, onlyNew: false },
+  onlyNew: { waitsForNew: true, onlyNew: true },
+  anyone: { waitsForNew: false, onlyNew: false },
+};
+
+export type PeopleMet = keyof typeof PEOPLE_MET;
+
+export function peopleMetOf({ waitsForNew, onlyNew }: SlotSettings): PeopleMet {
+  if (onlyNew) return 'onlyNew';
+  return waitsForNew ? 'newFirst' : 'anyone';
+}
+
+/** In a small company there is nobody new to wait for. */
+export function defaultSettings(
+  member: Preferences,
+  isSmallCompany: boolean,
+  kind: Kind = 'lunch',
+): SlotSettings {
   return {
-    kind: 'lunch',
-    ...USUAL_WINDOWS.lunch,
+    kind,
+    ...USUAL_WINDOWS[kind],
+    ...PEOPLE_MET[isSmallCompany ? 'anyone' : 'newFirst'],
     groupSize: 2,
+    smallestGroup: null,
     radiusM: member.defaultRadiusM,
     target: member.defaultTarget,
-    waitsForNew,
+    perWeek: null,
+    placeId: null,
   };
+}
+
+/** Without the settings that the editor hides for this group size and these weekdays. */
+export function dropHiddenSettings(settings: SlotSettings, weekdays: number[]): SlotSettings {
+  const { smallestGroup, groupSize, perWeek } = settings;
+  return {
+    ...settings,
+    smallestGroup: smallestGroup !== null && smallestGroup < groupSize ? smallestGroup : null,
+    perWeek: perWeek !== null && perWeek < weekdays.length ? perWeek : null,
+  };
+}
+
+type Window = Pick<SlotSettings, 'startTime' | 'endTime'>;
+
+/** The phone's estimate. The server compares instants, which also holds across time zones. */
+export function overlapOnTheClock(a: Window, b: Window): boolean {
+  return a.startTime < b.endTime && b.startTime < a.endTime;
 }
 
 /** Only the settings of a slot. */

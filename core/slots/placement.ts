@@ -3,67 +3,87 @@
 import { geohashForLocation } from 'geofire-common';
 
 import type { Repeat, Slot } from '@/core/model/slot';
-import type { MemberLocation, User } from '@/core/model/user';
+import type { MemberLocation, Site, User } from '@/core/model/user';
 import type { CalendarDate, Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
 import { dateAt, instantAt, instantsOfWindow, timeAt } from '@/core/time/zones';
 
 import { isAwayOn } from './away';
+import { cutOffOf } from './cutOff';
 import { datesAhead, type LocalClock } from './dates';
+import { siteOf } from './site';
 
 // One time for everybody, so that a day's renewals reach the matcher as one pool.
 const RENEWAL_TIME = '07:00';
 
-type Series = Pick<Repeat, 'id' | 'settings' | 'weekdays' | 'skippedDates'>;
+export type Owner = User & MemberLocation;
 
-function clockAt({ timeZone }: MemberLocation, now: Instant): LocalClock {
+type Series = Pick<Repeat, 'id' | 'settings' | 'place'>;
+
+export function clockAt({ timeZone }: Site, now: Instant): LocalClock {
   return { date: dateAt(now, timeZone), time: timeAt(now, timeZone) };
 }
 
-/** The fields of a slot that follow from its owner's location and company. */
+export function slotIdOf(seriesId: string, date: CalendarDate): string {
+  return `${seriesId}_${date}`;
+}
+
+/** The fields of a slot that follow from where it is, and from its owner's company. */
 export function placement(
-  window: Pick<Slot, 'date' | 'startTime' | 'endTime'>,
-  { companyId, lat, lng, timeZone }: User & MemberLocation,
+  slot: Pick<Slot, 'date' | 'startTime' | 'endTime' | 'place'>,
+  owner: Owner,
 ) {
+  const site = siteOf(slot, owner);
   return {
-    companyId,
-    lat,
-    lng,
-    geohash: geohashForLocation([lat, lng]),
-    timeZone,
-    ...instantsOfWindow(window, timeZone),
+    ...site,
+    ...instantsOfWindow(slot, site.timeZone),
+    cutOffAt: cutOffOf(slot.date, site.timeZone),
+    geohash: geohashForLocation([site.lat, site.lng]),
+    companyId: owner.companyId,
   };
 }
 
-/** The dates on which a series asks for a slot in the next 14 days. */
-function datesOf(series: Series, owner: User & MemberLocation, now: Instant): CalendarDate[] {
-  const { settings, weekdays, skippedDates } = series;
-  return datesAhead(weekdays, settings.startTime, clockAt(owner, now)).filter(
-    (date) => !skippedDates.includes(date) && !isAwayOn(date, owner.away),
-  );
-}
-
-/** An open slot for each of those dates. */
-export function slotsAhead(series: Series, owner: User & MemberLocation, now: Instant): Slot[] {
-  const { id: seriesId, settings } = series;
-  return datesOf(series, owner, now).map((date) => ({
+export function newSlot(
+  { id, settings, place }: Series,
+  date: CalendarDate,
+  owner: Owner,
+  now: Instant,
+): Slot {
+  return {
     ...settings,
-    ...placement({ ...settings, date }, owner),
-    id: `${seriesId}_${date}`,
+    ...placement({ ...settings, date, place }, owner),
+    id: slotIdOf(id, date),
     userId: owner.id,
-    seriesId,
+    seriesId: id,
     date,
+    isFirstDate: false,
+    place,
     state: 'open',
     endReason: null,
     pendingEndReason: null,
     matchId: null,
+    usesWeeklyLimit: false,
+    matchesLeft: settings.perWeek,
+    hasWaitingPartner: false,
     dueAt: now,
     revision: 0,
     createdAt: now,
-  }));
+  };
 }
 
-export function nextRenewalAt(location: MemberLocation, now: Instant): Instant {
-  const { date, time } = clockAt(location, now);
-  return instantAt(daysAfter(date, time < RENEWAL_TIME ? 0 : 1), RENEWAL_TIME, location.timeZone);
+/** An open slot for each date on which a series asks for one in the next 14 days. */
+export function slotsAhead(
+  series: Series & Pick<Repeat, 'weekdays' | 'skippedDates'>,
+  owner: Owner,
+  now: Instant,
+): Slot[] {
+  const { settings, weekdays, skippedDates } = series;
+  return datesAhead(weekdays, settings.startTime, clockAt(siteOf(series, owner), now))
+    .filter((date) => !skippedDates.includes(date) && !isAwayOn(date, owner.absences))
+    .map((date) => newSlot(series, date, owner, now));
+}
+
+export function nextRenewalAt(site: Site, now: Instant): Instant {
+  const { date, time } = clockAt(site, now);
+  return instantAt(daysAfter(date, time < RENEWAL_TIME ? 0 : 1), RENEWAL_TIME, site.timeZone);
 }

@@ -1,20 +1,20 @@
 import { formatDuration } from 'date-fns';
 import { upperFirst } from 'es-toolkit';
 
-import { WEEKDAYS, type Repeat, type SlotSettings } from '@/core/model/slot';
+import { isResting, isWaitingForNew } from '@/core/matching/rules';
+import { WEEKDAYS, type Repeat, type Slot, type SlotSettings } from '@/core/model/slot';
+import type { Absence } from '@/core/model/user';
 import { countOf } from '@/core/text/countOf';
 import { listWords } from '@/core/text/listWords';
-import { formatDate } from '@/core/time/format';
-import type { CalendarDate } from '@/core/time/types';
+import { formatDate, formatTime } from '@/core/time/format';
+import type { Instant } from '@/core/time/types';
 import { minutesOfDay } from '@/core/time/wallClock';
 
-import type { Away } from './away';
 import { BAN } from './ban';
+import { CUT_OFF_TIME, cutOffDateOf } from './cutOff';
+import type { LocalClock } from './dates';
 
 export const ALREADY_TAKEN = 'You already have a slot then.';
-
-export const INVITATION =
-  'Lunch or coffee sometime? Noonish seats us with colleagues from other teams. Get the app, sign in with your work email and post a slot.';
 
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
@@ -36,13 +36,31 @@ export function describeLength({ startTime, endTime }: SlotSettings): string {
   return formatDuration({ hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
-export function describeAway({ from, to }: Away): string {
+export function describeAway({ from, to }: Absence): string {
   return from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
 }
 
-export function describeBan(endsOn: CalendarDate): string {
+export function describeBan(end: LocalClock, is24Hour = true): string {
   const cause = `After ${BAN.cancellations} cancellations in ${BAN.withinDays} days`;
-  return `${cause}, new slots and repeats are paused. You can post again on ${formatDate(endsOn)}.`;
+  return `${cause}, new slots and routines are paused. You can post again on ${formatDate(end.date)} after ${formatTime(end.time, is24Hour)}.`;
+}
+
+export function describeWeeklyLimit(perWeek: number): string {
+  return `At most ${countOf(perWeek, 'match', 'matches')} a week`;
+}
+
+export function describeCutOff({ date }: Slot, is24Hour: boolean): string {
+  return `${formatDate(cutOffDateOf(date))}, ${formatTime(CUT_OFF_TIME, is24Hour)}`;
+}
+
+/** What an open slot waits for, if that is more than somebody who fits. */
+export function describeWait(slot: Slot, now: Instant, is24Hour: boolean): string | undefined {
+  const cutOff = describeCutOff(slot, is24Hour);
+  if (isResting(slot)) return 'Resting · your week is full';
+  if (slot.onlyNew) return 'Looking for someone new';
+  if (isWaitingForNew(slot, now)) return `Looking for someone new until ${cutOff}`;
+  if (slot.hasWaitingPartner && now < slot.cutOffAt) return `Someone may be free from ${cutOff}`;
+  return undefined;
 }
 
 /** As `1 match and 3 open slots`, without what there is none of. */

@@ -2,6 +2,7 @@ import type { Company } from '@/core/model/company';
 import type { SlotSettings } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { HELSINKI } from '@/dev/testing/fixtures';
+import { LUNCH } from '@/dev/testing/slots';
 
 export const TEST_COMPANIES: Partial<Company>[] = [
   {
@@ -13,7 +14,7 @@ export const TEST_COMPANIES: Partial<Company>[] = [
   { id: 'globex', name: 'Globex' },
 ];
 
-const anybody = { groupSize: 2, radiusM: 3000, target: 'company', waitsForNew: false } as const;
+const anybody = { ...LUNCH, radiusM: 3000 };
 const lunch: SlotSettings = { ...anybody, kind: 'lunch', startTime: '11:00', endTime: '14:00' };
 const coffees: SlotSettings[] = [
   { ...anybody, kind: 'coffee', startTime: '08:00', endTime: '11:00' },

@@ -8,6 +8,7 @@ import type { Company } from '@/core/model/company';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 import { newUser, type User } from '@/core/model/user';
+import { cutOffOf } from '@/core/slots/cutOff';
 import { instantAt } from '@/core/time/zones';
 
 export const HELSINKI = { lat: 60.17, lng: 24.944 };
@@ -71,6 +72,16 @@ export function aSlot(owner: User, fields: Partial<Slot> = {}): Slot {
     radiusM: 500,
     target: 'company',
     waitsForNew: false,
+    onlyNew: false,
+    smallestGroup: null,
+    perWeek: null,
+    placeId: null,
+    place: null,
+    isFirstDate: false,
+    cutOffAt: cutOffOf(date, timeZone),
+    usesWeeklyLimit: false,
+    matchesLeft: null,
+    hasWaitingPartner: false,
     lat,
     lng,
     geohash: geohashForLocation([lat, lng]),

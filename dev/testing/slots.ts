@@ -17,6 +17,10 @@ export const LUNCH: SlotSettings = {
   radiusM: 500,
   target: 'company',
   waitsForNew: false,
+  onlyNew: false,
+  smallestGroup: null,
+  perWeek: null,
+  placeId: null,
 };
 
 type Post = CallInput<'postSlots'>;
@@ -32,6 +36,7 @@ export function aRepeat(owner: User, fields: Partial<Repeat> = {}): Repeat {
     id: randomUUID(),
     userId: owner.id,
     settings: LUNCH,
+    place: null,
     weekdays: [1],
     skippedDates: [],
     renewsAt: MONDAY_MORNING,

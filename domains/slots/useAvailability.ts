@@ -1,4 +1,6 @@
-import type { Away } from '@/core/slots/away';
+import { useIs24Hour } from '@/constants/clock';
+import type { Absence } from '@/core/model/user';
+import { comingAbsences } from '@/core/slots/away';
 import { banEndsAt } from '@/core/slots/ban';
 import { describeBan } from '@/core/slots/wording';
 import { useNow } from '@/domains/app/useNow';
@@ -10,13 +12,11 @@ import { useLocalClock } from './useLocalClock';
 export function useBanNotice(): string | null {
   const now = useNow();
   const endsAt = banEndsAt(useMember(), now);
-  const { date } = useLocalClock(endsAt ?? now);
-  return endsAt === null ? null : describeBan(date);
+  const end = useLocalClock(endsAt ?? now);
+  const is24Hour = useIs24Hour();
+  return endsAt === null ? null : describeBan(end, is24Hour);
 }
 
-/** The member's days away, unless those are over. */
-export function useAway(): Away | null {
-  const { away } = useMember();
-  const { date: today } = useLocalClock(useNow());
-  return away && today <= away.to ? away : null;
+export function useAbsences(): Absence[] {
+  return comingAbsences(useMember().absences, useLocalClock(useNow()).date);
 }

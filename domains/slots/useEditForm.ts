@@ -5,43 +5,35 @@ import type { Scope } from '@/core/calls/slots';
 import type { Slot, SlotSettings } from '@/core/model/slot';
 import { settingsOf } from '@/core/slots/draft';
 import { countOf } from '@/core/text/countOf';
-import type { CalendarDate } from '@/core/time/types';
 import { showSuccess } from '@/domains/feedback/toasts';
-import { useCall } from '@/domains/feedback/useCall';
 
+import { useSaveSlots } from './useSaveSlots';
 import { useSeries } from './useSlots';
 
 export function useEditForm(slot: Slot, onSaved: () => void) {
   const series = useSeries(slot);
-  const [settings, setSettings] = useState(() => settingsOf(slot));
+  const [draft, setDraft] = useState(() => settingsOf(slot));
   const [scope, setScope] = useState<Scope>('date');
-  const [clashes, setClashes] = useState<CalendarDate[]>([]);
+  // A weekly limit belongs to the whole series.
+  const settings = scope === 'series' ? draft : { ...draft, perWeek: slot.perWeek };
 
-  const edit = useCall('editSlot', {
-    onDone({ outcome, dates }) {
-      setClashes(outcome === 'clash' ? dates : []);
-      if (outcome === 'clash') return;
-      showSuccess(`${countOf(dates.length, 'slot')} changed`);
-      onSaved();
-    },
+  const saving = useSaveSlots('editSlot', { slotId: slot.id, settings, scope }, (dates) => {
+    showSuccess(`${countOf(dates.length, 'slot')} changed`);
+    onSaved();
   });
 
   return {
+    ...saving,
     settings,
     series,
     scope,
     setScope,
     seriesId: slot.seriesId,
     dates: (scope === 'series' ? series.openSlots : [slot]).map(({ date }) => date),
-    change: (change: Partial<SlotSettings>) =>
-      setSettings((earlier) => ({ ...earlier, ...change })),
+    change: (change: Partial<SlotSettings>) => setDraft((earlier) => ({ ...earlier, ...change })),
     hasChanges: !isEqual(settings, settingsOf(slot)),
-    isSaving: edit.isPending,
-    save: () => edit.run({ slotId: slot.id, settings, scope, skippedDates: clashes }),
-    clashes,
-    dismissClashes: () => setClashes([]),
   };
 }
 
-/** What the forms for new slots and for an edit have in common. */
+/** What the forms for new slots, for an edit and for a routine have in common. */
 export type SlotForm = Omit<ReturnType<typeof useEditForm>, 'series' | 'scope' | 'setScope'>;

@@ -1,69 +1,76 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { Slot, SlotSettings } from '@/core/model/slot';
+import { scopedId } from '@/core/model/id';
+import type { SlotSettings } from '@/core/model/slot';
 import { isAwayOn } from '@/core/slots/away';
-import { datesAhead, weekdayOf } from '@/core/slots/dates';
-import { defaultSettings, settingsOf } from '@/core/slots/draft';
+import { datesAhead } from '@/core/slots/dates';
+import { dropHiddenSettings, settingsOf } from '@/core/slots/draft';
+import { NO_DAYS, type Selection } from '@/core/slots/selection';
 import { countOf } from '@/core/text/countOf';
-import type { CalendarDate } from '@/core/time/types';
 import { useServices } from '@/domains/app/services';
 import { useNow } from '@/domains/app/useNow';
 import { showSuccess } from '@/domains/feedback/toasts';
-import { useCall } from '@/domains/feedback/useCall';
 import { useMember } from '@/domains/session/member';
 
-import { useLastWaitChoice } from './useLastWaitChoice';
+import { useLastPost } from './useLastPost';
 import { useLocalClock } from './useLocalClock';
+import { useSaveSlots } from './useSaveSlots';
+import { useUsualSettings } from './useUsualSettings';
 
-type Draft = SlotSettings & { weekdays: number[]; repeats: boolean };
+export type PostDraft = SlotSettings & Selection & { repeats: boolean };
 
-/** New slots, which start from the member's defaults or from a slot that they post again. */
-export function usePostForm(original: Slot | null, onPosted: () => void) {
+/** New slots, which start from the member's defaults and whatever is `preset`. */
+export function usePostForm(
+  preset: Partial<PostDraft>,
+  onPosted: () => void,
+  { remembers = true } = {},
+) {
   const { newId } = useServices();
   const member = useMember();
-  const clock = useLocalClock(useNow());
-  const lastChoice = useLastWaitChoice();
-  const [changes, setChanges] = useState<Partial<Draft>>({});
+  const usual = useUsualSettings();
+  const lastPost = useLastPost();
+  const [changes, setChanges] = useState<Partial<PostDraft>>({});
   const [seriesId, setSeriesId] = useState(newId);
-  const [clashes, setClashes] = useState<CalendarDate[]>([]);
 
-  const initial: Draft = {
-    ...(original ? settingsOf(original) : defaultSettings(member, lastChoice.waitsForNew)),
-    weekdays: original ? [weekdayOf(original.date)] : [],
-    repeats: false,
-  };
+  const initial: PostDraft = { ...usual.defaults, ...NO_DAYS, repeats: false, ...preset };
   const draft = { ...initial, ...changes };
-  const { weekdays, repeats, ...settings } = draft;
+  const { weekdays, skippedDates, repeats } = draft;
+  const settings = dropHiddenSettings(settingsOf(draft), weekdays);
+  const clock = useLocalClock(useNow(), settings.placeId);
 
-  const post = useCall('postSlots', {
-    onDone({ outcome, dates }) {
-      setClashes(outcome === 'clash' ? dates : []);
-      if (outcome === 'clash') return;
-      lastChoice.remember(settings.waitsForNew);
-      showSuccess(`${countOf(dates.length, 'slot')} posted`);
-      onPosted();
-    },
+  const input = {
+    seriesId,
+    settings,
+    weekdays,
+    skippedDates,
+    repeats,
+    matchesFirstDateAtOnce: true,
+  };
+  const saving = useSaveSlots('postSlots', input, (dates) => {
+    if (remembers) usual.remember(settings, changes);
+    lastPost.setSeriesId(scopedId(member.id, seriesId));
+    showSuccess(`${countOf(dates.length, 'slot')} posted`);
+    onPosted();
   });
 
   return {
+    ...saving,
     settings,
-    weekdays,
+    selection: { weekdays, skippedDates },
     repeats,
     clock,
     seriesId,
     dates: datesAhead(weekdays, settings.startTime, clock).filter(
-      (date) => !isAwayOn(date, member.away),
+      (date) => !skippedDates.includes(date) && !isAwayOn(date, member.absences),
     ),
-    change: (change: Partial<Draft>) => {
+    change: (change: Partial<PostDraft>) => {
       setChanges((earlier) => ({ ...earlier, ...change }));
       // Only the very same draft is a retry. Under the old id, a changed one could be reported as saved.
       setSeriesId(newId());
     },
     hasChanges: !isEqual(draft, initial),
-    isSaving: post.isPending,
-    save: () => post.run({ seriesId, settings, weekdays, repeats, skippedDates: clashes }),
-    clashes,
-    dismissClashes: () => setClashes([]),
   };
 }
+
+export type PostFormState = ReturnType<typeof usePostForm>;

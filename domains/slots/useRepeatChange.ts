@@ -1,11 +1,15 @@
-import type { Repeat } from '@/core/model/slot';
 import { showSuccess } from '@/domains/feedback/toasts';
 import { useCall } from '@/domains/feedback/useCall';
 
-const DONE = { stop: 'Repeat stopped', resume: 'Repeat resumed' };
+const DONE = { start: 'Routine started', stop: 'Routine stopped', resume: 'Routine resumed' };
 
-/** The props of a button that stops or resumes a repeat. */
-export function useRepeatChange({ id: repeatId }: Repeat, change: keyof typeof DONE) {
-  const { run, isPending } = useCall('changeRepeat', { onDone: () => showSuccess(DONE[change]) });
+/** The props of a button that starts, stops or resumes the repeat of a series. */
+export function useRepeatChange(repeatId: string, change: keyof typeof DONE, onDone?: () => void) {
+  const { run, isPending } = useCall('changeRepeat', {
+    onDone() {
+      showSuccess(DONE[change]);
+      onDone?.();
+    },
+  });
   return { pending: isPending, onPress: () => run({ repeatId, change }) };
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Slot } from '@/core/model/slot';
+import type { Repeat, Slot } from '@/core/model/slot';
 import type { Remote } from '@/core/remote';
 import { listedSlots, openInSeries } from '@/core/slots/listing';
 import { useServices } from '@/domains/app/services';
@@ -24,6 +24,15 @@ export function useSlot(slotId: string | undefined): Remote<Slot | null> {
 
 export function useRepeats() {
   return useLive(repeatsFeed(useServices().firebase, useAccount().userId));
+}
+
+/** One of the member's repeats, or null once it is stopped. */
+export function useRepeat(repeatId: string): Remote<Repeat | null> {
+  const repeats = useRepeats();
+  return {
+    ...repeats,
+    data: repeats.data && (repeats.data.find(({ id }) => id === repeatId) ?? null),
+  };
 }
 
 /** What else a change to a slot's whole series would reach. */

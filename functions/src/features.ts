@@ -7,10 +7,10 @@ import { location } from './location';
 import { matches } from './matches';
 import { matching } from './matching';
 import { notices } from './notices';
-import { attemptEach } from './platform/attemptEach';
 import type { Backend } from './platform/backend';
 import type { Handlers } from './platform/calls';
 import type { Feature } from './platform/feature';
+import { runJobs } from './platform/runJobs';
 import { profile } from './profile';
 import { ratings } from './ratings';
 import { safety } from './safety';
@@ -61,5 +61,5 @@ export const jobs = features.flatMap((feature) => feature.jobs ?? []);
 
 /** The work that the clock brings, every five minutes. */
 export function sweep(backend: Backend): Promise<void> {
-  return attemptEach(jobs, (job) => job(backend), { atOnce: 1 });
+  return runJobs(backend, jobs);
 }

@@ -33,6 +33,13 @@ export function AdminRows() {
         detail={officeCount > 0 ? countOf(officeCount, 'office') : 'Add them for members to pick'}
         onPress={() => navigation.navigate('Offices')}
       />
+      <LinkRow
+        icon="calendar-clear"
+        tone="rose"
+        label="Closed days"
+        detail="Holidays, when nobody is matched"
+        onPress={() => navigation.navigate('ClosedDays')}
+      />
       <InviteRow />
     </RowGroup>
   );

@@ -19,12 +19,19 @@ const APPEARANCES = [
 
 export function PreferencesSection() {
   const navigation = useNavigation();
-  const { defaultRadiusM, defaultTarget } = useMember();
+  const { defaultRadiusM, defaultTarget, savedPlaces } = useMember();
 
   return (
     <Section title="Preferences">
       <RowGroup>
         <LocationRow />
+        <LinkRow
+          icon="bookmark"
+          tone="sky"
+          label="Saved locations"
+          detail={savedPlaces.map(({ name }) => name).join(', ') || 'For days somewhere else'}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
         <LinkRow
           icon="options"
           tone="coffee"
@@ -71,6 +78,12 @@ export function SafetySection() {
           tone="rose"
           label="Blocked users"
           onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        <LinkRow
+          icon="person-remove"
+          tone="coffee"
+          label="Don’t match me with"
+          onPress={() => navigation.navigate('AvoidedAddresses')}
         />
         <SwitchRow
           icon="pulse"

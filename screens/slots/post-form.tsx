@@ -1,48 +1,39 @@
 import { KindControl } from '@/components/slots/kind-control';
-import { WeekdayPicker } from '@/components/slots/weekday-picker';
 import { Banner } from '@/components/ui/banner';
-import { FieldNote } from '@/components/ui/field-note';
 import { SwitchRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import type { Slot } from '@/core/model/slot';
-import { describeAway } from '@/core/slots/wording';
+import { WEEKDAYS } from '@/core/model/slot';
+import { datesAhead } from '@/core/slots/dates';
 import { countOf } from '@/core/text/countOf';
-import { usePostForm } from '@/domains/slots/usePostForm';
-import { useAway, useBanNotice } from '@/domains/slots/useAvailability';
+import { useBanNotice } from '@/domains/slots/useAvailability';
+import { useFits } from '@/domains/slots/useFits';
+import { usePostForm, type PostDraft } from '@/domains/slots/usePostForm';
 
+import { DaysField } from './days-field';
 import { EditorFooter } from './editor-footer';
 import { SettingsFields } from './settings-fields';
 
-type Props = { original: Slot | null; onSaved: () => void };
+type Props = { preset: Partial<PostDraft>; onSaved: () => void };
 
-export function PostForm({ original, onSaved }: Props) {
-  const form = usePostForm(original, onSaved);
+export function PostForm({ preset, onSaved }: Props) {
+  const form = usePostForm(preset, onSaved);
   const banNotice = useBanNotice();
-  const away = useAway();
-  const { settings, weekdays, dates, change } = form;
+  const { settings, dates, change } = form;
+  const otherDates = datesAhead(WEEKDAYS, settings.startTime, form.clock);
+  const fits = useFits({ settings, dates, otherDates });
 
   function obstacle() {
     if (banNotice) return 'Posting is paused for now';
-    if (weekdays.length === 0) return 'Choose a day to see who fits';
-    return dates.length === 0 ? 'You’re away on those dates' : undefined;
+    if (form.selection.weekdays.length === 0) return 'Choose a day';
+    return dates.length === 0 ? 'Choose a date on which you’re at work' : undefined;
   }
   const label = dates.length === 0 ? 'Post slots' : `Post ${countOf(dates.length, 'slot')}`;
 
   return (
-    <Screen footer={<EditorFooter form={form} label={label} obstacle={obstacle()} />}>
+    <Screen footer={<EditorFooter form={form} fits={fits} label={label} obstacle={obstacle()} />}>
       {banNotice && <Banner tone="danger" icon="pause-circle" message={banNotice} />}
       <KindControl settings={settings} onChange={change} />
-      <Section title="Days" aside="Next 14 days">
-        <WeekdayPicker
-          weekdays={weekdays}
-          onChange={(weekdays) => change({ weekdays })}
-          settings={settings}
-          clock={form.clock}
-          away={away}
-        />
-        {away && <FieldNote hint={`You’re away ${describeAway(away)}.`} />}
-      </Section>
+      <DaysField form={form} demand={fits.days} />
       <SettingsFields
         form={form}
         repeatSwitch={

@@ -11,22 +11,24 @@ import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
 import { isUpcoming } from '@/core/model/match';
-import type { Slot } from '@/core/model/slot';
+import type { Slot, SlotEndReason } from '@/core/model/slot';
 import { formatDay } from '@/core/time/format';
 import { useNow } from '@/domains/app/useNow';
 import { useMatches } from '@/domains/matches/useMatches';
-import { useSeries } from '@/domains/slots/useSlots';
 import { useLeaveSaved } from '@/navigation/leave-guard';
 import type { Routes, ScreenProps } from '@/navigation/routes';
 import { MatchItem } from '@/screens/chat/match-item';
 
 import { CancelMatchDialog } from './cancel-match-dialog';
 import { DeleteSlotDialog } from './delete-slot-dialog';
+import { RepeatRow } from './repeat-row';
 import { WhyOpen } from './why-open';
 
-const ENDINGS: Partial<Record<Slot['state'], string>> = {
-  expired: 'Nobody fitted in time. That moves you up the queue for your next slot.',
+const ENDINGS: Partial<Record<SlotEndReason, string>> = {
+  unmatched: 'Nobody fitted in time. You come first for your next slot.',
   cancelled: 'You cancelled this match, which ended the slot too.',
+  overlap: 'After a change of time zone, this slot overlapped another of yours.',
+  closed: 'Your workplace is closed that day. You can still post the slot again.',
 };
 
 type Props = { slot: Slot; navigation: ScreenProps<'Slot'>['navigation'] };
@@ -34,17 +36,18 @@ type Props = { slot: Slot; navigation: ScreenProps<'Slot'>['navigation'] };
 export function SlotPage({ slot, navigation }: Props) {
   const format = useTimeFormat();
   const now = useNow();
-  const { repeat } = useSeries(slot);
   const match = useMatches().data?.find(({ id }) => id === slot.matchId);
-  const [dialog, setDialog] = useState<'delete' | 'cancel' | null>(null);
+  const [asked, setAsked] = useState<Slot | null>(null);
+  // A question about one match, or about an open slot, ends when that changes.
+  if (asked && (asked.state !== slot.state || asked.matchId !== slot.matchId)) setAsked(null);
   const leave = useLeaveSaved();
-  const closeDialog = () => setDialog(null);
+  const closeDialog = () => setAsked(null);
   // The editor takes this page's place, so that saving returns to Home.
   const openEditor = (params: Routes['SlotEditor']) => navigation.replace('SlotEditor', params);
 
   const isMatched = slot.state === 'matched';
   const canDelete = !isMatched || (match && isUpcoming(match, now));
-  const ending = ENDINGS[slot.state];
+  const ending = slot.endReason && ENDINGS[slot.endReason];
 
   const actions = canDelete && (
     <Row wrap>
@@ -56,7 +59,7 @@ export function SlotPage({ slot, navigation }: Props) {
           style={styles.action}
         />
       )}
-      {ending && (
+      {slot.endReason && (
         <Button
           label="Post again"
           onPress={() => openEditor({ copyId: slot.id })}
@@ -66,7 +69,7 @@ export function SlotPage({ slot, navigation }: Props) {
       <Button
         label="Delete slot"
         variant="danger"
-        onPress={() => setDialog(isMatched ? 'cancel' : 'delete')}
+        onPress={() => setAsked(slot)}
         style={styles.action}
       />
     </Row>
@@ -79,14 +82,18 @@ export function SlotPage({ slot, navigation }: Props) {
         title={formatDay(slot.date, now)}
         message={`${KINDS[slot.kind].label}, ${format.window(slot)}`}
       />
-      {slot.state === 'open' && <WhyOpen slot={slot} />}
+      {slot.state === 'open' && (
+        <WhyOpen slot={slot} onPostOn={(date) => openEditor({ copyId: slot.id, date })} />
+      )}
       {isMatched && match && <MatchItem match={match} />}
       {ending && <Banner tone="muted" message={ending} />}
-      <SlotDetails slot={slot} repeat={repeat} />
-      {dialog === 'delete' && (
+      <SlotDetails settings={slot} placeName={slot.place?.name}>
+        <RepeatRow slot={slot} />
+      </SlotDetails>
+      {asked && !isMatched && (
         <DeleteSlotDialog slot={slot} onDeleted={leave} onClose={closeDialog} />
       )}
-      {dialog === 'cancel' && match && (
+      {asked && isMatched && match && (
         <CancelMatchDialog
           title="Deleting this slot cancels its match"
           match={match}

@@ -8,6 +8,7 @@ import { addModerationCommands } from './moderationCommands';
 import type { Project } from './operator';
 import type { openProject } from './project';
 import { addRequestCommands } from './requestCommands';
+import { addStatusCommand } from './statusCommand';
 
 export function createProgram(open: typeof openProject): Command {
   const program = new Command('npm run admin --')
@@ -32,5 +33,6 @@ export function createProgram(open: typeof openProject): Command {
   addRequestCommands(program, project);
   addModerationCommands(program, project);
   addDataCommands(program, project);
+  addStatusCommand(program, project);
   return program;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { positionSchema } from '@/core/geo/position';
 import { GROUP_SIZES, kindSchema, RADIUS_M, targetSchema } from '@/core/model/slot';
+import { parseJson } from '@/scripts/readJsonFile';
 
 const id = z.string().min(1);
 const time = z.iso.time({ precision: -1, error: 'Expected a time as HH:mm' });
@@ -28,7 +29,7 @@ const slotSchema = z
   })
   .refine(({ startTime, endTime }) => startTime < endTime, 'The slot must end after it starts');
 
-function requireUniqueIds(items: { id: string }[], context: z.RefinementCtx) {
+export function requireUniqueIds(items: { id: string }[], context: z.RefinementCtx) {
   const seen = new Set<string>();
   for (const [index, item] of items.entries()) {
     if (seen.has(item.id)) {
@@ -57,10 +58,6 @@ const poolFileSchema = z
 
 export type PoolFile = z.output<typeof poolFileSchema>;
 
-const MAX_FAULTS_SHOWN = 5;
-
 export function parsePoolFile(text: string): PoolFile {
-  const parsed = poolFileSchema.safeParse(JSON.parse(text));
-  if (parsed.success) return parsed.data;
-  throw new Error(z.prettifyError({ issues: parsed.error.issues.slice(0, MAX_FAULTS_SHOWN) }));
+  return parseJson(poolFileSchema, text);
 }

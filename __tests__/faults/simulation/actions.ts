@@ -58,6 +58,7 @@ export const ACTIONS = {
       settings: someSettings(random),
       weekdays: someWeekdays(random),
       repeats: random.below(9) === 0,
+      matchesFirstDateAtOnce: true,
     }),
   ),
 
@@ -83,6 +84,17 @@ export const ACTIONS = {
       }),
   ),
 
+  editRepeat: action(
+    1,
+    ({ repeats }) => repeats,
+    (repeat, { call }, random) =>
+      call(ownerOf(repeat), 'editRepeat', {
+        repeatId: repeat.id,
+        settings: someSettings(random),
+        weekdays: someWeekdays(random),
+      }),
+  ),
+
   move: action(3, openSlots, (slot, { call }, random) => {
     const position = random.below(8) === 0 ? STOCKHOLM : somewhere(random);
     return call(ownerOf(slot), 'setSpot', { ...position, source: 'manual' });
@@ -101,8 +113,8 @@ export const ACTIONS = {
 
   comeBack: action(
     1,
-    membersWho(({ away }) => away !== null),
-    (member, { call }) => call(member, 'setAway', { away: null }),
+    membersWho(({ absences }) => absences.length > 0),
+    (member, { call }) => call(member, 'endAbsence', { absence: member.absences[0] }),
   ),
 
   agreeOnPlan: action(2, seats, async ({ match, userId }, { call }) => {

@@ -32,9 +32,10 @@ test.each([
   ['one team', withLee({ team: kim.team.toUpperCase() })],
   ['another company', withLee({ companyId: 'globex' })],
   ['too far', withLee(metresNorth(501))],
+  ['a full week', { slots: [slots[0], { ...slots[1], perWeek: 0 }] }],
   ['a block', { blocks }],
   ['a cancellation', { matches: [{ ...match, state: 'cancelled', cancelledBy: 'kim' }, match] }],
-  ['not new', { now: MONDAY_MORNING - DAY, matches: [earlier, match] }],
+  ['not new', { now: MONDAY_MORNING - 4 * DAY, matches: [earlier, match] }],
 ])('a booking is faulted for: %s', (objection, fault) => {
   expect(run('brokenRules', fault)).toEqual([expect.stringContaining(objection)]);
 });

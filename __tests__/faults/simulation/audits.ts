@@ -5,7 +5,7 @@ import { countBy, groupBy, keyBy, partition } from 'es-toolkit';
 import type { Match } from '@/core/model/match';
 import type { Slot } from '@/core/model/slot';
 
-import { findGroup, objectionTo, type World } from './referee';
+import { acceptsSize, findGroup, objectionTo, type World } from './referee';
 
 const isBooked = ({ state }: Match) => state !== 'cancelled';
 const isLive = ({ state }: Slot) => state === 'open' || state === 'matched';
@@ -48,7 +48,7 @@ export function brokenRules(world: World, isNew: (match: Match) => boolean): str
   return booked.flatMap(({ slotIds, date }) => {
     const group = world.slots.filter(({ id }) => slotIds.includes(id));
     const matches = [...older, ...booked.filter((other) => other.date < date)];
-    const isFull = group.every(({ groupSize }) => groupSize === group.length);
+    const isFull = group.every((slot) => acceptsSize(slot, group.length, world.now));
     const objection = isFull ? objectionTo({ ...world, matches }, group) : 'wrong size';
     return objection ? `${slotIds}: ${objection}` : [];
   });
@@ -56,9 +56,9 @@ export function brokenRules(world: World, isNew: (match: Match) => boolean): str
 
 export function unbookedGroups(world: World): string[] {
   const open = world.slots.filter(({ state }) => state === 'open');
-  const meals = groupBy(open, ({ date, kind, groupSize }) => `${date} ${kind} ${groupSize}`);
+  const meals = groupBy(open, ({ date, kind }) => `${date} ${kind}`);
   return Object.values(meals).flatMap((slots) => {
-    const group = findGroup(world, slots);
+    const group = [2, 3, 4].map((size) => findGroup(world, slots, size)).find(Boolean);
     return group ? idsOf(group).join() : [];
   });
 }
@@ -67,8 +67,8 @@ export function unbookedGroups(world: World): string[] {
 export function leftovers(world: World): string[] {
   const { users, slots, blocks, now } = world;
   function isAbsent(userId: string, date: string): boolean {
-    const { status, away } = users[userId] ?? {};
-    return status !== 'active' || (away !== null && away.from <= date && date <= away.to);
+    const { status, absences } = users[userId] ?? {};
+    return status !== 'active' || absences.some(({ from, to }) => from <= date && date <= to);
   }
 
   const stale = slots.filter(

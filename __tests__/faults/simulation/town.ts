@@ -7,8 +7,10 @@ import { aCompany, aUser, HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 
 const MEMBER_COUNT = 200;
 
+const OFFICE = { id: 'office', name: 'Office', ...metresNorth(500) };
+
 export const COMPANIES = ['acme', 'globex', 'initech'].map((id) =>
-  aCompany({ id, verified: true }),
+  aCompany({ id, verified: true, offices: [OFFICE] }),
 );
 
 /** Two of them are one team, spelled in two ways. */
@@ -39,6 +41,10 @@ export function someSettings(random: Random): SlotSettings {
     radiusM: random.pick([400, 700, 1000, 3000]),
     target: random.pick(['company', 'open', 'open', 'open']),
     waitsForNew: random.below(3) === 0,
+    onlyNew: random.below(8) === 0,
+    smallestGroup: random.pick([null, null, 2, 3]),
+    perWeek: random.pick([null, 1]),
+    placeId: random.below(6) === 0 ? OFFICE.id : null,
   };
 }
 

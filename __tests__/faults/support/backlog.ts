@@ -110,6 +110,11 @@ const STORIES: Record<string, Story> = {
     () => editProfile(backend, kim.id, { team: 'Dev' }),
   ],
 
+  closed: ({ addCompany, kim }) => {
+    const closedDays = [{ date: MONDAY, officeId: null, addedAt: MONDAY_MORNING }];
+    return [() => addCompany({ id: kim.companyId, closedDays })];
+  },
+
   leaving: ({ backend, kim }) => [() => beginDeletion(backend.db, kim.id, true)],
 
   longGone: ({ call, clock, addMember }) => [

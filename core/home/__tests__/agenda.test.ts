@@ -1,5 +1,5 @@
 import { activeMatches, agendaOf } from '@/core/home/agenda';
-import { describeSlot } from '@/core/home/wording';
+import { describePost, describeSlot } from '@/core/home/wording';
 import { listedSlots } from '@/core/slots/listing';
 import { endSlot } from '@/core/slots/transitions';
 import { DAY, HOUR } from '@/core/time/durations';
@@ -13,6 +13,7 @@ const {
   slots: [matched],
 } = aMatch([kim, lee]);
 
+const READER = { now: MONDAY_MORNING, is24Hour: true };
 const NOTHING = { upcoming: [], ended: [] };
 
 const agendaAt = (now, slots) => agendaOf(listedSlots(slots, now), now);
@@ -54,20 +55,40 @@ test('a match is no longer active an hour after its time', () => {
 });
 
 test('a matched slot says whom it is with', () => {
-  expect(describeSlot(matched, [match])).toBe('Lunch with Lee');
+  expect(describeSlot(matched, [match], READER).summary).toBe('Lunch with Lee');
 });
 
 test('a reopened slot says who cancelled', () => {
   const reopened = { ...matched, state: 'open', matchId: null };
   const cancelled = { ...match, state: 'cancelled', cancelledBy: lee.id };
 
-  expect(describeSlot(reopened, [cancelled])).toBe('Lee cancelled · looking again');
+  expect(describeSlot(reopened, [cancelled], READER).progress).toBe(
+    'Lee cancelled · Looking again',
+  );
 });
 
 test('a slot from a withdrawn match names nobody', () => {
   const reopened = { ...matched, state: 'open', matchId: null };
 
-  expect(describeSlot(reopened, [{ ...match, state: 'cancelled' }])).toBe(
-    'Match cancelled · looking again',
+  expect(describeSlot(reopened, [{ ...match, state: 'cancelled' }], READER).progress).toBe(
+    'Match cancelled · Looking again',
+  );
+});
+
+test.each([
+  [{ waitsForNew: true }, 'Looking for someone new until Fri 15 Jan, 15:00'],
+  [{ hasWaitingPartner: true }, 'Someone may be free from Fri 15 Jan, 15:00'],
+  [{ matchesLeft: 0 }, 'Resting · your week is full'],
+])('next Monday’s slot with %j says "%s"', (fields, progress) => {
+  expect(describeSlot(aSlot(kim, { date: '2027-01-18', ...fields }), [], READER).progress).toBe(
+    progress,
+  );
+});
+
+test('a post says whom it matched, and what still waits', () => {
+  const waiting = { ...lunch, waitsForNew: true };
+
+  expect(describePost([matched, waiting, waiting], [match], kim.id)).toBe(
+    'Matched with Lee on Mon 11 Jan; 2 dates are looking for someone new.',
   );
 });

@@ -1,7 +1,7 @@
-import { RADIUS_M } from '@/core/model/slot';
+import { RADIUS_M, RADIUS_STEPS_M } from '@/core/model/slot';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 
-import { describePlacesToEat, describeRadius, RADIUS_STEPS_M, ringShare } from '../radius';
+import { describePlacesToEat, describeRadius, ringShare } from '../radius';
 import { aPlace, aRegion } from './aRegion';
 
 const town = aRegion({

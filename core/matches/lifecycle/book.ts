@@ -8,6 +8,7 @@ import type { Match } from '@/core/model/match';
 import { SYSTEM_SENDER } from '@/core/model/message';
 import type { Slot } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
+import { applyWeeklyLimits } from '@/core/slots/weeklyLimit';
 import { nameKey } from '@/core/text/tidy';
 import type { Instant } from '@/core/time/types';
 import { timeAt } from '@/core/time/zones';
@@ -92,18 +93,24 @@ export function openingMessage({ id: matchId, timeProposal }: Match): NewMessage
   };
 }
 
-export function book(booking: Booking): Effect[] {
-  const { seats, sharedMatches } = booking;
+/** `sameWeek` has the slots that share a weekly limit with a booked one. */
+export function book(booking: Booking, sameWeek: Slot[]): Effect[] {
+  const { seats, sharedMatches, now } = booking;
   const match = newMatch(booking);
+  const booked = {
+    state: 'matched',
+    matchId: match.id,
+    usesWeeklyLimit: true,
+    dueAt: null,
+  } as const;
+  const slots = seats.map(({ slot }) => ({ ...slot, ...booked }));
   const leftOut = seats.filter(({ user }) => user.leftOutAt !== null);
   const firstSoFar = sharedMatches.filter(({ reason }) => reason.firstMeeting);
 
   return [
     createMatch(match),
     postMessage(openingMessage(match)),
-    ...seats.map(({ slot }) =>
-      updateSlot({ ...slot, state: 'matched', matchId: match.id, dueAt: null }),
-    ),
+    ...applyWeeklyLimits(slots, sameWeek, now).map(updateSlot),
     ...leftOut.map(({ user }) => updateUser(user.id, { leftOutAt: null })),
     ...correctFirstMeetings(firstSoFar, [match]),
   ];

@@ -6,6 +6,7 @@ import type { Slot, SlotEndReason } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { afterCancellation } from '@/core/slots/ban';
 import { endSlot, markDue, reopenSlot } from '@/core/slots/transitions';
+import { applyWeeklyLimits } from '@/core/slots/weeklyLimit';
 import type { Instant } from '@/core/time/types';
 
 import { postMessage, updateMatch, updateSlot, updateUser, type Effect } from './effects';
@@ -24,6 +25,8 @@ const CONSEQUENCES = {
   // To the others, a block must look like any cancellation.
   blocked: { ownSlotEnds: null, countsTowardsBan: false, namesLeaver: true },
   lostAccess: { ownSlotEnds: 'lostAccess', countsTowardsBan: false, namesLeaver: false },
+  unattended: { ownSlotEnds: 'paused', countsTowardsBan: false, namesLeaver: false },
+  closed: { ownSlotEnds: 'closed', countsTowardsBan: false, namesLeaver: false },
 } satisfies Record<string, Consequences>;
 
 /** One member leaves some upcoming matches, which counts as one decision. */
@@ -32,7 +35,7 @@ export type Departure = { leaverId: string; reason: keyof typeof CONSEQUENCES; m
 /** What is stored about the members of those matches. */
 type Context = {
   members: User[];
-  /** All their slots that are not over. */
+  /** Their slots of this week and later. */
   slots: Slot[];
   /** Their upcoming matches that say "Meeting again". */
   reunions: Match[];
@@ -67,14 +70,23 @@ function releaseSlotsOf(
 ): Slot[] {
   const owner = members.find(({ id }) => id === userId);
   const ownSlots = slots.filter((slot) => slot.userId === userId);
-  const endReason = userId === departure.leaverId && CONSEQUENCES[departure.reason].ownSlotEnds;
+  const own = userId === departure.leaverId ? CONSEQUENCES[departure.reason] : undefined;
 
   const released = ownSlots
     .filter(({ matchId }) => departure.matches.some(({ id }) => id === matchId))
-    .map((slot) => (endReason ? endSlot(slot, endReason) : reopenSlot(slot, owner, ownSlots, now)));
+    .map((slot) => ({ ...slot, usesWeeklyLimit: own?.countsTowardsBan ?? false }))
+    .map((slot) =>
+      own?.ownSlotEnds ? endSlot(slot, own.ownSlotEnds) : reopenSlot(slot, owner, ownSlots, now),
+    );
   // The members may count as new to each other again.
-  const waiting = ownSlots.filter(({ state, waitsForNew }) => state === 'open' && waitsForNew);
-  return [...released, ...waiting.map((slot) => markDue(slot, now))];
+  const passingOver = ownSlots.filter(
+    ({ state, waitsForNew, onlyNew }) => state === 'open' && (waitsForNew || onlyNew),
+  );
+  return applyWeeklyLimits(
+    [...released, ...passingOver.map((slot) => markDue(slot, now))],
+    ownSlots,
+    now,
+  );
 }
 
 function countTowardsBan({ leaverId, reason }: Departure, { members, now }: Context): Effect[] {

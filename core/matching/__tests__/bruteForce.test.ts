@@ -7,7 +7,7 @@ import { planGroups } from '../planGroups';
 import { findDisjointGroups } from '../planner/exhaustiveSearch';
 import { buildGraph } from '../planner/graph';
 import { candidatesIn } from '../pool';
-import { groupFits, haveMet, pairsIn } from '../rules';
+import { groupFits, pairsIn } from '../rules';
 import { person, poolOf, seat } from './people';
 
 const NAMES = [...'abcdefghij'];
@@ -56,7 +56,7 @@ function scoreOf(groups, pool) {
   );
   return {
     unassigned: pool.slots.length - groups.flat().length,
-    repeats: pairs.filter(([a, b]) => haveMet(a, b)).length,
+    repeats: sumBy(pairs, ([a, b]) => a.met.filter((other) => other === b).length ** 2),
     lateness: sumBy(groups.flat(), ({ slot }) => slot.createdAt),
     sharedTags: sumBy(pairs, ([a, b]) => intersection(a.tagKeys, b.tagKeys).length),
   };
@@ -99,7 +99,7 @@ describe.each([2, 3, 4])('in small pools for %i', (size) => {
 
   test('the exhaustive search leaves no fitting group unassigned', () => {
     assertOfPools((pool) => {
-      const graph = buildGraph(candidatesIn(pool), MONDAY_MORNING);
+      const graph = buildGraph(candidatesIn(pool), size, MONDAY_MORNING);
       const unassigned = difference(graph, findDisjointGroups(graph, size).flat());
       expect(combinations(unassigned, size).filter(fits)).toHaveLength(0);
     });

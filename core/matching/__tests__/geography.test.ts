@@ -115,3 +115,9 @@ describe.each([
     fc.assert(fc.property(farAway, scansNothing), { seed: 7, numRuns: 500 });
   });
 });
+
+test('a box that passes the date line by a hair has valid ranges', () => {
+  const own = { ...slot, lat: 0, lng: -179.9954943992 };
+
+  expect(rangesReading(own, [own])).toHaveLength(1);
+});

@@ -4,8 +4,8 @@ import { snapToGrid } from '@/core/geo/privacyGrid';
 import { DAY, MINUTE } from '@/core/time/durations';
 import { aSlot, HELSINKI, metresNorth, MONDAY_MORNING } from '@/dev/testing/fixtures';
 
+import { estimateDemand } from '../demand';
 import { explain } from '../explain';
-import { fitBand } from '../fitBand';
 import { describeChange, describeReason } from '../wording';
 import { person, poolOf } from './people';
 
@@ -19,6 +19,8 @@ function explainTo(kim, others, { ownSlots = [], now = LAST_WEEK, met = [] } = {
   return explain({ slot: kim.slot, ownSlots, pool: poolOf([kim, ...others], { met }), now });
 }
 
+const demandFor = ({ slot }, pool) => estimateDemand([slot], [slot.date], pool, LAST_WEEK);
+
 test.each([
   [0, 'none'],
   [1, 'few'],
@@ -30,12 +32,35 @@ test.each([
   const kim = kimWith();
   const pool = poolOf([kim, ...range(count).map((i) => person(`p${i}`))]);
 
-  expect(fitBand([kim.slot], pool, LAST_WEEK)).toBe(band);
+  expect(demandFor(kim, pool).band).toBe(band);
+});
+
+test.each([
+  [0, 'few'],
+  [400, 'maybe'],
+  [620, 'maybe'],
+  [1000, 'none'],
+])('somebody %i m away counts as "%s" for a radius of 500 m', (metres, band) => {
+  const kim = kimWith();
+
+  expect(demandFor(kim, poolOf([kim, leeWith(at(metres))])).band).toBe(band);
+});
+
+test('a count that stopped at its limit never says that nobody fits', () => {
+  const kim = kimWith();
+
+  expect(demandFor(kim, { ...poolOf([kim]), isComplete: false }).band).toBe('maybe');
+});
+
+test('a slot that fits only somebody who waits is told of the cut-off', () => {
+  const met = [['kim', 'lee']];
+
+  expect(explainTo(kimWith(), [leeWith({}, { waitsForNew: true })], { met }).reason).toBe('cutOff');
 });
 
 test.each([
   ['Widen to 800\u00a0m', at(700), { radiusM: 1000 }],
-  ['Widen to 1.2\u00a0km', at(1000), { radiusM: 3000 }],
+  ['Widen to 1.25\u00a0km', at(1000), { radiusM: 3000 }],
   ['Start 15 minutes earlier', {}, { startTime: '11:00', endTime: '12:15' }],
   ['End 30 minutes later', {}, { startTime: '13:00', endTime: '14:00' }],
   ['Open to other companies', { companyId: 'globex' }, { target: 'open' }],

@@ -15,6 +15,7 @@ export function poolOf(people, { met = [], blocks = [], cancellations = [] } = {
     blocks: blocks.map(([blockerId, blockedId]) => ({ blockerId, blockedId })),
     meetings: met.map((memberIds) => ({ memberIds })),
     cancellations,
+    isComplete: true,
   };
 }
 

@@ -84,3 +84,24 @@ describe('a crowd that wants tables for four', () => {
     expect(seat(poolOf(people))).toHaveLength(5);
   });
 });
+
+test('among people who have met, it picks those who have met least often', () => {
+  const people = [
+    person('kim'),
+    person('often', { team: 'Design' }, { createdAt: 0 }),
+    person('once', { team: 'Design' }),
+  ];
+  const met = [
+    ['kim', 'often'],
+    ['kim', 'often'],
+    ['kim', 'once'],
+  ];
+
+  expect(seat(poolOf(people, { met }))).toEqual(['kim once']);
+});
+
+test('after the cut-off, larger groups are formed first', () => {
+  const people = range(6).map((i) => person(`p${i}`, {}, { groupSize: 4, smallestGroup: 2 }));
+
+  expect(seat(poolOf(people)).map((group) => group.split(' ').length)).toEqual([4, 2]);
+});

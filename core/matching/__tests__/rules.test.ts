@@ -105,14 +105,43 @@ describe('waiting for someone new', () => {
   const met = [['kim', 'lee']];
 
   test('passes over somebody met', () => {
-    expect(fit(people, { met, now: mondayAt('12:00') - MINUTE })).toBe(false);
+    expect(fit(people, { met, now: mondayAt('15:00') - MINUTE })).toBe(false);
   });
 
-  test('ends 24 hours before the start', () => {
-    expect(fit(people, { met, now: mondayAt('12:00') })).toBe(true);
+  test('ends at 15:00 on the weekday before', () => {
+    expect(fit(people, { met, now: mondayAt('15:00') })).toBe(true);
+  });
+
+  test('passes over somebody who has cancelled for another date', () => {
+    const cancellations = [{ memberIds: ['kim', 'lee'], cancelledBy: 'kim', date: MONDAY }];
+
+    expect(fit(people, { cancellations })).toBe(false);
+  });
+
+  test('gives way to the other’s first date', () => {
+    expect(fit([person('kim', {}, { date, isFirstDate: true }), people[1]], { met })).toBe(true);
   });
 
   test('takes a stranger at once', () => {
     expect(fit(people)).toBe(true);
   });
+});
+
+test('"Only new people" holds on a first date and after the cut-off', () => {
+  const people = [person('kim', {}, { isFirstDate: true }), person('lee', {}, { onlyNew: true })];
+
+  expect(fit(people, { met: [['kim', 'lee']] })).toBe(false);
+});
+
+test.each([
+  ['14:59', false],
+  ['15:00', true],
+])('at %s the day before, a slot for four that would join two fits a pair: %s', (time, fits) => {
+  const date = '2027-01-12';
+  const people = [
+    person('kim', {}, { date }),
+    person('lee', {}, { date, groupSize: 4, smallestGroup: 2 }),
+  ];
+
+  expect(fit(people, { now: mondayAt(time) })).toBe(fits);
 });

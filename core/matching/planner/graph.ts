@@ -5,8 +5,9 @@ import type { Candidate } from '@/core/matching/pool';
 import { pairFits } from '@/core/matching/rules';
 import type { Instant } from '@/core/time/types';
 
-/** A candidate in the graph of one meal, whose edges join the candidates who fit each other. */
+/** A candidate in the graph of one meal and group size, whose edges join the candidates who fit each other. */
 export type Vertex = Candidate & {
+  groupSize: number;
   /** From 0, which is the first to get a seat. */
   priority: number;
   neighbours: Vertex[];
@@ -32,7 +33,7 @@ function hasSmallerRadius(a: Vertex, b: Vertex): boolean {
   return a.slot.radiusM < b.slot.radiusM;
 }
 
-export function buildGraph(candidates: Candidate[], now: Instant): Vertex[] {
+export function buildGraph(candidates: Candidate[], groupSize: number, now: Instant): Vertex[] {
   // Copied from south to north, so that neighbours also lie close together in memory.
   const vertices = sortByPriority(candidates)
     .map(({ slot, member }, priority) => ({ slot, member, priority, lat: slot.lat }))
@@ -40,6 +41,7 @@ export function buildGraph(candidates: Candidate[], now: Instant): Vertex[] {
     .map(({ slot, member, priority }): Vertex => ({
       slot: { ...slot },
       member,
+      groupSize,
       priority,
       neighbours: [],
       group: null,

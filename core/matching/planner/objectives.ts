@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Member } from '@/core/matching/pool';
-import { haveMet } from '@/core/matching/rules';
 
 import { isUnassigned, type Group, type Vertex } from './graph';
 
@@ -22,7 +21,14 @@ function sumOverPairs(group: Group, count: (a: Member, b: Member) => number): nu
   return sum;
 }
 
-const countPairsMet = (group: Group) => sumOverPairs(group, (a, b) => (haveMet(a, b) ? 1 : 0));
+function countMeetings(a: Member, b: Member): number {
+  let count = 0;
+  for (const other of a.met) if (other === b) count++;
+  return count;
+}
+
+/** Squared, so that one pair's third meal weighs more than two pairs' second. */
+const familiarity = (group: Group) => sumOverPairs(group, (a, b) => countMeetings(a, b) ** 2);
 
 export const mostSeated: Objective = {
   score: (group) => group.length,
@@ -30,9 +36,9 @@ export const mostSeated: Objective = {
   tries: 30,
 };
 
-const fewestPairsMet: Objective = {
-  score: (group) => -countPairsMet(group),
-  couldGain: ({ group }) => group === null || countPairsMet(group) > 0,
+const leastFamiliar: Objective = {
+  score: (group) => -familiarity(group),
+  couldGain: ({ group }) => group === null || familiarity(group) > 0,
   tries: 15,
 };
 
@@ -49,7 +55,7 @@ const sharedInterests: Objective = {
   tries: 2,
 };
 
-export const TIE_BREAKERS = [fewestPairsMet, highestPriority, sharedInterests];
+export const TIE_BREAKERS = [leastFamiliar, highestPriority, sharedInterests];
 
 /** Each one only breaks the ties of those before it. */
 export const OBJECTIVES = [mostSeated, ...TIE_BREAKERS];

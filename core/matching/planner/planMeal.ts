@@ -16,9 +16,9 @@ const SEED = 1;
 
 const degree = (vertex: Vertex) => vertex.neighbours.length;
 
-/** Groups the candidates of one meal, who all want the same size of group. */
+/** Groups the candidates of one meal, who all accept the same size of group. */
 export function planMeal(graph: Vertex[]): Group[] {
-  const size = graph[0]?.slot.groupSize;
+  const size = graph[0]?.groupSize;
   if (!size) return [];
 
   const vertices = size === 2 ? graph.filter(degree) : pruneByColouring(graph, size);

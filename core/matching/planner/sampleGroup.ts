@@ -38,7 +38,7 @@ export function sampleGroup(
   while (options.length > 0) {
     const next = sampleNextMember(members, options, random);
     members.push(next);
-    if (members.length === vertex.slot.groupSize) return members;
+    if (members.length === vertex.groupSize) return members;
     options = options.filter((option) => next.neighbours.includes(option));
   }
   return undefined;

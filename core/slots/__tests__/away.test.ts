@@ -1,4 +1,4 @@
-import { awaySchema, withDayPicked } from '@/core/slots/away';
+import { absenceSchema, withDayPicked } from '@/core/slots/away';
 
 const days = (from, to = from) => ({ from: `2027-01-${from}`, to: `2027-01-${to}` });
 
@@ -15,5 +15,5 @@ test.each([
   [days(13, 12), 'The last day can’t be before the first.'],
   [{ from: '2027-01-11', to: '2028-02-01' }, 'Choose at most a year.'],
 ])('%o is refused', (away, message) => {
-  expect(() => awaySchema.parse(away)).toThrow(message);
+  expect(() => absenceSchema.parse(away)).toThrow(message);
 });

@@ -2,6 +2,7 @@ import type { Feature } from '@/functions/src/platform/feature';
 
 import { readCompanySize } from './activeMembers';
 import { readAdminStatus, requestAdminRights } from './adminRequests';
+import { addClosedDay, previewClosedDay, removeClosedDay } from './closedDays';
 import { lapseOverdueMembers, remindToConfirmEmail, renewAfterLapse } from './leavers';
 import { countMembers, listMembers } from './listMembers';
 import { followMembership, removeMember, restoreMember } from './membership';
@@ -10,6 +11,9 @@ import { upgradeMembers } from './upgradeMembers';
 
 export const company = {
   calls: {
+    previewClosedDay,
+    addClosedDay,
+    removeClosedDay,
     readCompanySize,
     readAdminStatus,
     requestAdminRights,

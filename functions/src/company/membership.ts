@@ -13,7 +13,14 @@ import { endSessions } from './authUser';
 import { keepDirectory, updateListed } from './directory';
 import { withdrawAndErase } from './withdrawAndErase';
 
-const ERASED = { lat: null, lng: null, timeZone: null, locatedAt: null, photoUrl: null };
+const ERASED = {
+  lat: null,
+  lng: null,
+  timeZone: null,
+  locatedAt: null,
+  savedPlaces: [],
+  photoUrl: null,
+};
 
 /** Another company's member gets the same answer as one who doesn't exist. */
 async function readColleague(

@@ -1,16 +1,13 @@
-import { invariant } from 'es-toolkit';
-import { find as findTimeZones } from 'geo-tz';
-
-import type { Position } from '@/core/geo/position';
 import { effectOf, locationOf } from '@/core/location/ownLocation';
 import { DAY } from '@/core/time/durations';
 import { memberCall, requireActive } from '@/functions/src/platform/calls';
 import { usersIn } from '@/functions/src/platform/collections';
 import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
+import { timeZoneAt } from '@/functions/src/platform/timeZoneAt';
 
 // Moving about is how somebody would probe where others are. Refreshes are counted apart, so that
 // a day of travel leaves the member free to pin their location.
-const CHOSEN_MOVES = {
+export const CHOSEN_MOVES = {
   name: 'moveSpot',
   uses: 20,
   windowMs: DAY,
@@ -23,12 +20,6 @@ const FOLLOWED_MOVES = {
   message:
     'Your location has moved a lot today, so it stays put until tomorrow. You can still pin it.',
 };
-
-function timeZoneAt({ lat, lng }: Position): string {
-  const [timeZone] = findTimeZones(lat, lng);
-  invariant(timeZone, 'A position has no time zone.');
-  return timeZone;
-}
 
 export const setSpot = memberCall('setSpot', async (backend, member, input) => {
   const { source, isRefresh, isRough, ...position } = input;

@@ -1,13 +1,13 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { RECENTLY_MET_MS, pairsIn } from '@/core/matching/rules';
+import { pairsIn } from '@/core/matching/rules';
 import { isUpcoming, type Match } from '@/core/model/match';
 import type { User } from '@/core/model/user';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
-import { filterLists, readQueries } from '@/functions/src/platform/queries';
+import { readQueries } from '@/functions/src/platform/queries';
 
 type CardHolder = Pick<User, 'id' | 'companyId'>;
 
@@ -17,19 +17,6 @@ export async function readUpcomingMatches(tx: Transaction, { db, now }: Backend,
     .where('meetsAt', '>', now())
     .orderBy('meetsAt', 'desc');
   return dataOf(await tx.get(ahead)).filter((match) => isUpcoming(match, now()));
-}
-
-/** The users' recent and upcoming matches, as a pool takes them. */
-export async function readRecentMatches({ db, now }: Backend, userIds: string[], tx?: Transaction) {
-  const recent = matchesIn(db)
-    .where('meetsAt', '>', now() - RECENTLY_MET_MS)
-    .orderBy('meetsAt', 'desc');
-  const queries = filterLists(userIds).map((ids) =>
-    recent.where('memberIds', 'array-contains-any', ids),
-  );
-  const matches = uniqBy(await readQueries(queries, tx), ({ id }) => id);
-  const [cancellations, meetings] = partition(matches, ({ state }) => state === 'cancelled');
-  return { meetings, cancellations };
 }
 
 /** A query can look for only one value in `memberIds`, so the two are found by their cards. */

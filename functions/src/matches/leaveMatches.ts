@@ -4,11 +4,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { leave, type Departure } from '@/core/matches/lifecycle/leave';
 import { isUpcoming, type Match } from '@/core/model/match';
 import type { Backend } from '@/functions/src/platform/backend';
-import { slotsIn, usersIn } from '@/functions/src/platform/collections';
+import { usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
-import { filterLists, readQueries } from '@/functions/src/platform/queries';
 
 import { applyEffects } from './applyEffects';
+import { readCurrentSlots } from './currentSlots';
 import { readSharedMatches } from './history';
 
 function cardHoldersOf({ cards }: Match) {
@@ -25,13 +25,10 @@ export async function leaveMatches(
   const now = backend.now();
   const memberIds = uniq(departure.matches.flatMap((match) => match.memberIds));
   const memberRefs = memberIds.map((id) => usersIn(db).doc(id));
-  const slotQueries = filterLists(memberIds).map((ids) =>
-    slotsIn(db).where('userId', 'in', ids).where('endsAt', '>', now),
-  );
 
   const [members, slots, shared] = await Promise.all([
     readAll(tx, memberRefs),
-    readQueries(slotQueries, tx),
+    readCurrentSlots(backend, memberIds, tx),
     readSharedMatches(db, departure.matches.map(cardHoldersOf), tx),
   ]);
   const reunions = shared.filter((match) => isUpcoming(match, now) && !match.reason.firstMeeting);

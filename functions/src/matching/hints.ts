@@ -1,66 +1,56 @@
-import { uniq } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
-import { explain } from '@/core/matching/explain';
-import { fitBand } from '@/core/matching/fitBand';
-import type { PoolSlot } from '@/core/matching/pool';
-import { slotsFit } from '@/core/matching/rules';
-import { snapped } from '@/core/matching/snappedView';
+import { estimateDemand } from '@/core/matching/demand';
+import { explain, suggestDate } from '@/core/matching/explain';
 import { variantsOf } from '@/core/matching/variants';
+import { WEEKDAYS, type Slot } from '@/core/model/slot';
 import { Refusal } from '@/core/refusal';
-import { placement } from '@/core/slots/placement';
+import { settingsOf } from '@/core/slots/draft';
+import { overlapsAny } from '@/core/slots/overlap';
+import { newSlot, slotsAhead } from '@/core/slots/placement';
 import { MINUTE } from '@/core/time/durations';
-import type { Backend } from '@/functions/src/platform/backend';
-import { memberCall, requireSetUp } from '@/functions/src/platform/calls';
-import { slotsIn } from '@/functions/src/platform/collections';
-import { dataOf } from '@/functions/src/platform/documents';
+import { readCurrentSlots } from '@/functions/src/matches/currentSlots';
+import { memberCall, requireMatchable } from '@/functions/src/platform/calls';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 
-import { readOwners } from './readOwners';
-import { readSlotsNear } from './readSlotsNear';
+import { findPlace } from './findPlace';
+import { CALL_LIMITS, readPool } from './readPool';
 
 const message = 'You’ve checked a lot just now. Try again in a few minutes.';
 const COUNT_LIMIT: RateLimit = { name: 'countFits', uses: 40, windowMs: 10 * MINUTE, message };
 const EXPLAIN_LIMIT: RateLimit = { name: 'explainSlot', uses: 30, windowMs: 10 * MINUTE, message };
 
-// More than snapping moves anybody, so that a cell's members are found wherever in it they are.
-const SNAP_MARGIN_M = 200;
+/** Waiting for new people only delays a match, so a draft counts as not waiting. */
+const asDraft = (slot: Slot): Slot => ({ ...slot, isFirstDate: true });
 
-/** The pool of the slots that might fit one of a member's, going by snapped positions alone. */
-async function readHintPool(backend: Backend, ownSlots: PoolSlot[]) {
-  const asked = ownSlots.map(snapped);
-  const searches = asked.map((slot) => ({ ...slot, radiusM: slot.radiusM + SNAP_MARGIN_M }));
-  const slots = (await readSlotsNear(backend.db, searches)).filter((slot) =>
-    asked.some((own) => slotsFit(own, snapped(slot), backend.now())),
-  );
-  return { slots, ...(await readOwners(backend, [...asked, ...slots])) };
-}
-
-export const countFits = memberCall('countFits', async (backend, member, { settings, dates }) => {
-  const location = requireSetUp(member);
+export const countFits = memberCall('countFits', async (backend, member, input) => {
+  const { settings, dates, otherDates } = input;
+  const owner = requireMatchable(member);
   await enforceRateLimit(backend, member.id, COUNT_LIMIT);
 
-  const drafts = uniq(dates).map((date) => ({
-    ...settings,
-    ...placement({ ...settings, date }, location),
-    id: 'draft',
-    userId: member.id,
-    date,
-    createdAt: backend.now(),
-  }));
-  return { band: fitBand(drafts, await readHintPool(backend, drafts), backend.now()) };
+  const now = backend.now();
+  const place = await findPlace(backend.db, owner, settings.placeId);
+  const series = { id: 'draft', settings, place };
+  const drafts = union(dates, otherDates).map((date) => asDraft(newSlot(series, date, owner, now)));
+  return estimateDemand(drafts, dates, await readPool(backend, drafts, CALL_LIMITS), now);
 });
 
 export const explainSlot = memberCall('explainSlot', async (backend, member, { slotId }) => {
-  const slots = slotsIn(backend.db);
-  const slot = (await slots.doc(slotId).get()).data();
-  if (slot?.userId !== member.id || slot.state !== 'open') {
-    throw new Refusal('not-found', 'This slot is no longer open.');
-  }
+  const owner = requireMatchable(member);
   await enforceRateLimit(backend, member.id, EXPLAIN_LIMIT);
+  const ownSlots = await readCurrentSlots(backend, [member.id]);
+  const slot = ownSlots.find(({ id, state }) => id === slotId && state === 'open');
+  if (!slot) throw new Refusal('not-found', 'This slot is no longer open.');
 
-  const [pool, sameDate] = await Promise.all([
-    readHintPool(backend, [slot, ...variantsOf(slot).map((variant) => variant.slot)]),
-    slots.where('userId', '==', member.id).where('date', '==', slot.date).get(),
-  ]);
-  return explain({ slot, ownSlots: dataOf(sameDate), pool, now: backend.now() });
+  const now = backend.now();
+  const series = { id: 'draft', settings: settingsOf(slot), place: slot.place };
+  const drafts = slotsAhead({ ...series, weekdays: WEEKDAYS, skippedDates: [] }, owner, now)
+    .filter((draft) => !overlapsAny(draft, ownSlots))
+    .map(asDraft);
+  const variants = variantsOf(slot).map((variant) => variant.slot);
+  const pool = await readPool(backend, [slot, ...variants, ...drafts], CALL_LIMITS);
+
+  const question = { slot, ownSlots, pool, now };
+  const otherDate = suggestDate(question, drafts);
+  return { ...explain(question), ...(otherDate && { otherDate }) };
 });

@@ -1,7 +1,7 @@
-import { partition } from 'es-toolkit';
+import { difference, partition, unionBy } from 'es-toolkit';
 import { error as logError } from 'firebase-functions/logger';
 
-import { fittingAny } from '@/core/matching/nearby';
+import { mayFitAny } from '@/core/matching/nearby';
 import { planGroups } from '@/core/matching/planGroups';
 import type { Slot } from '@/core/model/slot';
 import { SECOND } from '@/core/time/durations';
@@ -11,8 +11,7 @@ import { readAll } from '@/functions/src/platform/documents';
 
 import { bookGroups } from './bookGroups';
 import { markChecked } from './markChecked';
-import { readOwners } from './readOwners';
-import { readSlotsNear } from './readSlotsNear';
+import { CALL_LIMITS, readPool } from './readPool';
 import { inOneRun, type Run } from './run';
 
 // A member is waiting for the call to return.
@@ -32,20 +31,23 @@ export async function matchSlots(
   const now = backend.now();
   if (due.length === 0 || round > MAX_ROUNDS || now >= run.deadline) return;
 
-  // Every new group holds a due slot, so the owners of slots that fit none need not be read.
-  const neighbours = (await readSlotsNear(db, due)).filter(fittingAny(due, now));
-  const owners = await readOwners(backend, neighbours);
-  const groups = planGroups({ slots: neighbours, ...owners }, now);
+  const pool = await readPool(backend, due, run.limits);
+  // A read that stopped at its limit may have missed the due slots themselves.
+  const slots = pool.isComplete ? pool.slots : unionBy(pool.slots, due, ({ id }) => id);
+  const groups = planGroups({ ...pool, slots }, now);
   const unbooked = await bookGroups(backend, groups, run);
+  if (!pool.isComplete) return;
 
   // The later dates of an unbooked group were planned as if it had met, so they are planned again.
   const unbookedIds = new Set(unbooked.flat().map(({ member }) => member.id));
-  const affected = neighbours.filter(({ userId }) => unbookedIds.has(userId));
-  const [toReplan, settled] = partition(due, fittingAny(affected, now));
+  const affected = slots.filter(({ userId }) => unbookedIds.has(userId));
+  const [toReplan, settled] = partition(due, mayFitAny(affected, now));
 
   const plannedIds = new Set(groups.flat().map(({ slot }) => slot.id));
-  const unmatched = settled.filter(({ id }) => !plannedIds.has(id));
-  await markChecked(backend, unmatched, { meetings: owners.meetings, checkedAt: now });
+  const isUnplanned = ({ id }: Slot) => !plannedIds.has(id);
+  const remaining = { ...pool, slots: slots.filter(isUnplanned) };
+  const booked = difference(groups, unbooked);
+  await markChecked(db, settled.filter(isUnplanned), { pool: remaining, booked }, now);
 
   const refs = toReplan.map(({ id }) => slotsIn(db).doc(id));
   const stillOpen = (await readAll(db, refs)).filter(({ state }) => state === 'open');
@@ -55,8 +57,9 @@ export async function matchSlots(
 /** Saved slots stay due for the sweep, so a failure to match them is logged and the save succeeds. */
 export async function matchSavedSlots(backend: Backend, saved: Slot[]): Promise<void> {
   const open = saved.filter(({ state }) => state === 'open');
+  const budget = { deadline: backend.now() + SAVE_BUDGET_MS, limits: CALL_LIMITS };
   try {
-    await inOneRun(backend, SAVE_BUDGET_MS, (run) => matchSlots(backend, open, run));
+    await inOneRun(backend, budget, (run) => matchSlots(backend, open, run));
   } catch (error) {
     logError('Matching on save failed.', error);
   }

@@ -3,9 +3,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { geohashRanges } from '@/core/geo/geohashRanges';
 import { searchAreas, type Area, type Search } from '@/core/matching/searchAreas';
-import type { Slot } from '@/core/model/slot';
 import { slotsIn } from '@/functions/src/platform/collections';
-import { filterLists, readQueries, within } from '@/functions/src/platform/queries';
+import { filterLists, readUpTo, within } from '@/functions/src/platform/queries';
 
 function queriesOf(db: Firestore, { companyId, kind, groupSize, box, dates }: Area) {
   const slots = companyId
@@ -29,7 +28,8 @@ function queriesOf(db: Firestore, { companyId, kind, groupSize, box, dates }: Ar
 }
 
 /** The open slots in the boxes around the searches' circles. */
-export async function readSlotsNear(db: Firestore, searches: Search[]): Promise<Slot[]> {
+export async function readSlotsNear(db: Firestore, searches: Search[], limit: number | null) {
   const queries = searchAreas(searches).flatMap((area) => queriesOf(db, area));
-  return uniqBy(await readQueries(queries), ({ id }) => id);
+  const { docs, isComplete } = await readUpTo(limit, queries);
+  return { slots: uniqBy(docs, ({ id }) => id), isComplete };
 }

@@ -12,7 +12,7 @@ import { sendEmail, type Email } from './sendEmail';
 /** `dueAt` is null once the email has gone out, or has had its last try. */
 type StoredEmail = Email & Expiring & { tries: number; dueAt: Instant | null };
 
-const emailsIn = collection<StoredEmail>('emails');
+export const emailsIn = collection<StoredEmail>('emails');
 
 const RETRY_DELAYS_MS = [2 * MINUTE, 10 * MINUTE, HOUR, 4 * HOUR];
 // Longer than an event is retried, so that the record still stops a second email.

@@ -1,5 +1,11 @@
 import { contracts, type CallName, type CallOutput, type ParsedInput } from '@/core/calls';
-import { hasProfile, hasLocation, type MemberLocation, type User } from '@/core/model/user';
+import {
+  hasLapsed,
+  hasProfile,
+  hasLocation,
+  type MemberLocation,
+  type User,
+} from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
 
 import type { Backend } from './backend';
@@ -44,6 +50,11 @@ export function requireSetUp(member: User): User & MemberLocation {
     throw new Refusal('failed-precondition', 'Enter your name and team first.');
   if (!hasLocation(member)) throw new Refusal('failed-precondition', 'Set your location first.');
   return member;
+}
+
+export function requireMatchable(member: User): User & MemberLocation {
+  if (hasLapsed(member)) throw new Refusal('failed-precondition', 'Confirm your work email first.');
+  return requireSetUp(member);
 }
 
 /** A call that anyone can make. */

@@ -1,5 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
+import type { Instant } from '@/core/time/types';
+
 import type { Backend } from './backend';
 import type { Handlers } from './calls';
 
@@ -12,7 +14,7 @@ export type Trigger = {
 };
 
 /** A part of the sweep. Sweeps can overlap, so a job must be safe to run twice and at once. */
-type Job = (backend: Backend) => Promise<void>;
+export type Job = (backend: Backend, deadline: Instant) => Promise<void>;
 
 /** What a feature's folder adds to the server. */
 export type Feature = {

@@ -22,3 +22,14 @@ export function readQueries<Doc>(queries: Query<Doc>[], tx?: Transaction): Promi
   const read = async (query: Query<Doc>) => dataOf(await (tx ? tx.get(query) : query.get()));
   return flatMapAsync(queries, read, { concurrency: 20 });
 }
+
+/** Reads at most about `limit` documents, shared evenly among the queries. Null reads them all. */
+export async function readUpTo<Doc>(
+  limit: number | null,
+  queries: Query<Doc>[],
+): Promise<{ docs: Doc[]; isComplete: boolean }> {
+  if (limit === null) return { docs: await readQueries(queries), isComplete: true };
+  const share = Math.ceil(limit / queries.length);
+  const pages = await Promise.all(queries.map((query) => query.limit(share).get()));
+  return { docs: pages.flatMap(dataOf), isComplete: pages.every(({ size }) => size < share) };
+}

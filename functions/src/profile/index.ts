@@ -1,10 +1,11 @@
 import type { Feature } from '@/functions/src/platform/feature';
 
+import { avoidAddress } from './avoidAddress';
 import { listTeams } from './listTeams';
 import { countTeams, renameTeam } from './manageTeams';
 import { followMergedTeams } from './mergedTeams';
 
 export const profile = {
-  calls: { listTeams, countTeams, renameTeam },
+  calls: { avoidAddress, listTeams, countTeams, renameTeam },
   triggers: { followMergedTeams },
 } satisfies Feature;

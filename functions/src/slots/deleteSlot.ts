@@ -2,24 +2,24 @@ import { union } from 'es-toolkit';
 
 import { isActive } from '@/core/model/slot';
 import { Refusal } from '@/core/refusal';
-import { withdrawSlot } from '@/core/slots/transitions';
+import { isRefillable, withdrawSlot } from '@/core/slots/transitions';
+import { readCurrentSlots } from '@/functions/src/matches/currentSlots';
 import { memberCall } from '@/functions/src/platform/calls';
-import { slotsIn } from '@/functions/src/platform/collections';
 
-import { findSlot, JUST_MATCHED, readCurrentSlots, repeatsIn } from './ownSlots';
+import { findSlot, JUST_MATCHED, repeatsIn, writeSlots } from './ownSlots';
 
-export const deleteSlot = memberCall('deleteSlot', (backend, member, { slotId, scope }) => {
-  const { db } = backend;
-
-  return db.runTransaction(async (tx) => {
-    const stored = await readCurrentSlots(tx, backend, member.id);
-    const chosen = findSlot(stored, slotId);
+export const deleteSlot = memberCall('deleteSlot', (backend, member, { slotId, scope }) =>
+  backend.db.runTransaction(async (tx) => {
+    const slots = await readCurrentSlots(backend, [member.id], tx);
+    const chosen = findSlot(slots, slotId);
     if (chosen.state === 'matched') throw new Refusal('failed-precondition', JUST_MATCHED);
 
-    const series = stored.filter((slot) => slot.seriesId === chosen.seriesId && isActive(slot));
-    for (const slot of scope === 'series' ? union([chosen], series) : [chosen]) {
-      tx.set(slotsIn(db).doc(slot.id), withdrawSlot(slot, 'deleted'));
-    }
-    if (scope === 'series') tx.delete(repeatsIn(db).doc(chosen.seriesId));
-  });
-});
+    const series = slots
+      .filter(({ seriesId }) => seriesId === chosen.seriesId)
+      .filter((slot) => isActive(slot) || isRefillable(slot));
+    const inScope = scope === 'series' ? union([chosen], series) : [chosen];
+    const deleted = inScope.map((slot) => withdrawSlot(slot, 'deleted'));
+    writeSlots(tx, backend, deleted, slots);
+    if (scope === 'series') tx.delete(repeatsIn(backend.db).doc(chosen.seriesId));
+  }),
+);

@@ -2,18 +2,20 @@ import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ParsedInput } from '@/core/calls';
+import type { Slot } from '@/core/model/slot';
 import { Refusal } from '@/core/refusal';
 import { settingsOf } from '@/core/slots/draft';
 import { openInSeries } from '@/core/slots/listing';
 import { clashingDates } from '@/core/slots/overlap';
-import { placement } from '@/core/slots/placement';
-import { markDue } from '@/core/slots/transitions';
+import { changeSlot, isRefillable } from '@/core/slots/transitions';
+import { findPlace } from '@/functions/src/matching/findPlace';
 import { matchSavedSlots } from '@/functions/src/matching/matchSlots';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
-import { slotsIn } from '@/functions/src/platform/collections';
+import { enforceRateLimit } from '@/functions/src/platform/rateLimit';
 
-import { findSlot, JUST_MATCHED, readOwnerAndSlots, repeatsIn } from './ownSlots';
+import { EDIT_LIMIT } from './limits';
+import { findSlot, JUST_MATCHED, readOwnSchedule, repeatsIn, writeSlots } from './ownSlots';
 import { toReply, type SaveResult } from './saveResult';
 
 async function storeEdit(
@@ -23,8 +25,8 @@ async function storeEdit(
   { slotId, settings, scope, skippedDates }: ParsedInput<'editSlot'>,
 ): Promise<SaveResult> {
   const { db } = backend;
-  const { owner, stored } = await readOwnerAndSlots(tx, backend, userId);
-  const chosen = findSlot(stored, slotId);
+  const { owner, slots, repeats } = await readOwnSchedule(tx, backend, userId);
+  const chosen = findSlot(slots, slotId);
   if (chosen.state === 'matched') {
     // A retry finds the match that its own first try brought about.
     if (isEqual(settingsOf(chosen), settings)) return { saved: [chosen] };
@@ -35,25 +37,30 @@ async function storeEdit(
   }
 
   const now = backend.now();
-  const edited = (scope === 'series' ? openInSeries(stored, chosen) : [chosen])
-    .map((slot) => ({ ...slot, ...settings }))
-    .map((slot) => markDue({ ...slot, ...placement(slot, owner) }, now))
+  const place = await findPlace(db, owner, settings.placeId, chosen.place);
+  const edit = (slot: Slot) => changeSlot(slot, { ...settings, place }, owner, now);
+  const edited = (scope === 'series' ? openInSeries(slots, chosen) : [chosen])
+    .map(edit)
     .filter(({ date, endsAt }) => now < endsAt && !skippedDates.includes(date));
   if (edited.length === 0) {
     throw new Refusal('failed-precondition', 'That time has passed. Choose a later one.');
   }
-  const clashes = clashingDates(edited, stored);
+  const clashes = clashingDates(edited, slots);
   if (clashes.length > 0) return { saved: [], clashes };
 
   if (scope === 'series') {
-    const repeat = await tx.get(repeatsIn(db).doc(chosen.seriesId));
-    if (repeat.exists) tx.update(repeat.ref, { settings });
+    const repeat = repeats.find(({ id }) => id === chosen.seriesId);
+    if (repeat) tx.update(repeatsIn(db).doc(repeat.id), { settings, place });
+    const mayReturn = slots.filter(
+      (slot) => slot.seriesId === chosen.seriesId && isRefillable(slot),
+    );
+    writeSlots(tx, backend, mayReturn.map(edit), slots);
   }
-  for (const slot of edited) tx.set(slotsIn(db).doc(slot.id), slot);
-  return { saved: edited };
+  return { saved: writeSlots(tx, backend, edited, slots) };
 }
 
 export const editSlot = memberCall('editSlot', async (backend, member, input) => {
+  await enforceRateLimit(backend, member.id, EDIT_LIMIT);
   const result = await backend.db.runTransaction((tx) => storeEdit(tx, backend, member.id, input));
   await matchSavedSlots(backend, result.saved);
   return toReply(result);

@@ -1,13 +1,13 @@
-import { chunk, uniq } from 'es-toolkit';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { uniq } from 'es-toolkit';
 
 import type { Slot } from '@/core/model/slot';
-import { endSlot } from '@/core/slots/transitions';
+import { expireSlot } from '@/core/slots/transitions';
 import { DAY } from '@/core/time/durations';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
+import { forEachPage } from '@/functions/src/platform/forEachPage';
 import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 
 const SLOTS_A_SWEEP = 5000;
@@ -15,26 +15,31 @@ const SLOTS_A_COMMIT = 100;
 const RETENTION_MS = 30 * DAY;
 
 /** Reads the slots again, as an edit or a match may have come since they were found. */
-function expire({ db, now }: Backend, refs: DocumentReference<Slot>[]): Promise<void> {
+function expire({ db, now }: Backend, found: Slot[]): Promise<void> {
+  const refs = found.map(({ id }) => slotsIn(db).doc(id));
+
   return db.runTransaction(async (tx) => {
     const slots = await readAll(tx, refs);
-    const ended = slots.filter(({ state, endsAt }) => state === 'open' && endsAt <= now());
-    const ownerRefs = uniq(ended.map(({ userId }) => userId)).map((id) => usersIn(db).doc(id));
+    const ended = slots
+      .filter(({ state, endsAt }) => state === 'open' && endsAt <= now())
+      .map(expireSlot);
+    const unmatched = ended.filter(({ endReason }) => endReason === 'unmatched');
+    const ownerRefs = uniq(unmatched.map(({ userId }) => userId)).map((id) => usersIn(db).doc(id));
     const owners = await readAll(tx, ownerRefs);
 
-    for (const slot of ended) tx.set(slotsIn(db).doc(slot.id), endSlot(slot, 'unmatched'));
+    for (const slot of ended) tx.set(slotsIn(db).doc(slot.id), slot);
     for (const { id } of owners) tx.update(usersIn(db).doc(id), { leftOutAt: now() });
   });
 }
 
-export async function expireSlots(backend: Backend): Promise<void> {
-  const { docs } = await slotsIn(backend.db)
+export function expireSlots(backend: Backend, deadline: Instant): Promise<void> {
+  const query = slotsIn(backend.db)
     .where('state', '==', 'open')
     .where('endsAt', '<=', backend.now())
-    .limit(SLOTS_A_SWEEP)
-    .get();
-  const refs = docs.map(({ ref }) => ref);
-  await attemptEach(chunk(refs, SLOTS_A_COMMIT), (some) => expire(backend, some));
+    .orderBy('endsAt');
+  return forEachPage(backend, { query, pageSize: SLOTS_A_COMMIT, deadline }, (found) =>
+    expire(backend, found),
+  );
 }
 
 /** Old slots would add up to a history of where a member has been. */

@@ -1,24 +1,43 @@
-import { canHaveSlots } from '@/core/model/user';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Slot } from '@/core/model/slot';
+import { canHaveSlots, type NamedSite } from '@/core/model/user';
+import type { Owner } from '@/core/slots/placement';
 import { relocateSlot } from '@/core/slots/transitions';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
-import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 
-import { readCurrentSlots } from './ownSlots';
+import { readSchedule, writeRepeats, writeSlots, type OwnSchedule } from './ownSlots';
 
-/** Has the next sweep check a member's open slots again, at the location where they are now. */
+function relocateOpenSlots(slots: Slot[], owner: Owner, now: Instant): Slot[] {
+  const placed = slots.filter(({ state }) => state !== 'open');
+  for (const slot of slots.filter(({ state }) => state === 'open')) {
+    placed.push(relocateSlot(slot, owner, placed, now));
+  }
+  return placed;
+}
+
+/** Has the next sweep check a member's open slots again, where they are now. */
 export function markOpenSlotsDue(backend: Backend, userId: string): Promise<void> {
-  const { db, now } = backend;
-
-  return db.runTransaction(async (tx) => {
-    const owner = (await tx.get(usersIn(db).doc(userId))).data();
-    if (!canHaveSlots(owner)) return;
-
-    const slots = await readCurrentSlots(tx, backend, userId);
-    const placed = slots.filter(({ state }) => state === 'matched');
-    for (const slot of slots.filter(({ state }) => state === 'open')) {
-      const moved = relocateSlot(slot, owner, placed, now());
-      tx.set(slotsIn(db).doc(slot.id), moved);
-      placed.push(moved);
-    }
+  return backend.db.runTransaction(async (tx) => {
+    const { user, slots } = await readSchedule(tx, backend, userId);
+    if (!canHaveSlots(user)) return;
+    writeSlots(tx, backend, relocateOpenSlots(slots, user, backend.now()), slots);
   });
+}
+
+/** Takes open slots and repeats along with their place. A matched slot moves only if it reopens. */
+export function movePlace(
+  tx: Transaction,
+  backend: Backend,
+  { owner, slots, repeats }: OwnSchedule,
+  place: NamedSite,
+): void {
+  const updated = slots.map((slot) => (slot.placeId === place.id ? { ...slot, place } : slot));
+  writeSlots(tx, backend, relocateOpenSlots(updated, owner, backend.now()), slots);
+
+  const moved = repeats
+    .filter(({ settings }) => settings.placeId === place.id)
+    .map((repeat) => ({ ...repeat, place }));
+  writeRepeats(tx, backend, moved);
 }

@@ -1,20 +1,27 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { hasAnswered } from '@/core/matches/silence';
 import type { Match } from '@/core/model/match';
 import { readMarkId } from '@/core/model/message';
 import { isActive, type Repeat } from '@/core/model/slot';
 import { withdrawSlot } from '@/core/slots/transitions';
 import { readMarksIn } from '@/functions/src/chat/readMarks';
+import { readUpcomingMatches } from '@/functions/src/matches/history';
+import { leaveMatches } from '@/functions/src/matches/leaveMatches';
 import type { Backend } from '@/functions/src/platform/backend';
-import { matchesIn, slotsIn } from '@/functions/src/platform/collections';
+import { matchesIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
 
-import { readCurrentSlots, repeatsIn } from './ownSlots';
+import { readSchedule, repeatsIn, writeSlots } from './ownSlots';
 
 const UNOPENED_IN_A_ROW = 2;
 
-/** A proposal can be accepted on Home, without opening the chat. */
-function hasAnswered({ timeProposal, placeProposal, meetTime }: Match, userId: string): boolean {
-  const acceptedBy = [...timeProposal.acceptedBy, ...(placeProposal?.acceptedBy ?? [])];
-  return meetTime !== null || acceptedBy.includes(userId);
+/** The matches that the member has neither answered nor opened. */
+async function filterUntouched(db: Firestore, matches: Match[], userId: string): Promise<Match[]> {
+  const unanswered = matches.filter((match) => !hasAnswered(match, userId));
+  const markRefs = unanswered.map(({ id }) => readMarksIn(db).doc(readMarkId(userId, id)));
+  const marks = await readAll(db, markRefs);
+  return unanswered.filter(({ id }) => !marks.some(({ matchId }) => matchId === id));
 }
 
 /** The owner's last match, if they opened neither it nor the one before, since the repeat started. */
@@ -26,28 +33,29 @@ async function readLastUnopened({ db, now }: Backend, { userId, startedAt }: Rep
     .where('meetsAt', '<=', now())
     .orderBy('meetsAt', 'desc')
     .limit(UNOPENED_IN_A_ROW);
-  const unanswered = dataOf(await latest.get()).filter((match) => !hasAnswered(match, userId));
-  if (unanswered.length < UNOPENED_IN_A_ROW) return undefined;
-
-  const markRefs = unanswered.map(({ id }) => readMarksIn(db).doc(readMarkId(userId, id)));
-  const marks = await readAll(db, markRefs);
-  return marks.length === 0 ? unanswered[0] : undefined;
+  const untouched = await filterUntouched(db, dataOf(await latest.get()), userId);
+  return untouched.length === UNOPENED_IN_A_ROW ? untouched[0] : undefined;
 }
 
-/** Its slots end too, as their owner would not come. Resuming posts them again. */
+/** Its slots and the owner's untouched matches end too, as the owner would not come. */
 function pause(backend: Backend, { id, userId, startedAt }: Repeat): Promise<void> {
   const { db } = backend;
 
   return db.runTransaction(async (tx) => {
-    const stored = await tx.get(repeatsIn(db).doc(id));
-    const wasStoppedOrResumed = stored.data()?.startedAt !== startedAt;
+    const { slots, repeats } = await readSchedule(tx, backend, userId);
+    const wasStoppedOrResumed = repeats.find((repeat) => repeat.id === id)?.startedAt !== startedAt;
     if (wasStoppedOrResumed) return;
 
-    const slots = await readCurrentSlots(tx, backend, userId);
-    for (const slot of slots.filter((own) => own.seriesId === id && isActive(own))) {
-      tx.set(slotsIn(db).doc(slot.id), withdrawSlot(slot, 'paused'));
-    }
-    tx.update(stored.ref, { renewsAt: null });
+    const upcoming = await readUpcomingMatches(tx, backend, userId);
+    const matches = await filterUntouched(db, upcoming, userId);
+    await leaveMatches(tx, backend, { leaverId: userId, reason: 'unattended', matches });
+
+    const paused = slots
+      .filter((slot) => slot.seriesId === id && isActive(slot))
+      .filter(({ matchId }) => !matches.some((match) => match.id === matchId))
+      .map((slot) => withdrawSlot(slot, 'paused'));
+    writeSlots(tx, backend, paused, slots);
+    tx.update(repeatsIn(db).doc(id), { renewsAt: null });
   });
 }
 

@@ -4,17 +4,16 @@ import { leaveMatches } from '@/functions/src/matches/leaveMatches';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
 
-import { readCurrentSlots, readRepeats, repeatsIn } from './ownSlots';
+import { readSchedule, repeatsIn } from './ownSlots';
 
 /** Ends all the upcoming matches, open slots and repeats of a member. It counts against nobody. */
 export function withdrawMember(backend: Backend, userId: string): Promise<void> {
   const { db } = backend;
 
   return db.runTransaction(async (tx) => {
-    const [matches, slots, repeats] = await Promise.all([
+    const [matches, { slots, repeats }] = await Promise.all([
       readUpcomingMatches(tx, backend, userId),
-      readCurrentSlots(tx, backend, userId),
-      readRepeats(tx, db, userId),
+      readSchedule(tx, backend, userId),
     ]);
     await leaveMatches(tx, backend, { leaverId: userId, reason: 'lostAccess', matches });
     for (const slot of slots.filter(({ state }) => state === 'open')) {

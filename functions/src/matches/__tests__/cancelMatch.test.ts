@@ -131,7 +131,7 @@ test('the third cancellation stops new slots for 7 days', async () => {
   await cancel(kim, await server.addMatch([kim, lee]));
 
   server.clock.now += 7 * DAY - 1;
-  await expect(post(kim)).rejects.toThrow('You can post again on Mon 18 Jan.');
+  await expect(post(kim)).rejects.toThrow('You can post again on Mon 18 Jan after 09:00.');
 
   server.clock.now += 1;
   await expect(post(kim)).resolves.toMatchObject({ outcome: 'saved' });

@@ -20,17 +20,17 @@ async function addColleague(metres, slotFields = {}) {
   return server.addSlot(await server.addMember(metresNorth(metres, MID_CELL)), slotFields);
 }
 
-test('a count is a band and nothing more', async () => {
+test('a count is a band and a mark for its date, and nothing more', async () => {
   await addColleague(0);
 
-  expect(await count()).toEqual({ band: 'few' });
+  expect(await count()).toEqual({ band: 'few', days: { [MONDAY]: 'likely' } });
 });
 
 test.each([380, 620])('a count can’t tell %i m from the middle of that cell', async (metres) => {
   await addColleague(metres, { radiusM: 3000 });
 
-  expect(await count({ radiusM: 450 })).toEqual({ band: 'none' });
-  expect(await count({ radiusM: 550 })).toEqual({ band: 'few' });
+  expect(await count({ radiusM: 200 })).toMatchObject({ band: 'none' });
+  expect(await count({ radiusM: 500 })).toMatchObject({ band: 'maybe' });
 });
 
 test('counts are refused after forty in ten minutes', async () => {
@@ -64,4 +64,23 @@ test('somebody who has blocked the member reads like nobody at all', async () =>
 
 test('only its owner can ask about a slot', async () => {
   await expect(explain(await addColleague(0))).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('dates are marked before any is chosen', async () => {
+  await addColleague(0, { date: '2027-01-13' });
+
+  const { days } = await server.call(kim, 'countFits', {
+    settings: aSlot(kim),
+    dates: [],
+    otherDates: [MONDAY, '2027-01-13'],
+  });
+
+  expect(days).toEqual({ '2027-01-13': 'likely' });
+});
+
+test('an open slot suggests the nearest day on which somebody fits', async () => {
+  await addColleague(0, { date: '2027-01-13' });
+  await addColleague(0, { date: '2027-01-15' });
+
+  expect(await explain(await server.addSlot(kim))).toMatchObject({ otherDate: '2027-01-13' });
 });

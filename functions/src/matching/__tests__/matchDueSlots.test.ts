@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { server } from '@/__tests__/support/server';
 import { countReads } from '@/bench/measureCost';
+import { poolOf } from '@/core/matching/__tests__/people';
 import { DAY, MINUTE, SECOND } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { metresNorth, MONDAY } from '@/dev/testing/fixtures';
@@ -13,7 +14,7 @@ import { matchSavedSlots } from '../matchSlots';
 
 const FRIDAY = daysAfter(MONDAY, 4);
 
-const sweep = () => matchDueSlots(server.backend);
+const sweep = (backend = server.backend) => matchDueSlots(backend, server.clock.now + 3 * MINUTE);
 const stored = (slot) => server.read(`slots/${slot.id}`);
 const addPerson = async (user = {}, slot = {}) =>
   server.addSlot(await server.addMember(user), slot);
@@ -46,7 +47,7 @@ test.each([
   const seen = await server.addSlot(kim, { date: FRIDAY, waitsForNew: true, dueAt: now });
   await wake(kim, match);
 
-  await markChecked(server.backend, [seen], { meetings: [], checkedAt: now });
+  await markChecked(server.backend.db, [seen], poolOf([]), now);
 
   expect((await stored(seen)).dueAt).toBeLessThanOrEqual(now);
 });
@@ -55,7 +56,7 @@ test('a sweep that runs out of time goes on in the next', async () => {
   await Promise.all(range(8).map((i) => addPerson({}, { date: daysAfter(MONDAY, i % 4) })));
   const slowClock = () => (server.clock.now += 15 * SECOND);
 
-  await matchDueSlots({ ...server.backend, now: slowClock });
+  await sweep({ ...server.backend, now: slowClock });
   const bookedInTime = (await server.list('matches')).length;
   await sweep();
 
@@ -73,6 +74,16 @@ test('a booking that fails is reported, and holds up no other', async () => {
   expect(await stored(sound[0])).toMatchObject({ state: 'matched' });
 });
 
+test('a slot without a position stops no other from being matched', async () => {
+  const { lat, ...broken } = await addPerson();
+  await server.backend.db.doc(`slots/${broken.id}`).set(broken);
+  const [sound] = await Promise.all([addPerson(), addPerson()]);
+
+  await expect(sweep()).rejects.toThrow('Some documents failed.');
+
+  expect(await stored(sound)).toMatchObject({ state: 'matched' });
+});
+
 describe('a slot that waits for someone new', () => {
   async function waitAfterMeetingOn(date) {
     const [kim, lee] = [await server.addMember(), await server.addMember()];
@@ -88,11 +99,11 @@ describe('a slot that waits for someone new', () => {
     return (await stored(slot)).state;
   }
 
-  test('takes somebody met 24 hours before it starts', async () => {
+  test('takes somebody met at its cut-off', async () => {
     const { slot } = await waitAfterMeetingOn(daysAfter(MONDAY, -7));
 
-    expect(await stateAfterSweepAt(slot.startsAt - DAY - MINUTE, slot)).toBe('open');
-    expect(await stateAfterSweepAt(slot.startsAt - DAY, slot)).toBe('matched');
+    expect(await stateAfterSweepAt(slot.cutOffAt - MINUTE, slot)).toBe('open');
+    expect(await stateAfterSweepAt(slot.cutOffAt, slot)).toBe('matched');
   });
 
   test('takes somebody with whom an earlier meal was planned but never booked', async () => {

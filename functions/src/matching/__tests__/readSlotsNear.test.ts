@@ -8,11 +8,8 @@ import { readSlotsNear } from '../readSlotsNear';
 
 const NEXT_MONDAY = daysAfter(MONDAY, 7);
 
-const readOn = (dates) =>
-  readSlotsNear(
-    server.backend.db,
-    dates.map((date) => aSlot(aUser(), { date })),
-  );
+const read = async (searches) => (await readSlotsNear(server.backend.db, searches, null)).slots;
+const readOn = (dates) => read(dates.map((date) => aSlot(aUser(), { date })));
 
 test('reads the slots of each date that is asked for', async () => {
   const dates = [NEXT_MONDAY, MONDAY, daysAfter(MONDAY, 2)];
@@ -34,7 +31,7 @@ test('a search that is open to all reads, of other companies, only what is open 
   const open = await server.addSlot(stranger, { target: 'open' });
   await server.addSlot(stranger);
 
-  const found = await readSlotsNear(server.backend.db, [aSlot(aUser(), { target: 'open' })]);
+  const found = await read([aSlot(aUser(), { target: 'open' })]);
 
   expect(found).toEqual([colleagues, open]);
 });

@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@/core/time/durations';
 import { announceBatch } from '@/functions/src/notices/announce';
 
 import { matchSlots } from '../matchSlots';
+import { NO_LIMITS } from '../readPool';
 import { inOneRun } from '../run';
 
 /** A run that books a pair, and then never goes on. */
@@ -12,11 +13,15 @@ beforeEach(async () => {
   const forever = new Promise(() => {});
 
   await new Promise((onBooked) => {
-    void inOneRun(server.backend, 8 * SECOND, async (run) => {
-      await matchSlots(server.backend, slots, run);
-      onBooked();
-      await forever;
-    });
+    void inOneRun(
+      server.backend,
+      { deadline: server.clock.now + 8 * SECOND, limits: NO_LIMITS },
+      async (run) => {
+        await matchSlots(server.backend, slots, run);
+        onBooked();
+        await forever;
+      },
+    );
   });
 });
 

@@ -2,6 +2,7 @@ import { server } from '@/__tests__/support/server';
 import { LUNCH } from '@/dev/testing/slots';
 
 import { kim, lee, openDaysOf, post, slotsOf, statesOf } from '@/__tests__/support/colleagues';
+import { EDIT_LIMIT } from '@/functions/src/slots/limits';
 
 let slotId;
 
@@ -107,4 +108,16 @@ test.each([
   ['delete', () => remove('date', lee)],
 ])('nobody else can %s a slot', async (_, attempt) => {
   await expect(attempt()).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('a radius between two steps becomes the nearer one', async () => {
+  await edit('date', { radiusM: 637 });
+
+  expect(await radii()).toContain(600);
+});
+
+test('one edit too many in a day is refused', async () => {
+  for (let count = 0; count < EDIT_LIMIT.uses; count++) await edit('date', {});
+
+  await expect(edit('date', {})).rejects.toMatchObject({ code: 'resource-exhausted' });
 });

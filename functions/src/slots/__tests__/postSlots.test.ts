@@ -79,7 +79,7 @@ test.each([
 test('a banned member is told when they can post again', async () => {
   const banned = await server.addMember({ bannedUntil: MONDAY_MORNING + 3 * DAY });
 
-  await expect(post(banned)).rejects.toThrow('You can post again on Thu 14 Jan.');
+  await expect(post(banned)).rejects.toThrow('You can post again on Thu 14 Jan after 09:00.');
 });
 
 test('a member without a location is asked for one', async () => {

@@ -134,6 +134,21 @@ describe('after two matches', () => {
     expect(await openDaysOf(kim)).toEqual([18, 25]);
   });
 
+  describe('an untouched upcoming match', () => {
+    beforeEach(async () => {
+      await server.addMatch([kim, lee], { date: '2027-01-20' });
+      await sweepOnJanuary(14);
+    });
+
+    test('frees its partner when the repeat pauses', async () => {
+      expect(await openDaysOf(lee)).toEqual([20]);
+    });
+
+    test('counts against nobody', async () => {
+      expect((await server.read('users/kim')).cancellations).toEqual([]);
+    });
+  });
+
   describe('a date that was matched before the pause', () => {
     let cancelOnKim;
 
@@ -162,8 +177,14 @@ describe('after two matches', () => {
   });
 
   test.each([
-    ['opened', () => server.backend.db.doc(`readMarks/${readMarkId('kim', lastMatch.id)}`).set({})],
-    ['accepted on Home', () => lastMatch.update({ 'timeProposal.acceptedBy': ['kim'] })],
+    [
+      'opened',
+      () =>
+        server.backend.db
+          .doc(`readMarks/${readMarkId('kim', lastMatch.id)}`)
+          .set({ matchId: lastMatch.id }),
+    ],
+    ['answered from Home', () => lastMatch.update({ 'waitsUntil.kim': server.clock.now })],
     ['cancelled', () => lastMatch.update({ state: 'cancelled' })],
   ])('of which one was %s, the repeat goes on', async (_, attend) => {
     await attend();

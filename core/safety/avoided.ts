@@ -1,0 +1,1 @@
+export const MAX_AVOIDED_ADDRESSES = 20;

@@ -1,0 +1,58 @@
+import { pick } from 'es-toolkit';
+import { createStore, useStore } from 'zustand';
+
+import type { Kind, SlotSettings } from '@/core/model/slot';
+import { defaultSettings } from '@/core/slots/draft';
+import { useIsSmallCompany } from '@/domains/company/useIsSmallCompany';
+import { reportError } from '@/domains/diagnostics/reportError';
+import { perAccount } from '@/domains/session/account';
+import { useMember } from '@/domains/session/member';
+
+const REMEMBERED_CHOICES = ['waitsForNew', 'onlyNew', 'smallestGroup'] as const;
+
+type Habits = {
+  /** Only what the member chose, so that a default can still change. */
+  choices: Partial<SlotSettings>;
+  lastPosted: Partial<Record<Kind, SlotSettings>>;
+};
+
+const useHabits = perAccount(({ storage }) => {
+  const stored = storage.value<Habits>('slotHabits');
+  const store = createStore<Habits>(() => ({ choices: {}, lastPosted: {} }));
+
+  async function restore() {
+    // The one choice that format 1 kept.
+    const waitsForNew = await storage.value<boolean>('waitsForNew').read();
+    const earlier = waitsForNew === undefined ? {} : { choices: { waitsForNew } };
+    store.setState((await stored.read()) ?? earlier);
+  }
+  restore().catch(reportError);
+
+  function remember(posted: SlotSettings, changes: Partial<SlotSettings>) {
+    store.setState(({ choices, lastPosted }) => ({
+      choices: { ...choices, ...pick(changes, REMEMBERED_CHOICES) },
+      lastPosted: { ...lastPosted, [posted.kind]: posted },
+    }));
+    stored.write(store.getState()).catch(reportError);
+  }
+
+  return { store, remember };
+});
+
+export function useUsualSettings() {
+  const { store, remember } = useHabits();
+  const { choices, lastPosted } = useStore(store);
+  const member = useMember();
+  const isSmallCompany = useIsSmallCompany() ?? false;
+  const defaultsFor = (kind: Kind) => ({
+    ...defaultSettings(member, isSmallCompany, kind),
+    ...choices,
+  });
+
+  return {
+    /** What the editor opens with. */
+    defaults: defaultsFor('lunch'),
+    usualFor: (kind: Kind) => lastPosted[kind] ?? defaultsFor(kind),
+    remember,
+  };
+}
