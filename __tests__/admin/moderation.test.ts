@@ -100,3 +100,25 @@ test('an account that the operator deletes is gone after the next sweep', async 
 
   expect(await server.read('users/lee')).toBeUndefined();
 });
+
+describe('of the last week, the operator sees', () => {
+  let matchId;
+
+  beforeEach(async () => {
+    server.clock.now = Date.now();
+    matchId = (await server.addMatch([kim, lee], {}, { state: 'done' })).id;
+  });
+
+  test('the note on a good rating', async () => {
+    const rating = { stars: 5, meetAgain: true, note: 'More cafés, please', aboutId: null };
+    await server.call(kim, 'rateMatch', { matchId, clientId: 'c', ...rating });
+
+    expect(await admin('ratings', 'notes')).toContain('5 of 5: More cafés, please');
+  });
+
+  test('who did not come', async () => {
+    await server.call(kim, 'reportMissedMeal', { matchId, absentIds: ['lee'] });
+
+    expect(await admin('ratings', 'missed')).toContain('lee@acme.test');
+  });
+});

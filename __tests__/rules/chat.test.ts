@@ -76,6 +76,12 @@ describe('messages', () => {
     return ref;
   }
 
+  test('nobody writes in a chat that all the others have left', async () => {
+    await server.backend.db.doc(`matches/${match.id}`).update({ cards: { kim: match.cards.kim } });
+
+    await assertFails(send(kim));
+  });
+
   test('a partner reads what a member sent', async () => {
     const { id } = await send(kim, { body: 'Ramen?' });
 

@@ -10,7 +10,7 @@ import { SPRING, TOUCH_TARGET } from '@/constants/tokens';
 import { MAX_STARS } from '@/core/ratings/ratingSchema';
 import { countOf } from '@/core/text/countOf';
 
-const VERDICTS = ['Tap a star', 'Bad', 'Not great', 'Fine', 'Good', 'Loved it'];
+const VERDICTS = ['Tap a star', 'Bad', 'Not good', 'OK', 'Good', 'Very good'];
 const RIPPLE_MS = 35;
 
 function Star({ number, isLit }: { number: number; isLit: boolean }) {

@@ -39,7 +39,7 @@ function Opening() {
     <Column gap="lg">
       <Heading
         eyebrow="Matches"
-        title="Your tables"
+        title="Who you meet"
         message="Agree on a place and a time, then go."
       />
       {!isOnline && (

@@ -25,12 +25,14 @@ export function PlanPanel({ match, isTyping }: { match: Match; isTyping: boolean
   const { height } = useWindowDimensions();
   const now = useNow();
   const isConfirmed = stateAt(match, now) === 'confirmed';
-  // The place card unfolds by itself only for a plan that gets confirmed while its chat is open.
-  const [wantsCard, setWantsCard] = useState(!isConfirmed);
+  const [wasConfirmed] = useState(isConfirmed);
+  const [wantsCard, setWantsCard] = useState<boolean>();
 
-  const showsCard = isConfirmed && wantsCard && !isTyping;
   const hasStep = !['directions', 'none'].includes(nextStep(match, userId, now));
   const isArriving = isTimeToArrive(match, now) && arrivalsLeft(match, userId).length > 0;
+  // Until the member chooses, the place card shows only for a plan that they saw being confirmed.
+  const showsCard =
+    isConfirmed && !isTyping && (wantsCard ?? !(wasConfirmed || hasStep || isArriving));
 
   function toggleCard() {
     Keyboard.dismiss();

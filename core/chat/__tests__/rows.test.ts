@@ -82,3 +82,9 @@ test('the thread follows the member’s own last card, and not a partner’s', (
   expect(ownLastId(rowsOf([from('kim', proposal)]), 'kim')).toBe('ramen');
   expect(ownLastId(rowsOf([from('lee', proposal)]), 'kim')).toBeUndefined();
 });
+
+test('the result of a blocked member’s round is hidden', () => {
+  const result = from('system', { type: 'balance', payload: { startedBy: 'lee' } });
+
+  expect(rowsOf([result], { blockedIds: ['lee'] })).toEqual([]);
+});

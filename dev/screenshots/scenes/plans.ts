@@ -51,6 +51,7 @@ export const agreeingOnAPlan: Scene = async (tools) => {
   await tap('Home');
   await snap('plan-change-on-home');
   await tap(/^Decline 12:15/);
+  await see('Get directions');
 
   await matchesIn(stage.backend.db)
     .doc(matchId)

@@ -66,7 +66,7 @@ test('what waited in the inbox makes one banner, and is marked read', async () =
   );
 });
 
-test('the open chat makes no banner, and another chat does', async () => {
+test('a chat makes no banner on its own game screen, and another chat does', async () => {
   const withLee = await stage.addMatch([kim, lee]);
   const oli = await stage.addMember({ displayName: 'Oli' });
   const withOli = await stage.addMatch([kim, oli]);
@@ -74,7 +74,8 @@ test('the open chat makes no banner, and another chat does', async () => {
   await open();
   await expectToken('fake-token');
   await act(() => notifier.tap({ screen: 'Chat', matchId: withLee.id }));
-  await screen.findByLabelText('Message');
+  await tap('Ladder game');
+  await expectToSee('Set the roles');
 
   push.trigger({ id: '1', type: 'confirmed', matchId: withLee.id });
   push.trigger({ id: '2', type: 'message', matchId: withOli.id, messageId: 'hi' });

@@ -20,7 +20,7 @@ export type Recipient = { user: User; webUrl: string; now: Instant };
 type Words = { topic: string; heading: string; paragraphs: string[]; earlierPlan?: Plan | null };
 
 const FOOTER = [
-  'Replies to this email reach nobody. Answer in the chat.',
+  'The people in your match don’t get replies to this email.',
   'You can turn these emails off in Noonish, under Settings and Notifications.',
 ];
 
@@ -44,7 +44,10 @@ function cardOf(match: Match, { user, webUrl }: Recipient, earlierPlan?: Plan | 
     (earlierPlan?.[part] !== match[part] && earlierPlan?.[part]) || undefined;
   const when = meetTime
     ? { value: meetTime, was: was('meetTime') }
-    : { value: formatWindow(window.startTime, window.endTime, true), note: 'No time is agreed' };
+    : {
+        value: formatWindow(window.startTime, window.endTime, true),
+        note: isCancelled ? undefined : 'Everyone is free then',
+      };
 
   return {
     tone: isCancelled ? 'danger' : kind,
@@ -53,7 +56,11 @@ function cardOf(match: Match, { user, webUrl }: Recipient, earlierPlan?: Plan | 
     rows: [
       ...partnerRows(match, user.id),
       { label: 'When', ...when },
-      { label: 'Where', value: venueName ?? 'No place is agreed', was: was('venueName') },
+      {
+        label: 'Where',
+        value: venueName ?? (isCancelled ? 'Not agreed' : 'Not agreed yet'),
+        was: was('venueName'),
+      },
     ],
     button: { label: 'Open the chat', url: linkToApp(webUrl, match.id) },
   };

@@ -46,6 +46,24 @@ test('a chat is unread, in the list and on the tab, until it is opened', async (
   expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen();
 });
 
+test('a message that arrives while the thread is scrolled up stays unread', async () => {
+  await openChat();
+  let thread = await screen.findByLabelText('Lee: Ramen?');
+  while (thread.type !== 'RCTScrollView') thread = thread.parent;
+  const sizes = { contentSize: { height: 3000 }, layoutMeasurement: { height: 500 } };
+  for (const y of [2500, 100]) {
+    await fireEvent.scroll(thread, { nativeEvent: { ...sizes, contentOffset: { x: 0, y } } });
+  }
+  await screen.findByLabelText('Go to the latest message');
+
+  await addTexts(stage.backend.db, match, [[lee, 'Or tacos?']]);
+  await expectToSee('Or tacos?');
+  await tap('Back');
+
+  await expectToSee('Or tacos?');
+  expect(await screen.findByLabelText('Unread')).toBeOnTheScreen();
+});
+
 describe('after a restart offline, the chat has', () => {
   beforeEach(async () => {
     await openChat();
@@ -82,13 +100,14 @@ test('a waiting message goes out on reconnecting, with its chat closed', async (
   await expectToSee('You: Yes!');
 });
 
-test('a refused message stays, and Retry sends it', async () => {
+test('a refused message stays, and can be retried only in an open chat', async () => {
   await openChat();
   await setAirplaneMode(true);
   await send('Yes!');
   await changeMatch({ state: 'cancelled' });
   await setAirplaneMode(false);
   await expectToSee(/· Not sent$/);
+  await expectGone('Retry');
 
   await changeMatch({ state: 'proposed' });
   await tap('Retry');
@@ -133,10 +152,11 @@ test('blocking from a long press hides the partner’s messages', async () => {
   await expectGone('Ramen?');
 });
 
-test('a deleted account’s messages stay, under "Former member"', async () => {
+test('a deleted account’s messages stay under "Former member", in a closed chat', async () => {
   await openChat();
 
   await changeMatch({ [`cards.${lee.id}`]: FieldValue.delete() });
 
   expect(await screen.findByLabelText('Former member: Ramen?')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });

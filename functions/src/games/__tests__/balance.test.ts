@@ -144,3 +144,31 @@ describe('in an open round', () => {
     await expect(act(await server.addMember())).rejects.toMatchObject({ code: 'not-found' });
   });
 });
+
+test('the result comes from Noonish, so that the starter is told too', async () => {
+  await start(kim);
+  await answer(kim, 'A');
+  await answer(lee, 'B');
+
+  const messages = await server.list(`matches/${matchId}/messages`);
+
+  expect(messages.find(({ payload }) => payload.answers).senderId).toBe('system');
+});
+
+describe('a round in a cancelled chat', () => {
+  beforeEach(async () => {
+    await start(kim);
+    await server.call(lee, 'cancelMatch', { matchId });
+  });
+
+  test('takes no answer', () => expect(answer(kim, 'A')).rejects.toThrow('was cancelled'));
+
+  test('closes without a message', async () => {
+    server.clock.now += 2 * MINUTE;
+
+    await check(kim);
+
+    expect(await rounds()).toMatchObject([{ state: 'closed' }]);
+    expect(await splitsInChat()).toEqual([]);
+  });
+});
