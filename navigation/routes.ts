@@ -41,6 +41,7 @@ export type Routes = {
   ConfirmEmail: undefined;
   AdminRequest: undefined;
   CompanyAdmin: undefined;
+  Overview: undefined;
   Members: undefined;
   Teams: undefined;
   Offices: undefined;

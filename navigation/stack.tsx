@@ -14,6 +14,7 @@ import { CompanyAdminScreen } from '@/screens/company/company-admin-screen';
 import { MembersScreen } from '@/screens/company/members-screen';
 import { OfficeEditorScreen } from '@/screens/company/office-editor-screen';
 import { OfficesScreen } from '@/screens/company/offices-screen';
+import { OverviewScreen } from '@/screens/company/overview-screen';
 import { TeamsScreen } from '@/screens/company/teams-screen';
 import { BalanceScreen } from '@/screens/games/balance-screen';
 import { LadderScreen } from '@/screens/games/ladder-screen';
@@ -75,6 +76,7 @@ const adminOnly = (
       component={CompanyAdminScreen}
       options={{ title: 'Company admin' }}
     />
+    <Stack.Screen name="Overview" component={OverviewScreen} options={{ title: 'Overview' }} />
     <Stack.Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
     <Stack.Screen name="Teams" component={TeamsScreen} options={{ title: 'Teams' }} />
     <Stack.Screen

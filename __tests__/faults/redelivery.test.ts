@@ -32,7 +32,7 @@ function comparable(things: unknown[]): string[] {
     .sort();
 }
 
-/** Works off the backlog with two sweeps, and all the events that follow from it. */
+/** Works off the backlog with three sweeps, and all the events that follow from it. */
 async function outcomeOf(deliver: (deliveries: Delivery[], mirror: Mirror) => Promise<unknown>) {
   const server = createTestServer();
   const backend = {
@@ -50,8 +50,7 @@ async function outcomeOf(deliver: (deliveries: Delivery[], mirror: Mirror) => Pr
     name: job.name,
     run: () => job(backend, backend.now() + MINUTE),
   }));
-  await deliverWithEvents(sweep);
-  await deliverWithEvents(sweep);
+  for (let count = 0; count < 3; count++) await deliverWithEvents(sweep);
   while (mirror.hasEvents) await deliverWithEvents([]);
 
   await server.close();

@@ -21,6 +21,9 @@ describe.each([
   'adminRequests',
   'teamMerges',
   'upgrades',
+  'slotTallies',
+  'overviewPeriods',
+  'rollUps',
   'status',
   'rateLimits',
 ])('in %s, even an admin whom a document names', (name) => {

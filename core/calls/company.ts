@@ -5,6 +5,7 @@ import { listedStatusSchema, MAX_QUERY_LENGTH, type ListedMember } from '@/core/
 import { officeNameSchema } from '@/core/company/offices';
 import { positionSchema } from '@/core/geo/position';
 import { idSchema } from '@/core/model/id';
+import type { Overview } from '@/core/overview/periods';
 import { teamSchema } from '@/core/profile/profileSchema';
 import type { Team } from '@/core/profile/teams';
 
@@ -21,6 +22,8 @@ const memberListSchema = z.object({
 export const companyCalls = {
   listMembers: takes(memberListSchema).returns<{ members: ListedMember[]; next: string | null }>(),
   countMembers: takes(z.object({})).returns<{ count: number }>(),
+  readOverview: takes(z.object({})).returns<Overview>(),
+  exportOverview: takes(z.object({})).returns<{ csv: string }>(),
   countTeams: takes(z.object({})).returns<{ teams: Team[] }>(),
   renameTeam: takes(z.object({ from: z.string().min(1).max(1000), to: teamSchema })).returns(),
   removeMember: takes(z.object({ userId: idSchema })).returns(),

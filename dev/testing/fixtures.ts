@@ -38,9 +38,9 @@ export function aCompany(fields: Partial<Company> = {}): Company {
 
 /** A member who has finished set-up, in central Helsinki, on a team of their own. */
 export function aUser(fields: Partial<User> = {}): User {
-  const { id = randomUUID(), companyId = 'acme' } = fields;
+  const { id = randomUUID(), companyId = 'acme', createdAt = MONDAY_MORNING } = fields;
   return {
-    ...newUser({ id, email: `${id}@${companyId}.test`, companyId, createdAt: MONDAY_MORNING }),
+    ...newUser({ id, email: `${id}@${companyId}.test`, companyId, createdAt }),
     ...HELSINKI,
     timeZone: HELSINKI_ZONE,
     locatedAt: MONDAY_MORNING,

@@ -7,6 +7,7 @@ import { location } from './location';
 import { matches } from './matches';
 import { matching } from './matching';
 import { notices } from './notices';
+import { overview } from './overview';
 import type { Backend } from './platform/backend';
 import type { Handlers } from './platform/calls';
 import type { Feature } from './platform/feature';
@@ -34,6 +35,7 @@ const features: Feature[] = [
   safety,
   account,
   company,
+  overview,
   diagnostics,
 ];
 
@@ -50,6 +52,7 @@ export const handlers: Handlers = {
   ...safety.calls,
   ...account.calls,
   ...company.calls,
+  ...overview.calls,
   ...diagnostics.calls,
 };
 

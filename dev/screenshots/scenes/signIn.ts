@@ -1,4 +1,7 @@
+import { EMAIL_LAPSED } from '@/core/signIn/confirmation';
+import { DAY } from '@/core/time/durations';
 import type { Scene } from '@/dev/screenshots/scene';
+import { budgetsOf } from '@/functions/src/signIn/budgets';
 
 export const signingIn: Scene = async ({ type, tap, see, snap }) => {
   await see('Noonish');
@@ -23,15 +26,43 @@ export const signingInOffline: Scene = async ({ page, type, tap, see, snap }) =>
 
 export const settingUpProfile: Scene = async ({ stage, signIn, type, tap, see, snap }) => {
   for (const team of ['Design', 'Finance', 'Platform']) await stage.addMember({ team });
-  await signIn({ email: `maya@${stage.companyId}.test` });
+  await signIn({ email: `maya.lindqvist@${stage.companyId}.test` });
   await see('Design');
   await snap('profile-setup');
-  await type('Name', 'Maya Lindqvist');
-  for (const choice of ['Design', 'Climbing', 'Films', 'Travel']) await tap(choice);
+  await tap('Maya Lindqvist');
+  await type('Team', 'Desgin');
+  await snap('profile-did-you-mean');
+  for (const choice of ['Did you mean Design?', 'Climbing', 'Films', 'Travel']) await tap(choice);
   await snap('profile-setup-filled');
   await tap('Add your own');
   await snap('profile-own-interest');
   await tap('Close');
   await tap('Account options');
   await snap('profile-account-options');
+};
+
+export const signingInDuringGuessing: Scene = async ({ stage, type, tap, snap }) => {
+  const { email } = await stage.addMember({ email: `maya@${stage.companyId}.test` });
+  const { wrongGuesses } = await budgetsOf(stage.backend, email, '');
+  for (const { id, limit } of wrongGuesses.filter(({ scope }) => scope === 'company')) {
+    await stage.backend.db.doc(`signInBudgets/${id}`).set({ id, used: limit });
+  }
+  await type('Work email', email);
+  await tap('Email me a code');
+  await type('12-digit code', '48201937');
+  await snap('sign-in-long-code');
+};
+
+export const confirmingEmail: Scene = async ({ stage, signIn, tap, see, snap }) => {
+  const maya = await stage.addMember({ email: `maya@${stage.companyId}.test` });
+  const stored = stage.backend.db.doc(`users/${maya.id}`);
+  await signIn(maya);
+  await stored.update({ confirmEmailBy: Date.now() + 10 * DAY });
+  await see('Confirm email');
+  await snap('confirm-email-soon');
+  await stored.update(EMAIL_LAPSED);
+  await see(/^You get no new matches/);
+  await snap('confirm-email-lapsed');
+  await tap('Confirm email');
+  await snap('confirm-email');
 };

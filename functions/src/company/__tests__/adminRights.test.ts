@@ -7,6 +7,8 @@ const HQ = { id: 'hq', name: 'HQ', lat: 60.17, lng: 24.94 };
 const INPUTS = {
   listMembers: { status: 'active', query: '', after: '' },
   countMembers: {},
+  readOverview: {},
+  exportOverview: {},
   countTeams: {},
   renameTeam: { from: 'Design', to: 'Brand' },
   removeMember: { userId: 'lee' },
