@@ -32,6 +32,7 @@ const SERVER_FOLDERS = [
   'ratings',
   'safety',
   'company',
+  'offices',
   'overview',
   'account',
   'signIn',

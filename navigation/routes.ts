@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Position } from '@/core/geo/position';
 import type { LocationProblem } from '@/core/location/fix';
+import type { CompanyPlace } from '@/core/model/company';
 import type { CalendarDate } from '@/core/time/types';
 import type { CodeStep } from '@/domains/signIn/useCodeRequest';
 
@@ -46,6 +47,7 @@ export type Routes = {
   Teams: undefined;
   Offices: undefined;
   OfficeEditor: { officeId?: string } | undefined;
+  CompanyPlace: CompanyPlace | { officeId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

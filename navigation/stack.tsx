@@ -12,6 +12,7 @@ import { AdminRequestScreen } from '@/screens/company/admin-request-screen';
 import { ClosedDaysScreen } from '@/screens/company/closed-days-screen';
 import { CompanyAdminScreen } from '@/screens/company/company-admin-screen';
 import { MembersScreen } from '@/screens/company/members-screen';
+import { CompanyPlaceScreen } from '@/screens/company/company-place-screen';
 import { OfficeEditorScreen } from '@/screens/company/office-editor-screen';
 import { OfficesScreen } from '@/screens/company/offices-screen';
 import { OverviewScreen } from '@/screens/company/overview-screen';
@@ -84,7 +85,12 @@ const adminOnly = (
       component={ClosedDaysScreen}
       options={{ title: 'Closed days' }}
     />
-    <Stack.Screen name="Offices" component={OfficesScreen} options={{ title: 'Offices' }} />
+    <Stack.Screen
+      name="Offices"
+      component={OfficesScreen}
+      options={{ title: 'Offices and places' }}
+    />
+    <Stack.Screen name="CompanyPlace" component={CompanyPlaceScreen} options={{ title: 'Place' }} />
     <Stack.Screen
       name="OfficeEditor"
       component={OfficeEditorScreen}

@@ -25,6 +25,10 @@ describe.each([
   'overviewPeriods',
   'rollUps',
   'status',
+  'officeOffers',
+  'venues',
+  'venueAreas',
+  'venueCells',
   'rateLimits',
 ])('in %s, even an admin whom a document names', (name) => {
   let ref;

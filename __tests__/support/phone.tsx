@@ -86,11 +86,11 @@ export async function restartApp() {
   return openApp(undefined, standIns);
 }
 
-/** Puts this phone down and opens the app on another member's. */
-export async function switchPhone(member: User) {
+/** Puts this phone down and opens the app on another member's, or on a new one. */
+export async function switchPhone(member?: User, standIns?: Partial<Services>) {
   await closeApp();
   await AsyncStorage.clear();
-  return openApp(member);
+  return openApp(member, standIns);
 }
 
 /** Moves the date alone, as the emulators' clients need real timers. */

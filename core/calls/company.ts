@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { adminRequestSchema } from '@/core/company/adminRequest';
 import { listedStatusSchema, MAX_QUERY_LENGTH, type ListedMember } from '@/core/company/directory';
-import { officeNameSchema } from '@/core/company/offices';
-import { positionSchema } from '@/core/geo/position';
 import { idSchema } from '@/core/model/id';
 import type { Overview } from '@/core/overview/periods';
 import { teamSchema } from '@/core/profile/profileSchema';
@@ -28,8 +26,6 @@ export const companyCalls = {
   renameTeam: takes(z.object({ from: z.string().min(1).max(1000), to: teamSchema })).returns(),
   removeMember: takes(z.object({ userId: idSchema })).returns(),
   restoreMember: takes(z.object({ userId: idSchema })).returns(),
-  saveOffice: takes(positionSchema.extend({ id: idSchema, name: officeNameSchema })).returns(),
-  deleteOffice: takes(z.object({ officeId: idSchema })).returns(),
 };
 
 /** For any member, about their own company. */

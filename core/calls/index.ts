@@ -8,6 +8,7 @@ import { gameCalls } from './games';
 import { locationCalls } from './location';
 import { matchCalls } from './matches';
 import { matchingCalls } from './matching';
+import { officeCalls } from './offices';
 import { profileCalls } from './profile';
 import { ratingCalls } from './ratings';
 import { safetyCalls } from './safety';
@@ -31,6 +32,7 @@ export const contracts = {
   ...safetyCalls,
   ...accountCalls,
   ...companyCalls,
+  ...officeCalls,
   ...closedDayCalls,
   ...colleagueCalls,
   ...diagnosticCalls,

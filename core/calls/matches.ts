@@ -13,6 +13,7 @@ const answerSchema = z.object({ matchId: idSchema, proposalId: idSchema });
 
 const placeChoiceSchema = z.union([
   z.object({ venueId: idSchema }),
+  z.object({ companyPlaceId: idSchema }),
   z.object({ name: placeNameSchema }),
 ]);
 

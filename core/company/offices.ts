@@ -1,9 +1,12 @@
+import { nearest } from '@/core/geo/nearest';
+import type { Position } from '@/core/geo/position';
 import type { Office } from '@/core/model/company';
 import { Refusal } from '@/core/refusal';
 import { lineSchema } from '@/core/text/characters';
 import { isVisible, nameKey } from '@/core/text/tidy';
 
 const MAX_OFFICES = 50;
+const AT_OFFICE_M = 60;
 
 export const officeNameSchema = lineSchema(40).refine(isVisible, 'Give the office a name.');
 
@@ -17,4 +20,12 @@ export function withOffice(offices: Office[], office: Office): Office[] {
     throw new Refusal('resource-exhausted', `A company can have up to ${MAX_OFFICES} offices.`);
   }
   return [...others, office].sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+}
+
+export function withoutOffice(offices: Office[], officeId: string): Office[] {
+  return offices.filter(({ id }) => id !== officeId);
+}
+
+export function officeAt(position: Position, offices: Office[]): Office | undefined {
+  return nearest(offices, position, AT_OFFICE_M);
 }

@@ -1,7 +1,9 @@
-import { memoize, minBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { boundsAround, contains } from '@/core/geo/bounds';
-import { distanceM, type Position } from '@/core/geo/position';
+import { officeAt } from '@/core/company/offices';
+import { contains } from '@/core/geo/bounds';
+import { nearest } from '@/core/geo/nearest';
+import type { Position } from '@/core/geo/position';
 import type { Region } from '@/core/map/region';
 import type { Atlas } from '@/core/map/search';
 import { townsOf } from '@/core/map/towns';
@@ -12,24 +14,12 @@ export type PlaceName = { title: string; area: string };
 
 type Named = Position & { name: string };
 
-const AT_OFFICE_M = 60;
 const NEAR_M = 200;
 const NEAR_TOWN_M = 40_000;
 
 export function formatCoordinates({ lat, lng }: Position): string {
   const degrees = (value: number, side: string) => `${Math.abs(value).toFixed(4)}°\u00a0${side}`;
   return `${degrees(lat, lat < 0 ? 'S' : 'N')}, ${degrees(lng, lng < 0 ? 'W' : 'E')}`;
-}
-
-function nearest<Place extends Named>(places: Place[], position: Position, withinM: number) {
-  const box = boundsAround(position, withinM);
-  const close = places.filter((place) => contains(box, place));
-  const place = minBy(close, (other) => distanceM(position, other));
-  return place && distanceM(position, place) <= withinM ? place : undefined;
-}
-
-export function officeAt(position: Position, offices: Office[]): Office | undefined {
-  return nearest(offices, position, AT_OFFICE_M);
 }
 
 /** Leaves out places to eat, as nobody says where they work by the café downstairs. */

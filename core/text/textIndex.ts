@@ -4,7 +4,7 @@ import MiniSearch, { type Query } from 'minisearch';
 import { LONG_WORD, UNSPACED_SCRIPT, wordsOf } from './wordSearch';
 
 /** How well a typed word fits a text. */
-export const FIT = { start: 3, inside: 2, misspelled: 1 };
+export const FIT = { whole: 4, start: 3, inside: 2, misspelled: 1 };
 
 /** For one typed word, the items that it finds, each with its best fit. */
 export type TextIndex<Item> = (typed: string) => Map<Item, number>;
@@ -22,9 +22,9 @@ function partsOf(words: string[]): string[] {
   });
 }
 
-function startQuery(typed: string): Query {
+function wholeQuery(typed: string): Query {
   const singulars = [typed.replace(/ies$/, 'y'), typed.replace(/es$/, ''), typed.replace(/s$/, '')];
-  return { fields: ['words'], queries: [{ queries: [typed], prefix: true }, ...uniq(singulars)] };
+  return { fields: ['words'], queries: uniq([typed, ...singulars]) };
 }
 
 /** A short word is not looked for inside others, so that "tea" finds no steak. */
@@ -48,27 +48,41 @@ export function createTextIndex<Item>(
   items: Item[],
   textsOf: (item: Item) => string[],
 ): TextIndex<Item> {
+  // Many items share a text, such as a category or a chain's name, so each text is indexed once.
+  const itemsByText = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const text of textsOf(item)) {
+      const sharing = itemsByText.get(text) ?? [];
+      sharing.push(item);
+      itemsByText.set(text, sharing);
+    }
+  }
+
   const index = new MiniSearch({ fields: ['words', 'parts'], tokenize: (text) => text.split(' ') });
-  items.forEach((item, id) => {
-    const texts = textsOf(item).map(wordsOf);
-    index.add({ id, words: texts.flat().join(' '), parts: texts.flatMap(partsOf).join(' ') });
-  });
+  for (const text of itemsByText.keys()) {
+    const words = wordsOf(text);
+    index.add({ id: text, words: words.join(' '), parts: partsOf(words).join(' ') });
+  }
 
   const find = (query: Query, fit: number) =>
-    index.search(query).map(({ id }): [Item, number] => [items[id as number] as Item, fit]);
+    index
+      .search(query)
+      .flatMap(({ id }) => itemsByText.get(id as string) ?? [])
+      .map((item) => [item, fit] as const);
 
   // Of two entries for one item, a map keeps the later.
   return (typed) =>
     new Map([
       ...find(misspelledQuery(typed), FIT.misspelled),
       ...find(insideQuery(typed), FIT.inside),
-      ...find(startQuery(typed), FIT.start),
+      ...find({ fields: ['words'], queries: [typed], prefix: true }, FIT.start),
+      ...find(wholeQuery(typed), FIT.whole),
     ]);
 }
 
 /**
  * The items that every word finds, the best fits first and otherwise in their given order. Spelling
- * is corrected only if nothing is found without that.
+ * is corrected unless some item has the very words that were typed.
  */
 export function searchItems<Item>(
   items: Item[],
@@ -80,6 +94,7 @@ export function searchItems<Item>(
   const found = items
     .map((item) => ({ item, fit: Math.min(...hits.map((fits) => fits.get(item) ?? 0)) }))
     .filter(({ fit }) => fit > 0);
-  const asTyped = found.filter(({ fit }) => fit > FIT.misspelled);
-  return orderBy(asTyped.length > 0 ? asTyped : found, ['fit'], ['desc']).map(({ item }) => item);
+  const isSpelledRight = found.some(({ fit }) => fit === FIT.whole);
+  const kept = found.filter(({ fit }) => !isSpelledRight || fit > FIT.misspelled);
+  return orderBy(kept, ['fit'], ['desc']).map(({ item }) => item);
 }

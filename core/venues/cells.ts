@@ -9,7 +9,7 @@ import type { Venue } from '@/core/model/venue';
 import { SEARCH_REACH_M } from './rank';
 
 /** At about 300 bytes a venue, this is far below the size that a document may have. */
-const MAX_VENUES_A_CELL = 500;
+const MAX_VENUES_A_CELL = 450;
 
 export type CellEntry = { id: string; bounds: Bounds };
 
@@ -26,7 +26,7 @@ export function areaIdsInReach(center: Position): string[] {
   return uniq(corners.map(areaIdOf));
 }
 
-/** Halves the venues across their longer side until each part fits, so busy streets get small cells. */
+/** Cuts the venues across their longer side until each part fits, so busy streets get small cells. */
 export function splitIntoCells(venues: Venue[]): { bounds: Bounds; venues: Venue[] }[] {
   const bounds = venues
     .map(({ lat, lng }) => ({ west: lng, south: lat, east: lng, north: lat }))
@@ -37,8 +37,9 @@ export function splitIntoCells(venues: Venue[]): { bounds: Bounds; venues: Venue
   const widthM = distanceM(corner, { ...corner, lng: bounds.east });
   const heightM = distanceM(corner, { ...corner, lat: bounds.north });
   const inOrder = sortBy(venues, [widthM > heightM ? 'lng' : 'lat']);
-  const half = Math.ceil(venues.length / 2);
-  return [inOrder.slice(0, half), inOrder.slice(half)].flatMap(splitIntoCells);
+  // The cut leaves whole cells on one side, so that all cells but one are full.
+  const cut = Math.round(venues.length / 2 / MAX_VENUES_A_CELL) * MAX_VENUES_A_CELL;
+  return [inOrder.slice(0, cut), inOrder.slice(cut)].flatMap(splitIntoCells);
 }
 
 function distanceToM({ west, south, east, north }: Bounds, from: Position): number {

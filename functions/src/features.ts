@@ -7,6 +7,7 @@ import { location } from './location';
 import { matches } from './matches';
 import { matching } from './matching';
 import { notices } from './notices';
+import { offices } from './offices';
 import { overview } from './overview';
 import type { Backend } from './platform/backend';
 import type { Handlers } from './platform/calls';
@@ -35,6 +36,7 @@ const features: Feature[] = [
   safety,
   account,
   company,
+  offices,
   overview,
   diagnostics,
 ];
@@ -52,6 +54,7 @@ export const handlers: Handlers = {
   ...safety.calls,
   ...account.calls,
   ...company.calls,
+  ...offices.calls,
   ...overview.calls,
   ...diagnostics.calls,
 };

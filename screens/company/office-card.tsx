@@ -1,15 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { PlaceMap } from '@/components/map/place-map';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { Office } from '@/core/model/company';
+import type { CompanyPlace, Office } from '@/core/model/company';
 import { useCall } from '@/domains/feedback/useCall';
 
-export function OfficeCard({ office, onEdit }: { office: Office; onEdit: () => void }) {
+import { CompanyPlaceRow } from './company-place-row';
+
+export function OfficeCard({ office, places }: { office: Office; places: CompanyPlace[] }) {
+  const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
   const deletion = useCall('deleteOffice');
 
@@ -23,7 +28,7 @@ export function OfficeCard({ office, onEdit }: { office: Office; onEdit: () => v
           icon="pencil-outline"
           label={`Edit ${office.name}`}
           variant="outline"
-          onPress={onEdit}
+          onPress={() => navigation.navigate('OfficeEditor', { officeId: office.id })}
         />
         <IconButton
           icon="trash-outline"
@@ -33,6 +38,19 @@ export function OfficeCard({ office, onEdit }: { office: Office; onEdit: () => v
         />
       </Row>
       <PlaceMap position={office} />
+      <Column>
+        {places.map((place) => (
+          <CompanyPlaceRow key={place.id} place={place} />
+        ))}
+        <Button
+          label="Add a canteen or kitchen"
+          spokenLabel={`Add a canteen or kitchen to ${office.name}`}
+          icon="add"
+          variant="tinted"
+          compact
+          onPress={() => navigation.navigate('CompanyPlace', { officeId: office.id })}
+        />
+      </Column>
       {isAsking && (
         <Dialog
           title={`Delete ${office.name}?`}

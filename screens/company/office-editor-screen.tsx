@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Field } from '@/components/ui/field';
 import { useCompany } from '@/domains/company/useCompany';
 import { useOfficeForm } from '@/domains/company/useOfficeForm';
@@ -8,6 +10,7 @@ import { PositionPicker } from '@/screens/location/position-picker';
 export function OfficeEditorScreen({ route }: ScreenProps<'OfficeEditor'>) {
   const office = useCompany().data?.offices.find(({ id }) => id === route.params?.officeId);
   const form = useOfficeForm(office, useLeaveSaved());
+  const [hasMoved, setMoved] = useState(false);
 
   return (
     <>
@@ -16,6 +19,7 @@ export function OfficeEditorScreen({ route }: ScreenProps<'OfficeEditor'>) {
         confirmLabel="Save office"
         pending={form.isSaving}
         onPick={form.saveAt}
+        onMove={() => setMoved(true)}
       >
         <Field
           label="Office name"
@@ -25,7 +29,7 @@ export function OfficeEditorScreen({ route }: ScreenProps<'OfficeEditor'>) {
           error={form.error}
         />
       </PositionPicker>
-      <LeaveGuard hasChanges={form.hasChanges} />
+      <LeaveGuard hasChanges={form.hasChanges || hasMoved} />
     </>
   );
 }

@@ -37,14 +37,13 @@ function usePickerAction(label: string) {
 
 function RoughBanner() {
   const atWork = useLocateAction('I’m at work now', 'manual');
-  const pick = usePickerAction('Choose on the map');
-  const keep = usePinAction('It’s right already', useOwnLocation().position);
+  const keep = usePinAction('Keep this pin', useOwnLocation().position);
 
   return (
     <Banner
       icon="locate"
       message="Your location is not exact, so you may miss people nearby. Set the exact place when you are at work."
-      actions={[atWork, pick, keep]}
+      actions={[atWork, keep]}
     />
   );
 }

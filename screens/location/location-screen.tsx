@@ -18,6 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { OfficeRows } from './office-rows';
 import { ProblemBanner } from './problem-banner';
+import { SharedOffices } from './shared-offices';
 
 const SOURCES = [
   { value: 'manual', label: 'Pinned', icon: SOURCE_ICONS.manual },
@@ -72,6 +73,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Spot'>) {
         )}
       </Column>
       {offices.length > 0 && <OfficeRows offices={offices} />}
+      <SharedOffices offices={offices} />
       <RowGroup>
         <LinkRow
           icon="eye-off"

@@ -1,4 +1,4 @@
-import { VenueRow } from '@/components/plans/venue-row';
+import { PlaceRow } from '@/components/plans/place-row';
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
@@ -7,34 +7,34 @@ import { nextStep } from '@/core/matches/nextStep';
 import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
+import { useSuggestedPlaces } from '@/domains/plans/usePlaceSearch';
 import { useProposePlace } from '@/domains/plans/useProposals';
-import { useSuggestedVenues } from '@/domains/plans/useVenueSearch';
 import { useAccount } from '@/domains/session/account';
 
 const SUGGESTIONS = 3;
 
-function Suggestions({ matchId }: { matchId: string }) {
-  const { data: venues, isAsking, retry } = useSuggestedVenues(matchId);
-  const proposing = useProposePlace(matchId);
+function Suggestions({ match }: { match: Match }) {
+  const { places, isAsking, hasFailed, retry } = useSuggestedPlaces(match);
+  const proposing = useProposePlace(match.id);
 
-  if (!venues) {
-    return isAsking ? (
-      <Skeleton rows={2} />
-    ) : (
-      <Banner
-        tone="muted"
-        message="Couldn’t look for places nearby."
-        actions={[{ label: 'Look again', onPress: retry }]}
-      />
+  if (places.length === 0) {
+    if (isAsking) return <Skeleton rows={2} />;
+    return (
+      hasFailed && (
+        <Banner
+          tone="muted"
+          message="Couldn’t look for places nearby."
+          actions={[{ label: 'Look again', onPress: retry }]}
+        />
+      )
     );
   }
-  if (venues.length === 0) return null;
 
   return (
     <Section title="Places between you" aside="Tap to suggest">
       <RowGroup>
-        {venues.slice(0, SUGGESTIONS).map((venue) => (
-          <VenueRow key={venue.id} venue={venue} {...proposing({ venueId: venue.id })} />
+        {places.slice(0, SUGGESTIONS).map((place) => (
+          <PlaceRow key={place.id} place={place} {...proposing(place.choice)} />
         ))}
       </RowGroup>
     </Section>
@@ -46,5 +46,5 @@ export function SuggestedPlaces({ match }: { match: Match }) {
   const step = nextStep(match, useAccount().userId, useNow());
   const isOnline = useIsOnline();
   if (step !== 'pickPlace' || !isOnline) return null;
-  return <Suggestions matchId={match.id} />;
+  return <Suggestions match={match} />;
 }

@@ -11,6 +11,8 @@ import { useSavePreferences } from '@/domains/settings/useSavePreferences';
 import { useSupport } from '@/domains/settings/useSupport';
 import { LocationRow } from '@/screens/location/location-row';
 
+import { DietRow } from './diet-row';
+
 const APPEARANCES = [
   { value: 'auto', label: 'System', icon: 'phone-portrait-outline' },
   { value: 'light', label: 'Light', icon: 'sunny' },
@@ -39,6 +41,7 @@ export function PreferencesSection() {
           detail={`${describeDistance(defaultRadiusM)} · ${TARGETS[defaultTarget].label}`}
           onPress={() => navigation.navigate('SlotDefaults')}
         />
+        <DietRow />
         <LinkRow
           icon="notifications"
           tone="lunch"

@@ -64,7 +64,11 @@ test('nothing is found beyond the largest radius', () => {
   expect(namesFor('nokka', [{ name: 'Nokka', ...metresNorth(3010) }])).toEqual([]);
 });
 
-test('spelling is not corrected when the word finds something as typed', () => {
+test('spelling is corrected though the word starts another name', () => {
+  expect(namesFor('piza', [{ name: 'Pizazz' }, { name: 'Pizza Hut' }])).toContain('Pizza Hut');
+});
+
+test('spelling is not corrected when a venue has the very word', () => {
   expect(namesFor('thai', [{ name: 'Chai Bar' }, { name: 'Thai Orchid' }])).toEqual([
     'Thai Orchid',
   ]);

@@ -9,6 +9,7 @@ import { withdrawAndErase } from '@/functions/src/company/withdrawAndErase';
 import { noticesIn } from '@/functions/src/notices/inboxPush';
 import { clearCalendar } from '@/functions/src/notices/messageEmails';
 import { forgetInTallies } from '@/functions/src/overview/forgetInTallies';
+import { officeOffersIn } from '@/functions/src/offices/offers';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { blocksIn, formerMembersIn, usersIn } from '@/functions/src/platform/collections';
@@ -26,6 +27,7 @@ async function eraseOwnRecords(db: Firestore, userId: string) {
   // Before the blocks, whose end would otherwise count as lifting them.
   await deleteAll(endingsIn(db).where('blockerId', '==', userId));
   await deleteAll(blocksIn(db).where('blockerId', '==', userId));
+  await officeOffersIn(db).doc(userId).delete();
   await deleteAll(readMarksIn(db).where('userId', '==', userId));
   await deleteAll(noticesIn(db).where('userId', '==', userId));
 }

@@ -6,7 +6,6 @@ import { addClosedDay, previewClosedDay, removeClosedDay } from './closedDays';
 import { lapseOverdueMembers, remindToConfirmEmail, renewAfterLapse } from './leavers';
 import { countMembers, listMembers } from './listMembers';
 import { followMembership, removeMember, restoreMember } from './membership';
-import { deleteOffice, saveOffice } from './offices';
 import { upgradeMembers } from './upgradeMembers';
 
 export const company = {
@@ -21,8 +20,6 @@ export const company = {
     countMembers,
     removeMember,
     restoreMember,
-    saveOffice,
-    deleteOffice,
   },
   triggers: { followMembership, renewAfterLapse },
   jobs: [upgradeMembers, lapseOverdueMembers, remindToConfirmEmail],

@@ -1,22 +1,18 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
-import type { PlaceChoice } from '@/core/calls/matches';
 import * as agree from '@/core/matches/lifecycle/agree';
 import type { Effect } from '@/core/matches/lifecycle/effects';
 import type { ProposalAction } from '@/core/matches/proposals';
-import type { Match, Place } from '@/core/model/match';
+import type { Match } from '@/core/model/match';
 import type { User } from '@/core/model/user';
-import { Refusal } from '@/core/refusal';
 import { MINUTE } from '@/core/time/durations';
 import { messagesIn } from '@/functions/src/chat/messages';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
 import { claimId } from '@/functions/src/platform/claimId';
-import { venuesIn } from '@/functions/src/platform/collections';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateLimit';
 
 import { applyEffects } from './applyEffects';
 import { readOwnMatch } from './readOwnMatch';
+import { readPlace } from './readPlace';
 
 type ProposalIds = { matchId: string; proposalId: string };
 
@@ -45,15 +41,6 @@ async function propose(
   });
 }
 
-async function readPlace(db: Firestore, choice: PlaceChoice): Promise<Place> {
-  if ('name' in choice) return { venueId: null, name: choice.name, position: null };
-  const venue = (await venuesIn(db).doc(choice.venueId).get()).data();
-  if (!venue) {
-    throw new Refusal('not-found', 'That place is no longer listed. Type its name instead.');
-  }
-  return { venueId: venue.id, name: venue.name, position: { lat: venue.lat, lng: venue.lng } };
-}
-
 export const proposeTime = memberCall('proposeTime', (backend, member, input) =>
   propose(backend, member.id, input, (match, action) =>
     agree.proposeTime(match, input.time, action),
@@ -61,7 +48,7 @@ export const proposeTime = memberCall('proposeTime', (backend, member, input) =>
 );
 
 export const proposePlace = memberCall('proposePlace', async (backend, member, input) => {
-  const place = await readPlace(backend.db, input.place);
+  const place = await readPlace(backend.db, member, input);
   await propose(backend, member.id, input, (match, action) =>
     agree.proposePlace(match, place, action),
   );

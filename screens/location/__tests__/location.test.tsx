@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 
@@ -63,6 +63,12 @@ describe('set-up', () => {
     await tap('Post 2 slots');
 
     await expectToSee('Matched');
+  });
+
+  test('the place where the picker opens can’t be pinned untouched', async () => {
+    await openAsNewcomer(new FakeLocator({ access: 'denied' }));
+
+    expect(await screen.findByRole('button', { name: 'Pin this location' })).toBeDisabled();
   });
 
   test('a poor fix opens the picker there, with the reason', async () => {
@@ -136,7 +142,15 @@ describe('Home', () => {
 
     await tap('Yes, still here');
 
-    await expectGone(/Is this still your location/);
+    await expectGone(/Is your location still right/);
+  });
+
+  test('sets the exact place of a town’s pin when the member is at work', async () => {
+    const kim = await openWith({ ...HOME, isLocationRough: true }, { locator: new FakeLocator() });
+
+    await tap('I’m at work now');
+
+    await expectStored(kim, { ...OFFICE, locationSource: 'manual', isLocationRough: false });
   });
 
   test('offers to pin a location that has lost its permission', async () => {
