@@ -1,4 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@/core/model/message';
+import { lineSchema } from '@/core/text/characters';
+
+export const cancellationNoteSchema = lineSchema(200);
 
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 

@@ -12,6 +12,7 @@ import { formatDate } from '@/core/time/format';
 
 const ENDINGS: Partial<Record<SlotEndReason, string>> = {
   overlap: 'It overlapped another of your slots',
+  unanswered: 'You did not answer its match',
   closed: 'Your workplace is closed that day',
 };
 

@@ -73,6 +73,8 @@ export type SlotEndReason =
   | 'rested'
   /** Its owner cancelled its match. */
   | 'cancelled'
+  /** Its owner never answered its match, and a partner looked for somebody else. */
+  | 'unanswered'
   | 'deleted'
   | 'away'
   /** Its repeat was paused. */

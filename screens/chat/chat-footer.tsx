@@ -10,6 +10,7 @@ import { whyClosed } from '@/core/chat/closed';
 import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useDraft } from '@/domains/chat/useDraft';
+import { GoAhead } from '@/screens/plans/go-ahead';
 import { RatingLink } from '@/screens/ratings/rating-prompt';
 
 import { ChatActions } from './chat-actions';
@@ -48,6 +49,7 @@ export function ChatFooter({ match, isTyping }: { match: Match; isTyping: boolea
           {closedBecause}
         </Text>
       )}
+      {match.state === 'cancelled' && <GoAhead match={match} />}
     </KeyboardStickyView>
   );
 }
@@ -61,5 +63,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.page,
   },
-  closed: { padding: space.md },
+  closed: { paddingTop: space.sm },
 }));

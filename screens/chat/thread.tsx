@@ -10,6 +10,7 @@ import { useMarkAsRead } from '@/domains/chat/useReadMarks';
 import { useThread } from '@/domains/chat/useThread';
 import { useBlockedIds } from '@/domains/safety/useBlockedIds';
 import { useAccount } from '@/domains/session/account';
+import { SilentPartner } from '@/screens/plans/silent-partner';
 import { SuggestedPlaces } from '@/screens/plans/suggested-places';
 
 import type { Overlay } from './chat-overlay';
@@ -45,7 +46,14 @@ export function Thread({ match, isTyping, onOpen }: Props) {
       rows={rows}
       renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
       header={header}
-      footer={!isTyping && <SuggestedPlaces match={match} />}
+      footer={
+        !isTyping && (
+          <>
+            <SuggestedPlaces match={match} />
+            <SilentPartner match={match} />
+          </>
+        )
+      }
       following={following}
       onTopReached={history.older?.load}
     />

@@ -7,6 +7,7 @@ import { Button, type Action } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { isTimeToArrive } from '@/core/matches/arrival';
 import { nextStep, proposalToAnswer, type NextStep } from '@/core/matches/nextStep';
+import { silenceDeadline } from '@/core/matches/silence';
 import type { Match } from '@/core/model/match';
 import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
@@ -16,6 +17,7 @@ import { useAccept } from '@/domains/plans/useProposals';
 import { useAccount } from '@/domains/session/account';
 import { ArrivalActions } from '@/screens/plans/arrival-actions';
 import { PlanStep } from '@/screens/plans/plan-step';
+import { SilentPartner } from '@/screens/plans/silent-partner';
 
 export function NextMeal({ match }: { match: Match }) {
   const navigation = useNavigation();
@@ -30,6 +32,7 @@ export function NextMeal({ match }: { match: Match }) {
   const proposal = proposalToAnswer(match, userId, now);
   const isChange = Boolean(proposal?.agreed);
   const isArriving = isTimeToArrive(match, now);
+  const deadline = silenceDeadline(match, userId, now);
 
   const openChat = () => navigation.navigate('Chat', { matchId });
   const accepting = proposal && {
@@ -55,6 +58,7 @@ export function NextMeal({ match }: { match: Match }) {
     <MealCard match={match} userId={userId} now={now}>
       {isChange && <PlanStep match={match} now={now} />}
       {isArriving && <ArrivalActions match={match} now={now} />}
+      {deadline !== null && deadline <= now && <SilentPartner match={match} />}
       <Row wrap>
         {action && (
           <Button {...action} variant={isArriving ? 'tinted' : 'filled'} style={styles.main} />

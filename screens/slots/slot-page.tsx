@@ -27,6 +27,7 @@ import { WhyOpen } from './why-open';
 const ENDINGS: Partial<Record<SlotEndReason, string>> = {
   unmatched: 'Nobody fitted in time. You come first for your next slot.',
   cancelled: 'You cancelled this match, which ended the slot too.',
+  unanswered: 'You did not answer its match in time. This does not count as a cancellation.',
   overlap: 'After a change of time zone, this slot overlapped another of yours.',
   closed: 'Your workplace is closed that day. You can still post the slot again.',
 };

@@ -2,6 +2,7 @@ import { invariant } from 'es-toolkit';
 
 import { snappedMidpoint } from '@/core/geo/privacyGrid';
 import { memberCard } from '@/core/matches/memberCard';
+import { withEarlierPlan } from '@/core/matches/regroup';
 import { reminderTimeOf } from '@/core/matches/silence';
 import type { Company } from '@/core/model/company';
 import type { Match } from '@/core/model/match';
@@ -13,6 +14,7 @@ import { nameKey } from '@/core/text/tidy';
 import type { Instant } from '@/core/time/types';
 import { timeAt } from '@/core/time/zones';
 
+import { postPlanLine } from './agree';
 import {
   createMatch,
   postMessage,
@@ -93,10 +95,16 @@ export function openingMessage({ id: matchId, timeProposal }: Match): NewMessage
   };
 }
 
-/** `sameWeek` has the slots that share a weekly limit with a booked one. */
-export function book(booking: Booking, sameWeek: Slot[]): Effect[] {
+type Context = {
+  /** The slots that share a weekly limit with a booked one. */
+  sameWeek: Slot[];
+  /** The members' cancelled matches of that date. */
+  cancellations: Match[];
+};
+
+export function book(booking: Booking, { sameWeek, cancellations }: Context): Effect[] {
   const { seats, sharedMatches, now } = booking;
-  const match = newMatch(booking);
+  const match = withEarlierPlan(newMatch(booking), cancellations, now);
   const booked = {
     state: 'matched',
     matchId: match.id,
@@ -110,6 +118,9 @@ export function book(booking: Booking, sameWeek: Slot[]): Effect[] {
   return [
     createMatch(match),
     postMessage(openingMessage(match)),
+    ...(match.state === 'confirmed'
+      ? [postPlanLine(match.id, 'confirmed', 'Same time and place as before')]
+      : []),
     ...applyWeeklyLimits(slots, sameWeek, now).map(updateSlot),
     ...leftOut.map(({ user }) => updateUser(user.id, { leftOutAt: null })),
     ...correctFirstMeetings(firstSoFar, [match]),

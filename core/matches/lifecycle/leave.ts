@@ -1,7 +1,8 @@
-import { differenceBy, uniq } from 'es-toolkit';
+import { compact, differenceBy, uniq } from 'es-toolkit';
 
+import { hasAnswered } from '@/core/matches/silence';
 import type { Match } from '@/core/model/match';
-import { SYSTEM_SENDER } from '@/core/model/message';
+import { CANCELLATION_IDS, SYSTEM_SENDER } from '@/core/model/message';
 import type { Slot, SlotEndReason } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { afterCancellation } from '@/core/slots/ban';
@@ -12,25 +13,46 @@ import type { Instant } from '@/core/time/types';
 import { postMessage, updateMatch, updateSlot, updateUser, type Effect } from './effects';
 import { correctFirstMeetings } from './firstMeetings';
 
+const LAST_LINES = {
+  memberLeft: 'Cancelled the match',
+  unanswered: 'The match ended, as not everyone answered',
+  withdrawn: 'The match was cancelled',
+};
+
 type Consequences = {
   /** Why the leaver's own slot ends, or null if they get it back like the others. */
   ownSlotEnds: SlotEndReason | null;
   countsTowardsBan: boolean;
-  namesLeaver: boolean;
+  /** Only `memberLeft` names the leaver. */
+  matchEnds: keyof typeof LAST_LINES;
+  /** Whether the members who never answered lose their slots. */
+  endsSilentSlots?: true;
 };
 
 const CONSEQUENCES = {
-  cancelled: { ownSlotEnds: 'cancelled', countsTowardsBan: true, namesLeaver: true },
-  away: { ownSlotEnds: 'away', countsTowardsBan: true, namesLeaver: true },
+  cancelled: { ownSlotEnds: 'cancelled', countsTowardsBan: true, matchEnds: 'memberLeft' },
+  away: { ownSlotEnds: 'away', countsTowardsBan: true, matchEnds: 'memberLeft' },
   // To the others, a block must look like any cancellation.
-  blocked: { ownSlotEnds: null, countsTowardsBan: false, namesLeaver: true },
-  lostAccess: { ownSlotEnds: 'lostAccess', countsTowardsBan: false, namesLeaver: false },
-  unattended: { ownSlotEnds: 'paused', countsTowardsBan: false, namesLeaver: false },
-  closed: { ownSlotEnds: 'closed', countsTowardsBan: false, namesLeaver: false },
+  blocked: { ownSlotEnds: null, countsTowardsBan: false, matchEnds: 'memberLeft' },
+  lostAccess: { ownSlotEnds: 'lostAccess', countsTowardsBan: false, matchEnds: 'withdrawn' },
+  unattended: { ownSlotEnds: 'paused', countsTowardsBan: false, matchEnds: 'withdrawn' },
+  closed: { ownSlotEnds: 'closed', countsTowardsBan: false, matchEnds: 'withdrawn' },
+  unanswered: {
+    ownSlotEnds: null,
+    countsTowardsBan: false,
+    matchEnds: 'unanswered',
+    endsSilentSlots: true,
+  },
 } satisfies Record<string, Consequences>;
 
 /** One member leaves some upcoming matches, which counts as one decision. */
-export type Departure = { leaverId: string; reason: keyof typeof CONSEQUENCES; matches: Match[] };
+export type Departure = {
+  leaverId: string;
+  reason: keyof typeof CONSEQUENCES;
+  matches: Match[];
+  /** The leaver's last message to the others. */
+  note?: string;
+};
 
 /** What is stored about the members of those matches. */
 type Context = {
@@ -46,21 +68,31 @@ type Context = {
 
 function cancelMatch(
   { id: matchId }: Match,
-  { leaverId, reason }: Departure,
+  { leaverId, reason, note }: Departure,
   now: Instant,
 ): Effect[] {
-  const cancelledBy = CONSEQUENCES[reason].namesLeaver ? leaverId : null;
-  const endReason = cancelledBy ? 'memberLeft' : 'withdrawn';
-  return [
+  const endReason = CONSEQUENCES[reason].matchEnds;
+  const cancelledBy = endReason === 'memberLeft' ? leaverId : null;
+  return compact([
     updateMatch(matchId, { state: 'cancelled', endReason, cancelledBy, cancelledAt: now }),
     postMessage({
+      id: CANCELLATION_IDS.line,
       matchId,
       senderId: cancelledBy ?? SYSTEM_SENDER,
       type: 'system',
-      body: cancelledBy ? 'Cancelled the match' : 'The match was cancelled',
+      body: LAST_LINES[endReason],
       payload: { event: 'cancelled' },
     }),
-  ];
+    note &&
+      postMessage({
+        id: CANCELLATION_IDS.note,
+        matchId,
+        senderId: leaverId,
+        type: 'text',
+        body: note,
+        payload: null,
+      }),
+  ]);
 }
 
 function releaseSlotsOf(
@@ -70,14 +102,15 @@ function releaseSlotsOf(
 ): Slot[] {
   const owner = members.find(({ id }) => id === userId);
   const ownSlots = slots.filter((slot) => slot.userId === userId);
-  const own = userId === departure.leaverId ? CONSEQUENCES[departure.reason] : undefined;
+  const consequences: Consequences = CONSEQUENCES[departure.reason];
+  const own = userId === departure.leaverId ? consequences : undefined;
+  const isSilent = departure.matches.some((match) => !hasAnswered(match, userId));
+  const endReason = consequences.endsSilentSlots && isSilent ? 'unanswered' : own?.ownSlotEnds;
 
   const released = ownSlots
     .filter(({ matchId }) => departure.matches.some(({ id }) => id === matchId))
     .map((slot) => ({ ...slot, usesWeeklyLimit: own?.countsTowardsBan ?? false }))
-    .map((slot) =>
-      own?.ownSlotEnds ? endSlot(slot, own.ownSlotEnds) : reopenSlot(slot, owner, ownSlots, now),
-    );
+    .map((slot) => (endReason ? endSlot(slot, endReason) : reopenSlot(slot, owner, ownSlots, now)));
   // The members may count as new to each other again.
   const passingOver = ownSlots.filter(
     ({ state, waitsForNew, onlyNew }) => state === 'open' && (waitsForNew || onlyNew),

@@ -88,3 +88,27 @@ export const searchingForAPlace: Scene = async (tools) => {
   await see('You suggested a place');
   await snap('plan-group');
 };
+
+export const losingAPartner: Scene = async (tools) => {
+  const { stage, tap, type, see, snap } = tools;
+  const { matchId, jonas } = await openChat(tools, ['Jonas Berg', 'Priya Nair']);
+  const match = matchesIn(stage.backend.db).doc(matchId);
+  await type('Message', 'Hello both! Does ramen work for you?');
+  await tap('Send');
+  await see(/^With no answer/);
+  await snap('plan-silent');
+  const [mayaId = ''] = (await match.get()).data()?.memberIds ?? [];
+  await match.update({ waitsUntil: { [mayaId]: 1 } });
+  await see('Find someone else');
+  await snap('plan-silent-overdue');
+  await tap('Find someone else');
+  await snap('plan-silent-dialog');
+  await tap('Keep waiting');
+  await tap('Chat options');
+  await tap('Cancel the match');
+  await snap('plan-cancel');
+  await tap('Keep the match');
+  await stage.call(jonas, 'cancelMatch', { matchId, note: 'Sorry, I am ill today.' });
+  await see('Go ahead without them');
+  await snap('plan-go-ahead');
+};

@@ -18,8 +18,7 @@ import {
   slotsIn,
   usersIn,
 } from '@/functions/src/platform/collections';
-import { readAll } from '@/functions/src/platform/documents';
-import { readQueries } from '@/functions/src/platform/queries';
+import { dataOf, readAll } from '@/functions/src/platform/documents';
 import { unlessChanged } from '@/functions/src/platform/unlessChanged';
 
 import { applyEffects } from './applyEffects';
@@ -51,11 +50,16 @@ function readBlocksAmong(tx: Transaction, db: Firestore, group: Candidate[]) {
   return readAll(tx, refs);
 }
 
-function readCancellationsBy(db: Firestore, group: Candidate[]) {
-  const queries = group.map(({ slot }) =>
-    matchesIn(db).where('cancelledBy', '==', slot.userId).where('date', '==', slot.date),
-  );
-  return readQueries(queries);
+async function readCancellations(db: Firestore, group: Candidate[]) {
+  const cancelled = matchesIn(db)
+    .where(
+      'memberIds',
+      'array-contains-any',
+      group.map(({ member }) => member.id),
+    )
+    .where('date', '==', group[0]?.slot.date)
+    .where('state', '==', 'cancelled');
+  return dataOf(await cancelled.get());
 }
 
 /** Books a planned group if every rule still holds on live data, and says whether it did. */
@@ -76,7 +80,7 @@ export function bookGroup(backend: Backend, group: Candidate[], batchId: string)
       readSlots(db, group),
       readAll(db, companyRefs),
       readSharedMatches(db, [members], locksHistory ? tx : undefined),
-      readCancellationsBy(db, group),
+      readCancellations(db, group),
     ]);
     const seats = stored.planned.flatMap((slot) => {
       const user = users.find(({ id }) => id === slot.userId);
@@ -95,7 +99,10 @@ export function bookGroup(backend: Backend, group: Candidate[], batchId: string)
 
     const { id } = matchesIn(db).doc();
     const window = sharedWindow(slots, now);
-    const effects = book({ id, batchId, seats, window, sharedMatches, now }, stored.sameWeek);
+    const effects = book(
+      { id, batchId, seats, window, sharedMatches, now },
+      { sameWeek: stored.sameWeek, cancellations },
+    );
     applyEffects(tx, db, effects, stored.updateTimes);
     return true;
   });

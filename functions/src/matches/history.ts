@@ -9,6 +9,8 @@ import { matchesIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { readQueries } from '@/functions/src/platform/queries';
 
+import { withoutMissed } from './missedMeals';
+
 type CardHolder = Pick<User, 'id' | 'companyId'>;
 
 export async function readUpcomingMatches(tx: Transaction, { db, now }: Backend, userId: string) {
@@ -26,16 +28,27 @@ function matchesOfPair(db: Firestore, [a, b]: [CardHolder, CardHolder]) {
     .where(new FieldPath('cards', b.id, 'companyId'), '==', b.companyId);
 }
 
-/** For each pair within a group, their unfinished matches and one finished one, however old. */
+/** Reads past a pair's first finished match only if that one did not take place. */
+async function readPastMeeting(db: Firestore, pair: [CardHolder, CardHolder], tx?: Transaction) {
+  const finished = matchesOfPair(db, pair).where('state', '==', 'done');
+  const first = await readQueries([finished.limit(1)], tx);
+  const met = await withoutMissed(db, first);
+  return met.length === first.length ? met : withoutMissed(db, await readQueries([finished], tx));
+}
+
+/** For each pair within a group, their unfinished matches and a past meeting, however old. */
 export async function readSharedMatches(
   db: Firestore,
   groups: CardHolder[][],
   tx?: Transaction,
 ): Promise<Match[]> {
   const pairs = uniqBy(groups.flatMap(pairsIn), ([a, b]) => [a.id, b.id].sort().join());
-  const queries = pairs.flatMap((pair) => [
+  const unfinished = pairs.map((pair) =>
     matchesOfPair(db, pair).where('state', 'in', ['proposed', 'confirmed']),
-    matchesOfPair(db, pair).where('state', '==', 'done').limit(1),
+  );
+  const matches = await Promise.all([
+    readQueries(unfinished, tx),
+    ...pairs.map((pair) => readPastMeeting(db, pair, tx)),
   ]);
-  return uniqBy(await readQueries(queries, tx), ({ id }) => id);
+  return uniqBy(matches.flat(), ({ id }) => id);
 }

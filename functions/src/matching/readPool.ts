@@ -7,6 +7,7 @@ import { searchesFor } from '@/core/matching/searchAreas';
 import type { Slot } from '@/core/model/slot';
 import { canBeMatched, type User } from '@/core/model/user';
 import type { Instant } from '@/core/time/types';
+import { withoutMissed } from '@/functions/src/matches/missedMeals';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
@@ -65,7 +66,7 @@ export async function readPool(backend: Backend, own: Slot[], limits: ReadLimits
     slots,
     users,
     blocks: [...ownHistory.blocks, ...otherHistory.blocks],
-    meetings,
+    meetings: await withoutMissed(db, meetings),
     cancellations,
     historyOf: new Set(otherHistory.isComplete ? [...ownIds, ...otherIds] : ownIds),
     isComplete: found.isComplete && ownerRefs.length === ownerIds.length && otherHistory.isComplete,

@@ -43,7 +43,9 @@ export async function emailOnce(backend: Backend, id: string, email: Email): Pro
   await ref.update({ dueAt: null });
 }
 
-export async function retryEmails(backend: Backend): Promise<void> {
+export async function retryEmails(backend: Backend, deadline: Instant): Promise<void> {
   const due = emailsIn(backend.db).where('dueAt', '<=', backend.now()).limit(RETRIES_A_SWEEP);
-  await attemptEach((await due.get()).docs, (doc) => emailOnce(backend, doc.id, doc.data()));
+  await attemptEach((await due.get()).docs, async (doc) => {
+    if (backend.now() < deadline) await emailOnce(backend, doc.id, doc.data());
+  });
 }

@@ -72,12 +72,13 @@ async function emailIfUnread(
   await emailOnce(backend, emailId, { userId, event: 'message', senderId, matchIds: [match.id] });
 }
 
-export async function emailUnreadChats(backend: Backend): Promise<void> {
+export async function emailUnreadChats(backend: Backend, deadline: Instant): Promise<void> {
   const { db, now } = backend;
   const due = await unreadChecksIn(db).where('dueAt', '<=', now()).limit(CHECKS_A_SWEEP).get();
   const byMatch = Object.entries(groupBy(dataOf(due), ({ matchId }) => matchId));
 
   await attemptEach(byMatch, async ([matchId, checks]) => {
+    if (now() >= deadline) return;
     const match = required(await matchesIn(db).doc(matchId).get());
     await attemptEach(match.memberIds, (userId) => emailIfUnread(backend, match, userId, checks));
     await writeInBatches(db, checks, (batch, check) => batch.delete(checkRef(backend, check)));

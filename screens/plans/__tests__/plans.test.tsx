@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
+import { expectGone, expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
 import { openApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
 import { HELSINKI } from '@/dev/testing/fixtures';
 import { confirmedAt, KITCHEN, NOKKA } from '@/dev/testing/plans';
@@ -150,4 +150,23 @@ test('Add to calendar hands the plan to the calendar', async () => {
   const { startsAt, endsAt } = match.window;
   const event = { title: 'Lunch with Lee', location: 'Nokka', startsAt, endsAt };
   await waitFor(() => expect(addToCalendar).toHaveBeenCalledWith(event));
+});
+
+test('a member leaves a silent partner, and goes ahead with the other', async () => {
+  const [oli, max] = [
+    await stage.addMember({ displayName: 'Oli' }),
+    await stage.addMember({ displayName: 'Max' }),
+  ];
+  await stage.addMatch(
+    [kim, oli, max],
+    { kind: 'coffee', startTime: '15:00', endTime: '16:00' },
+    { waitsUntil: { [kim.id]: 1, [oli.id]: 1 } },
+  );
+  await openApp(kim);
+  await tapEach(/^Matches/, /Oli/, 'Find someone else');
+  await expectToSee('Keep waiting');
+
+  await tapEach('Find someone else', 'Go ahead without them');
+
+  await expectToSee('Your slot is looking for a coffee for 2.');
 });

@@ -2,11 +2,12 @@ import { server } from '@/__tests__/support/server';
 
 import { addMeal, rate } from './meals';
 
-let kim, match;
+let kim, lee, match;
 
 beforeEach(async () => {
   kim = await server.addMember({ id: 'kim' });
-  match = await addMeal([kim, await server.addMember({ id: 'lee' })]);
+  lee = await server.addMember({ id: 'lee' });
+  match = await addMeal([kim, lee]);
 });
 
 const report = (absentIds) =>
@@ -42,6 +43,18 @@ test.each([[[]], [['kim']], [['kim', 'lee']]])(
     expect((await server.read('users/kim')).leftOutAt).toBeNull();
   },
 );
+
+test('does not count as having met', async () => {
+  await server.sweep();
+  await report([]);
+  for (const member of [kim, lee])
+    await server.addSlot(member, { date: '2027-01-15', onlyNew: true });
+
+  await server.sweep();
+
+  const booked = (await server.list('matches')).filter(({ id }) => id !== match.id);
+  expect(booked).toMatchObject([{ reason: { firstMeeting: true } }]);
+});
 
 test('names nobody from outside the match', () =>
   expect(report(['oli'])).rejects.toThrow('from this match'));
