@@ -62,7 +62,7 @@ describe('set-up', () => {
     await tap('Wednesday');
     await tap('Post 2 slots');
 
-    await expectToSee('Matched');
+    await expectToSee(/^Matched with Lee/);
   });
 
   test('the place where the picker opens can’t be pinned untouched', async () => {

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
 import { stage, switchPhone } from '@/__tests__/support/phone';
 import { mailTo, newestCode } from '@/dev/mailbox/client';
@@ -21,7 +23,7 @@ async function signUp(name, team, locator) {
 }
 
 async function shareLocationAsOffice(name) {
-  await tapEach(/^Settings/, /^Your location/, /^Share this location/);
+  await tapEach(/^Settings/, /Your location/, /Share this location/);
   await type('Office name', name);
   await tap('Share as an office');
   await expectToSee('Shared without your name');
@@ -49,7 +51,7 @@ test(
     await switchPhone(jin);
     await tapEach(/^Matches/, /noodle bar/, /^Accept.*12:00/, 'Accept The noodle bar');
 
-    await expectToSee(/Confirmed/);
+    await screen.findByRole('heading', { name: 'The noodle bar' });
     expect(await stage.list('matches')).toContainEqual(
       expect.objectContaining({
         memberIds: expect.arrayContaining([jin.id]),

@@ -43,12 +43,14 @@ test('another time is proposed from the sheet', async () => {
   expect((await readMatch()).timeProposal.choice).toBe('12:30');
 });
 
-test('a venue that search finds is proposed in the chat', async () => {
+test('a venue that search finds is previewed, and then proposed in the chat', async () => {
   await openChat();
 
   await tap('Suggest a place');
   await type('Search or type a place', 'PAAPOSTI');
   await tap(/Pääposti.*Café/);
+  await expectToSee('Opening hours not known');
+  await tap('Suggest this place');
 
   await expectToSee('You suggested a place');
   expect((await readMatch()).placeProposal.choice.venueId).toBe('paaposti');
