@@ -20,6 +20,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'Your profile and slots',
     paragraphs: [
       'People you are matched with see your name, team, company, job title, photo and interests. Your team’s name is also suggested to colleagues who join.',
+      'Only you see your diet. It changes the order of the places that are suggested to you.',
       'Only you see your slots. Others get just a rough idea of how many people fit theirs.',
     ],
   },
@@ -29,7 +30,9 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'Your location',
     paragraphs: [
       'Noonish uses your location to find people within your radius, and never locates you in the background. A slot holds the location that it was for, and is erased 30 days after its date.',
-      'No member is given your position. Meeting points, counts and hints are worked out from positions rounded to about 250 m. A match does show that you are within each other’s radius.',
+      'No member is given your position. Meeting points, counts and hints are worked out from positions rounded to about 250 m.',
+      'A match still shows that you are inside each other’s radius. Somebody who widens their radius step by step can learn how far away you are, to about 100 m. From several places they can find roughly where you are. Daily limits make this slow, and you see each match.',
+      'If you share your location as an office, everyone in your company sees that exact place, but not who shared it. You can remove it again. If you delete your account, it stays.',
     ],
   },
   {

@@ -10,6 +10,9 @@ export const TEST_COMPANIES: Partial<Company>[] = [
     name: 'Acme',
     verified: true,
     offices: [{ id: 'head-office', name: 'Head office', ...HELSINKI }],
+    places: [
+      { id: 'canteen', name: 'Canteen', officeId: 'head-office', note: 'by the tray return' },
+    ],
   },
   { id: 'globex', name: 'Globex' },
 ];
