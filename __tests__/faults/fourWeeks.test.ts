@@ -1,10 +1,14 @@
 import { countBy, limitAsync, sortBy, uniq } from 'es-toolkit';
 
 import { MINUTE } from '@/core/time/durations';
+import { daysAfter } from '@/core/time/wallClock';
+import { MONDAY } from '@/dev/testing/fixtures';
 import { createTestServer } from '@/dev/testing/testServer';
 
 import { ACTIONS } from './simulation/actions';
 import { Simulation } from './simulation/simulation';
+import { adminOf, COMPANIES } from './simulation/town';
+import { weeklyTotals } from './simulation/weeklyTotals';
 
 const server = createTestServer();
 const simulation = new Simulation(server, Number(process.env.SIMULATION_SEED ?? 1));
@@ -64,4 +68,16 @@ test.each([
   ['slots', 'expired'],
 ])('dozens of %s ended as %s', (collection, state) => {
   expect(countBy(simulation.world[collection], (doc) => doc.state)[state]).toBeGreaterThan(24);
+});
+
+test.each(COMPANIES)('the overview of $id equals the simulation’s own count', async ({ id }) => {
+  const slots = [...simulation.pastSlots.values()].filter(({ companyId }) => companyId === id);
+  const counted = [0, 7, 14, 21].map((days) =>
+    weeklyTotals(slots, simulation.world.matches, daysAfter(MONDAY, days)),
+  );
+
+  const { week } = await server.call(adminOf({ companyId: id }), 'readOverview', {});
+
+  expect(counted.at(-1).meals).toBeGreaterThan(4);
+  expect(week.map(({ figures }) => figures)).toEqual(counted);
 });

@@ -5,7 +5,7 @@ import type { Match } from '@/core/model/match';
 import type { Repeat, Slot } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
 import { Refusal } from '@/core/refusal';
-import { MINUTE } from '@/core/time/durations';
+import { HOUR, MINUTE } from '@/core/time/durations';
 import { daysAfter } from '@/core/time/wallClock';
 import { instantAt } from '@/core/time/zones';
 import { HELSINKI_ZONE, MONDAY } from '@/dev/testing/fixtures';
@@ -38,6 +38,8 @@ export class Simulation {
   /** The actions that the server took, without those that it refused. */
   readonly done: ActionName[] = [];
   readonly bookings: { step: string; slots: Slot[] }[] = [];
+  /** By id, each slot as it was once its date was over everywhere. Some are erased later. */
+  readonly pastSlots = new Map<string, Slot>();
   private readonly mirror: Mirror;
   private readonly random: Random;
 
@@ -77,6 +79,9 @@ export class Simulation {
         await this.settle();
       }
     }
+    // By then the last week is over everywhere.
+    clock.now = instantAt(daysAfter(MONDAY, 28), '15:00', HELSINKI_ZONE);
+    await this.settle();
   }
 
   /** No event is delivered meanwhile, so calls meet data that the triggers have yet to follow. */
@@ -108,6 +113,11 @@ export class Simulation {
     await this.deliverEvents();
     this.note('unbookedGroups', 'sweep');
     this.note('leftovers', 'sweep');
+
+    const { slots, now } = this.world;
+    for (const slot of slots) {
+      if (now >= Date.parse(slot.date) + 36 * HOUR) this.pastSlots.set(slot.id, slot);
+    }
   }
 
   private async deliverEvents(): Promise<void> {

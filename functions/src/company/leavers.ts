@@ -4,6 +4,7 @@ import { linkToApp } from '@/core/links';
 import { hasLapsed, type User } from '@/core/model/user';
 import { CONFIRM_EVERY_DAYS, CONFIRM_NOTICE_MS, EMAIL_LAPSED } from '@/core/signIn/confirmation';
 import { formatDate } from '@/core/time/format';
+import type { Instant } from '@/core/time/types';
 import { dateAt } from '@/core/time/zones';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -47,7 +48,7 @@ async function remind(backend: Backend, doc: QueryDocumentSnapshot<User>): Promi
   }
 }
 
-export async function remindToConfirmEmail(backend: Backend): Promise<void> {
+export async function remindToConfirmEmail(backend: Backend, deadline: Instant): Promise<void> {
   const { docs } = await usersIn(backend.db)
     .where('status', '==', 'active')
     .where('emailState', '==', 'confirmed')
@@ -55,7 +56,9 @@ export async function remindToConfirmEmail(backend: Backend): Promise<void> {
     .where('confirmEmailBy', '<=', backend.now() + CONFIRM_NOTICE_MS)
     .limit(REMINDERS_A_SWEEP)
     .get();
-  await attemptEach(docs, (doc) => remind(backend, doc));
+  await attemptEach(docs, async (doc) => {
+    if (backend.now() < deadline) await remind(backend, doc);
+  });
 }
 
 export async function lapseOverdueMembers({ db, now }: Backend): Promise<void> {

@@ -4,6 +4,7 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { countFigures, type Activity, type SlotOutcome } from '@/core/overview/figures';
 import { finishesAt, nextPeriod } from '@/core/overview/periods';
 import { DAY } from '@/core/time/durations';
+import type { Instant } from '@/core/time/types';
 import { withoutMissed } from '@/functions/src/matches/missedMeals';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
@@ -72,10 +73,16 @@ async function countPeriod({ db, now }: Backend, doc: QueryDocumentSnapshot<Stor
   await unlessChanged(doc.ref.update(counted, { lastUpdateTime: doc.updateTime }));
 }
 
-export async function rollUpOverview(backend: Backend): Promise<void> {
+export async function rollUpOverview(backend: Backend, deadline: Instant): Promise<void> {
   const isUpToDate = await tallySlots(backend);
   if (!isUpToDate) return;
 
   const due = periodsIn(backend.db).where('dueAt', '<=', backend.now()).limit(PERIODS_A_SWEEP);
-  await attemptEach((await due.get()).docs, (doc) => countPeriod(backend, doc), { atOnce: 3 });
+  await attemptEach(
+    (await due.get()).docs,
+    async (doc) => {
+      if (backend.now() < deadline) await countPeriod(backend, doc);
+    },
+    { atOnce: 3 },
+  );
 }

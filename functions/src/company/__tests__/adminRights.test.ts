@@ -1,10 +1,15 @@
 import { server } from '@/__tests__/support/server';
+import { closedDayCalls } from '@/core/calls/closedDays';
 import { companyCalls } from '@/core/calls/company';
 import { addListed } from '@/dev/testing/directory';
 
 const HQ = { id: 'hq', name: 'HQ', lat: 60.17, lng: 24.94 };
+const DAY_OFF = { date: '2027-01-15', officeId: null };
 
 const INPUTS = {
+  previewClosedDay: DAY_OFF,
+  addClosedDay: DAY_OFF,
+  removeClosedDay: DAY_OFF,
   listMembers: { status: 'active', query: '', after: '' },
   countMembers: {},
   readOverview: {},
@@ -25,7 +30,7 @@ beforeEach(async () => {
   await addListed(server.backend.db, [{ id: 'lee', team: 'Design' }]);
 });
 
-describe.each(Object.keys(companyCalls))('%s', (name) => {
+describe.each(Object.keys({ ...companyCalls, ...closedDayCalls }))('%s', (name) => {
   test.each([
     ['a plain member', {}],
     ['a lapsed admin', { isAdmin: true, emailState: 'lapsed' }],
@@ -51,6 +56,12 @@ describe('the admin of another company', () => {
 
   test('counts none of its members', async () => {
     expect(await callAs(outsider, 'countMembers')).toEqual({ count: 0 });
+  });
+
+  test('closes none of its days', async () => {
+    await callAs(outsider, 'addClosedDay');
+
+    expect((await server.read('companies/acme')).closedDays).toEqual([]);
   });
 
   test('counts none of its teams', async () => {

@@ -5,6 +5,7 @@ import { EMAIL_LAPSED } from '@/core/signIn/confirmation';
 import { DAY } from '@/core/time/durations';
 import { newestCode } from '@/dev/mailbox/client';
 import { aPost } from '@/dev/testing/slots';
+import { remindToConfirmEmail } from '@/functions/src/company/leavers';
 import { triggers } from '@/functions/src/features';
 
 let kim;
@@ -49,7 +50,8 @@ describe('the reminder', () => {
 
   test('is sent after a mail outage', async () => {
     server.mailer.isDown = true;
-    await Promise.allSettled([sweepAfter(76)]);
+    server.clock.now += 76 * DAY;
+    await expect(remindToConfirmEmail(server.backend, Infinity)).rejects.toThrow('failed');
     server.mailer.isDown = false;
 
     await sweepAfter(0);
