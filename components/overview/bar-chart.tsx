@@ -16,18 +16,22 @@ const LEAST_HEIGHT = 3;
 const BAR_SHARE = 0.68;
 // More labels than this have no room on a small phone, so then only the ends have one.
 const MAX_LABELS = 6;
+// Keeps the bars of a new company from filling the whole width.
+const MIN_COLUMNS = 4;
 const MAX_LABEL_SCALE = 1.3;
 
-const percent = (share: number) => `${100 * share}%`;
+const percent = (share: number) => `${100 * share}%` as const;
+const columnsOf = (bars: Bar[]) => Math.max(MIN_COLUMNS, bars.length);
 
 function Labels({ bars, isPercent }: Pick<Props, 'bars' | 'isPercent'>) {
   const hasRoom = bars.length <= MAX_LABELS;
   const labelled = bars.filter((_, index) => hasRoom || index === 0 || index === bars.length - 1);
+  const underBar = { width: percent(1 / columnsOf(bars)), alignItems: 'center' } as const;
 
   return (
-    <View style={styles.labels}>
+    <View style={[styles.labels, !hasRoom && styles.atBothEnds]}>
       {labelled.map(({ label, value, isMarked }, index) => (
-        <View key={label} style={hasRoom ? styles.underBar : index > 0 && styles.atEnd}>
+        <View key={label} style={hasRoom ? underBar : index > 0 && styles.atEnd}>
           <Text
             variant="smallStrong"
             tone={isMarked ? 'text' : 'muted'}
@@ -68,14 +72,17 @@ export function BarChart({ name, bars, color, isPercent }: Props) {
         ))}
         {bars.map(({ label, value, isMarked }, index) => {
           const height = Math.max(LEAST_HEIGHT, (HEIGHT * (value ?? 0)) / highest);
+          const box = {
+            x: percent((index + (1 - BAR_SHARE) / 2) / columnsOf(bars)),
+            y: HEIGHT - height,
+            width: percent(BAR_SHARE / columnsOf(bars)),
+            height,
+          };
           const fill = isMarked ? colors[color] : tint(colors[color], 0.35);
           return (
             <Rect
               key={label}
-              x={percent((index + (1 - BAR_SHARE) / 2) / bars.length)}
-              y={HEIGHT - height}
-              width={percent(BAR_SHARE / bars.length)}
-              height={height}
+              {...box}
               rx={Math.min(5, height / 2)}
               fill={value === null ? colors.border : fill}
             />
@@ -88,7 +95,7 @@ export function BarChart({ name, bars, color, isPercent }: Props) {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  underBar: { flex: 1, alignItems: 'center' },
+  labels: { flexDirection: 'row' },
+  atBothEnds: { justifyContent: 'space-between' },
   atEnd: { alignItems: 'flex-end' },
 });

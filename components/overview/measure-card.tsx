@@ -1,9 +1,9 @@
-import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { formatFigure, MEASURES } from '@/core/overview/wording';
 
+import { ChartCard } from './chart-card';
 import { MeasureChart, type MeasureProps } from './measure-chart';
 
 function Change({ measure, periods, shown }: MeasureProps) {
@@ -23,20 +23,12 @@ export function MeasureCard(props: MeasureProps) {
   const { label, detail, isPercent } = MEASURES[props.measure];
 
   return (
-    <Card>
-      <Column>
-        <Text variant="label" role="heading">
-          {label}
-        </Text>
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      </Column>
+    <ChartCard title={label} detail={detail}>
       <Row gap="md" wrap>
         <Text variant="display">{formatFigure(props.shown.figures[props.measure], isPercent)}</Text>
         <Change {...props} />
       </Row>
       <MeasureChart {...props} />
-    </Card>
+    </ChartCard>
   );
 }

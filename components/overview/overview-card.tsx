@@ -16,7 +16,7 @@ const HEADLINES = ['meals', 'firstMeetings', 'activeMembers'] as const;
 /** The last finished week, with the meals of the weeks before it. */
 export function OverviewCard({ weeks, onOpen }: { weeks: CountedPeriod[]; onOpen: () => void }) {
   const latest = weeks.at(-1);
-  if (!latest) {
+  if (!latest || weeks.every(({ figures }) => figures.activeMembers === null)) {
     return (
       <RowGroup>
         <InfoRow

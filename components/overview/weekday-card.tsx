@@ -1,10 +1,8 @@
-import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import type { Figures } from '@/core/overview/figures';
 import { WEEKDAY_NAMES } from '@/core/overview/wording';
 
 import { BarChart } from './bar-chart';
+import { ChartCard } from './chart-card';
 
 const NAME = 'Slots without a match';
 
@@ -16,16 +14,8 @@ export function WeekdayCard({ figures: { unmatchedPercents } }: { figures: Figur
   });
 
   return (
-    <Card>
-      <Column>
-        <Text variant="label" role="heading">
-          {NAME}
-        </Text>
-        <Text variant="small" tone="muted">
-          Of each weekday’s slots
-        </Text>
-      </Column>
+    <ChartCard title={NAME} detail="Of each weekday’s slots">
       <BarChart name={NAME} bars={bars} color="muted" isPercent />
-    </Card>
+    </ChartCard>
   );
 }

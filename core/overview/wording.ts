@@ -14,10 +14,14 @@ export const MEASURES = {
     detail: 'Meals of people who had not met on Noonish',
     isPercent: false,
   },
-  matchedPercent: { label: 'Slots matched', detail: 'Of all that were kept', isPercent: true },
+  matchedPercent: {
+    label: 'Slots matched',
+    detail: 'Not counting deleted or cancelled ones',
+    isPercent: true,
+  },
   meetAgainPercent: {
     label: 'Would meet again',
-    detail: 'Of all ratings. Ready a week after each month',
+    detail: 'Of all ratings. Counted a week after the month',
     isPercent: true,
   },
 };

@@ -10,7 +10,7 @@ import { LOOPBACK, ports } from '@/dev/ports';
 import type { ReceivedMail } from './client';
 import { inboxPage } from './inboxPage';
 
-const UNAVAILABLE = Object.assign(new Error('Service not available'), { responseCode: 421 });
+const UNAVAILABLE = Object.assign(new Error('Service not available'), { responseCode: 451 });
 
 function pageAt(path: string, mails: ReceivedMail[]) {
   if (path === '/') return { type: 'text/html', body: inboxPage(mails) };

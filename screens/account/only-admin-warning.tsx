@@ -2,11 +2,11 @@ import { Banner } from '@/components/ui/banner';
 import { useAnswer } from '@/domains/feedback/useCall';
 import { useSupport } from '@/domains/settings/useSupport';
 
-/** It warns unless another admin is known to stay, so also when the answer can't be loaded. */
 export function OnlyAdminWarning() {
-  const { data: status } = useAnswer('readAdminStatus', {});
+  const { data: status, hasFailed } = useAnswer('readAdminStatus', {});
   const support = useSupport();
-  if (status?.hasOtherAdmin) return null;
+  const mayBeOnlyAdmin = status ? !status.hasOtherAdmin : hasFailed;
+  if (!mayBeOnlyAdmin) return null;
 
   return (
     <Banner

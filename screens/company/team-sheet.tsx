@@ -27,7 +27,6 @@ export function TeamSheet({ team, teams, onClose }: Props) {
       />
       {mergesWith && (
         <Banner
-          tone="lunch"
           icon="git-merge"
           message={`${countOf(team.memberCount, 'member')} will join ${mergesWith.name}, and will not be matched with its ${countOf(mergesWith.memberCount, 'member')}. This can’t be undone.`}
         />

@@ -50,7 +50,7 @@ export function ConfirmEmailScreen() {
       <EmptyState
         icon="mail"
         title="Do you still work here?"
-        message={`Noonish checks ${email} every ${CONFIRM_EVERY_DAYS} days, so that people meet only present colleagues.`}
+        message={`Noonish checks ${email} every ${CONFIRM_EVERY_DAYS} days, so that people meet only current colleagues.`}
       />
       {error && <Banner tone="danger" icon="warning" message={error} />}
     </Screen>

@@ -6,7 +6,7 @@ const ADA = { displayName: 'Ada Berg', team: 'People', isAdmin: true };
 export const runningALargeCompany: Scene = async (tools) => {
   const { stage, signIn, type, tap, see, scrollTo, snap } = tools;
   await stage.addCompany({ name: 'Acme', verified: true });
-  await signIn(await stage.addMember(ADA));
+  await signIn(await stage.addMember({ ...ADA, email: 'ada@acme.test' }));
   await addStaff(stage.backend, stage.companyId);
   await tap('Settings');
   await snap('admin-settings');
@@ -68,10 +68,17 @@ export const beingTheOnlyAdmin: Scene = async ({ stage, signIn, tap, see, snap }
   await snap('admin-revoked');
 };
 
-export const askingToBeAdmin: Scene = async ({ stage, signIn, type, tap, see, snap }) => {
+export const askingToBeAdmin: Scene = async ({ stage, signIn, type, tap, see, scrollTo, snap }) => {
   await stage.addCompany({ name: 'acme.test' });
-  await signIn(await stage.addMember({ ...ADA, isAdmin: false, title: 'Head of People' }));
-  await see('You are the first from your company');
+  await signIn(
+    await stage.addMember({
+      ...ADA,
+      email: 'ada.berg@acme.test',
+      isAdmin: false,
+      title: 'Head of People',
+    }),
+  );
+  await scrollTo('Invite colleagues');
   await snap('admin-invite');
   await tap('Settings');
   await tap('Manage Noonish for your company');

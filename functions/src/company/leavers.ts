@@ -24,7 +24,7 @@ function reminderMail({ links, now }: Backend, { email, confirmEmailBy, timeZone
   return composeMail(email, `Confirm your work email before ${date}`, {
     heading: 'Do you still work here?',
     paragraphs: [
-      `Noonish checks your work email every ${CONFIRM_EVERY_DAYS} days, so that people meet only present colleagues.`,
+      `Noonish checks your work email every ${CONFIRM_EVERY_DAYS} days, so that people meet only current colleagues.`,
       `Open Noonish and tap “Confirm email” before ${date}. After that you get no new matches until you do. Nothing is deleted.`,
     ],
     button: { label: 'Open Noonish', url: linkToApp(links.webUrl) },

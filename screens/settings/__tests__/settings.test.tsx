@@ -48,7 +48,7 @@ test('saves the default target', async () => {
   const { id } = await openSettings();
 
   await tap(/Slot defaults/);
-  await tap('Open to all');
+  await tap('Any company');
   await tap('Save');
 
   await expectStored(`users/${id}`, { defaultTarget: 'open' });
@@ -69,7 +69,7 @@ test('signing out warns of an unsent message', async () => {
 test('a report can block too, which ends the match', async () => {
   const { lee, match } = await openChatWithLee();
 
-  await tap('Block or report Lee');
+  await tapEach('Chat options', /Block or report/);
   await tapEach(/Tell Noonish/, 'Didn’t show up', 'Also block them', 'Send report');
 
   await expectStored(`matches/${match.id}`, { state: 'cancelled' });
@@ -78,12 +78,15 @@ test('a report can block too, which ends the match', async () => {
   );
 });
 
-test('a block made in a chat is lifted in Settings', async () => {
-  await openChatWithLee();
-  await tapEach('Block or report Lee', /Never be matched/, 'Block');
+test('a block made in a chat is lifted in Settings, after a warning', async () => {
+  const { match } = await openChatWithLee();
+  await tapEach('Chat options', /Block or report/, /Never be matched/, 'Block');
   await expectToSee('Lee is blocked.');
+  await expectStored(`matches/${match.id}`, { state: 'cancelled' });
 
-  await tapEach('Back', 'Settings', /Blocked users/, 'Unblock Lee', 'Unblock');
+  await tapEach('Back', 'Settings', /Blocked users/, 'Unblock Lee');
+  await expectToSee(/will count as 1 cancellation/);
+  await tap('Unblock');
 
   await expectToSee('Lee is unblocked.');
   await expectToSee('Nobody is blocked');
