@@ -13,7 +13,7 @@ beforeEach(async () => {
   await tapEach(/^Settings/, /Company admin/, /Offices and places/);
 });
 
-test('a canteen that an admin adds is one tap away in a colleague’s chat', async () => {
+test('a canteen that an admin adds lets a colleague do their part in two taps', async () => {
   await tap('Add a canteen or kitchen to HQ');
   await type('Place name', 'Canteen');
   await type('Where to meet', 'by the tray return');
@@ -23,7 +23,7 @@ test('a canteen that an admin adds is one tap away in a colleague’s chat', asy
   const { id } = await stage.addMatch([admin, lee]);
   await switchPhone(lee);
 
-  await tapEach(/^Matches/, /Ada/, /Canteen/);
+  await tapEach(/^Matches/, /Ada/, /^Accept.*12:00/, /Canteen/);
 
   await waitFor(async () =>
     expect(await stage.read(`matches/${id}`)).toMatchObject({
