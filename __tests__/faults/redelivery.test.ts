@@ -65,6 +65,7 @@ async function oneByOne(deliveries: Delivery[]) {
 
 function lostALock(error: Error): boolean {
   if (error instanceof AggregateError) return error.errors.every(lostALock);
+  if (error.cause) return lostALock(error.cause);
   return /Transaction (lock timeout|is invalid or closed)/.test(error.message);
 }
 

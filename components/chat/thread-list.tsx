@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ type Props = {
   onTopReached: (() => void) | undefined;
 };
 
-const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: NEAR_END };
+const FEW_ROWS = 6;
 
 /** Lifts the thread in step with the keyboard, on the UI thread. */
 function ChatScrollView(props: ScrollViewProps) {
@@ -29,11 +29,11 @@ function ChatScrollView(props: ScrollViewProps) {
 export function ThreadList({ rows, renderRow, header, footer, following, onTopReached }: Props) {
   const insets = useSafeAreaInsets();
   const { listRef, isFarFromEnd, goToEnd, onScroll, keepEndInView } = following;
-  // A chat without messages opens on its first partner.
-  const hasRows = rows.length > 0;
+  // Starting from the bottom would leave a gap between the header and a few rows.
+  const [startRenderingFromBottom] = useState(rows.length > FEW_ROWS);
 
   return (
-    <View style={styles.thread} onLayout={hasRows ? keepEndInView : undefined}>
+    <View style={styles.thread} onLayout={keepEndInView}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -43,10 +43,13 @@ export function ThreadList({ rows, renderRow, header, footer, following, onTopRe
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-        maintainVisibleContentPosition={hasRows ? FROM_THE_END : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom,
+          autoscrollToBottomThreshold: rows.length > 0 ? NEAR_END : undefined,
+        }}
         onStartReached={onTopReached}
         onScroll={onScroll}
-        onContentSizeChange={hasRows ? keepEndInView : undefined}
+        onContentSizeChange={keepEndInView}
         renderScrollComponent={ChatScrollView}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

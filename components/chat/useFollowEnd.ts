@@ -9,9 +9,10 @@ export const NEAR_END = 0.5;
 
 /**
  * Keeps the end of a thread in view as its cards or the composer grow, until the member scrolls up.
- * A new `ownLastId` brings the end back, wherever they have scrolled to.
+ * A new `ownLastId` brings the end back, wherever they have scrolled to. A new chat stays at its
+ * start, where the partners are.
  */
-export function useFollowEnd(ownLastId: string | undefined) {
+export function useFollowEnd(ownLastId: string | undefined, isNewChat: boolean) {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const followedId = useRef(ownLastId);
   const lastOffset = useRef(0);
@@ -38,7 +39,7 @@ export function useFollowEnd(ownLastId: string | undefined) {
   }
 
   function keepEndInView() {
-    if (!hasScrolledUp.current) goToEnd();
+    if (!isNewChat && !hasScrolledUp.current) goToEnd();
   }
 
   return { listRef, isFarFromEnd, goToEnd, onScroll, keepEndInView };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { cancellationNoteSchema } from '@/core/chat/draft';
 import { placeNameSchema } from '@/core/matches/plan';
 import { idSchema, pickedIdSchema } from '@/core/model/id';
 import { ARRIVALS } from '@/core/model/match';
@@ -26,4 +27,8 @@ export const matchCalls = {
   /** Declines or withdraws a change to an agreed time or place. */
   declineProposal: takes(answerSchema).returns(),
   reportArrival: takes(z.object({ matchId: idSchema, arrival: z.enum(ARRIVALS) })).returns(),
+  cancelMatch: takes(
+    z.object({ matchId: idSchema, note: cancellationNoteSchema.default('') }),
+  ).returns(),
+  findSomeoneElse: takes(z.object({ matchId: idSchema })).returns(),
 };

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { cancellationNoteSchema } from '@/core/chat/draft';
 import { idSchema } from '@/core/model/id';
 import { slotSettingsSchema, WEEKDAYS } from '@/core/model/slot';
 import { absenceSchema } from '@/core/slots/away';
@@ -45,10 +44,6 @@ export const slotCalls = {
   ).returns<SaveReply>(),
   /** A matched slot is refused: it goes through `cancelMatch`, once the member has been warned. */
   deleteSlot: takes(z.object({ slotId: idSchema, scope: scopeSchema })).returns(),
-  cancelMatch: takes(
-    z.object({ matchId: idSchema, note: cancellationNoteSchema.default('') }),
-  ).returns(),
-  findSomeoneElse: takes(z.object({ matchId: idSchema })).returns(),
   /** A repeat has the id of its series, so `start` can make one for slots that are posted. */
   changeRepeat: takes(
     z.object({ repeatId: idSchema, change: z.enum(['start', 'stop', 'resume']) }),

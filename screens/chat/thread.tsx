@@ -5,6 +5,7 @@ import { PartnerCards } from '@/components/chat/partner-cards';
 import { ThreadList } from '@/components/chat/thread-list';
 import { useFollowEnd } from '@/components/chat/useFollowEnd';
 import { ownLastId } from '@/core/chat/rows';
+import { hasAnswered } from '@/core/matches/silence';
 import type { Match } from '@/core/model/match';
 import { useMarkAsRead } from '@/domains/chat/useReadMarks';
 import { useThread } from '@/domains/chat/useThread';
@@ -23,7 +24,8 @@ export function Thread({ match, isTyping, onOpen }: Props) {
   const blockedIds = useBlockedIds();
   const isFocused = useIsFocused();
   const { rows, history } = useThread(match.id);
-  const following = useFollowEnd(isFocused ? ownLastId(rows, userId) : undefined);
+  const isNewChat = rows.length === 0 && !hasAnswered(match, userId);
+  const following = useFollowEnd(isFocused ? ownLastId(rows, userId) : undefined, isNewChat);
   const seesNewest = isFocused && !following.isFarFromEnd;
   useMarkAsRead(match.id, seesNewest ? history.data?.[0]?.sentAt : undefined);
 
