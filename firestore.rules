@@ -93,6 +93,10 @@ service cloud.firestore {
       allow delete: if isOwner(resource.data.ownerId);
     }
 
+    match /config/app {
+      allow get: if request.auth != null;
+    }
+
     match /companies/{companyId} {
       allow get: if isMember()
         && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.companyId == companyId;

@@ -4,12 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { InputListenerContext } from '@/components/ui/inputListener';
 import { ToastHost } from '@/components/ui/toast-host';
 import { SchemeContext } from '@/constants/theme';
 import { OnlineContext, useConnectionWatch } from '@/domains/app/connection';
 import { ServicesContext } from '@/domains/app/services';
 import { reportError } from '@/domains/diagnostics/reportError';
-import { useToastDelivery } from '@/domains/feedback/toasts';
+import { noteInput, useToastDelivery } from '@/domains/feedback/toasts';
 import { useIncomingLinks } from '@/domains/notices/chatLinks';
 import type { Services } from '@/services/services';
 
@@ -44,8 +45,10 @@ export function App({ services }: { services: Services }) {
                   FallbackComponent={CrashScreen}
                   onError={reportError}
                 >
-                  <SessionRoot account={account} />
-                  <Toasts />
+                  <InputListenerContext value={noteInput}>
+                    <SessionRoot account={account} />
+                    <Toasts />
+                  </InputListenerContext>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

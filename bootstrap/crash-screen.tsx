@@ -8,7 +8,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
     <Screen edges={['top', 'bottom']}>
       <EmptyState
         icon="bandage"
-        title="Noonish dropped a plate"
+        title="Noonish has stopped"
         message="Something went wrong on our side. Your slots and messages are safe."
         action={{ label: 'Start again', onPress: resetErrorBoundary }}
       />

@@ -1,21 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { PhotoLoaderContext } from '@/components/ui/avatar';
 import { useServices } from '@/domains/app/services';
+import { noteInput } from '@/domains/feedback/toasts';
 import { useClearedNotifications } from '@/domains/notices/useClearedNotifications';
 import { usePhotoLoader } from '@/domains/profile/usePhotoLoader';
 import { AccountContext, type Account } from '@/domains/session/account';
 import { MemberContext, useStoredUser } from '@/domains/session/member';
+import { useIsOutdated } from '@/domains/session/useIsOutdated';
 import { flowOf, type Session } from '@/navigation/flow';
 import { FlowStack } from '@/navigation/stack';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
+import { UpdateScreen } from '@/screens/session/update-screen';
 
 import { MemberTasks } from './member-tasks';
-
-// A request is made once and at once, also offline: the member decides when to try again.
-const ONE_TRY = { networkMode: 'always', retry: false } as const;
+import { createQueryClient } from './queryClient';
 
 function Navigation({ session }: { session: Session }) {
   const theme = useNavigationTheme();
@@ -23,7 +24,7 @@ function Navigation({ session }: { session: Session }) {
   useClearedNotifications(useServices().notifier, flow === 'signIn' || flow === 'lockedOut');
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onStateChange={noteInput}>
       <FlowStack flow={flow} />
       {flow === 'main' && <MemberTasks />}
     </NavigationContainer>
@@ -33,6 +34,8 @@ function Navigation({ session }: { session: Session }) {
 function SignedIn() {
   const { data: user } = useStoredUser();
   const loadPhoto = usePhotoLoader();
+  if (useIsOutdated()) return <UpdateScreen />;
+
   return (
     <MemberContext value={user ?? null}>
       <PhotoLoaderContext value={loadPhoto}>
@@ -43,9 +46,7 @@ function SignedIn() {
 }
 
 export function SessionRoot({ account }: { account: Account | null }) {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: ONE_TRY, mutations: ONE_TRY } }),
-  );
+  const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
       <AccountContext value={account}>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 
 import type { PushReceiver } from '@/core/model/push';
 import { storedValue } from '@/storage/storedValue';
@@ -9,7 +10,7 @@ import type { Firebase } from './firebase/connection';
 import { CHANNEL_ID } from './notifier';
 import { watchInbox } from './repositories/notices';
 
-const installationId = storedValue<string>('installationId');
+const installationId = storedValue('installationId', z.string());
 
 /** Runs once for an installation, so that nobody is asked again after saying no. */
 async function askPermission(): Promise<string> {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
 
 import { openCache } from './cache';
 import { FORMAT, storedValue, type StoredValue } from './storedValue';
@@ -9,8 +10,8 @@ export function openAccountStorage(userId: string) {
   const prefix = `${FORMAT}/${folder}`;
   let isErased = false;
 
-  function value<Value>(name: string): StoredValue<Value> {
-    const { read, write } = storedValue<Value>(folder + name);
+  function value<Value>(name: string, schema: z.ZodType<Value>): StoredValue<Value> {
+    const { read, write } = storedValue(folder + name, schema);
     // A reply that is still on its way must not put data back after signing out.
     return { read, write: (next) => (isErased ? Promise.resolve() : write(next)) };
   }

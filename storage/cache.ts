@@ -1,4 +1,5 @@
 import { limitAsync, partition, sumBy } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { StoredValue } from './storedValue';
 
@@ -9,11 +10,12 @@ const MAX_ENTRY_BYTES = CACHE_BYTES / 4;
 const MIN_ENTRY_BYTES = CACHE_BYTES / 250;
 
 type Folder = {
-  value: <Value>(name: string) => StoredValue<Value>;
+  value: <Value>(name: string, schema: z.ZodType<Value>) => StoredValue<Value>;
   remove: (names: string[]) => Promise<void>;
 };
 
-type Listing = { name: string; bytes: number };
+const listingSchema = z.object({ name: z.string(), bytes: z.number() });
+type Listing = z.infer<typeof listingSchema>;
 
 export type CacheEntry<Value> = StoredValue<Value> & {
   /** Keeps the entry from being dropped for room, until the returned function is called. */
@@ -26,7 +28,7 @@ function bytesOf(value: unknown): number {
 
 /** Copies of server data for opening offline. Those written longest ago make room for new ones. */
 export function openCache(folder: Folder) {
-  const index = folder.value<Listing[]>('cache/index');
+  const index = folder.value('cache/index', z.array(listingSchema));
   const heldNames = new Set<string>();
 
   function namesOverBudget(newestFirst: Listing[]): string[] {
@@ -50,7 +52,7 @@ export function openCache(folder: Folder) {
     // In this order, an app that is killed halfway leaves no entry that the index doesn't list.
     if (dropped.length > 0) await folder.remove(dropped);
     await index.write(listings.filter((listing) => !dropped.includes(listing.name)));
-    await folder.value(name).write(value);
+    await folder.value(name, z.unknown()).write(value);
   }
 
   const writeInTurn = limitAsync(write, 1);
@@ -58,7 +60,8 @@ export function openCache(folder: Folder) {
   return function entry<Value>(key: string): CacheEntry<Value> {
     const name = `cache/entries/${key}`;
     return {
-      read: folder.value<Value>(name).read,
+      // Its feed checks and upgrades an entry, as it does what comes from the server.
+      read: folder.value(name, z.custom<Value>()).read,
       write: (value) => writeInTurn(name, value),
       hold() {
         heldNames.add(name);

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { dbOf, kim, lee } from '@/__tests__/support/rules';
 import { server } from '@/__tests__/support/server';
+import { DAY } from '@/core/time/durations';
 import { aMatch } from '@/dev/testing/fixtures';
 import { addTexts } from '@/dev/testing/messages';
 import { storeAll } from '@/dev/testing/records';
@@ -37,7 +38,9 @@ test('paging skips and repeats none of the matches of one date', async () => {
   const stored = range(60).map(() => aMatch([kim, lee]).match);
   await storeAll(matchesIn(server.backend.db), stored);
 
-  const matches = await readEveryPage(matchPages({ db: dbOf(kim) }, kim.id));
+  const matches = await readEveryPage(
+    matchPages({ db: dbOf(kim) }, kim.id, server.clock.now + 30 * DAY).older,
+  );
 
   expect(matches.map(({ id }) => id).sort()).toEqual(stored.map(({ id }) => id).sort());
 });

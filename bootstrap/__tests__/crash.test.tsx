@@ -7,7 +7,7 @@ test('after a screen has crashed, the member can start again', async () => {
     throw new Error('The clock is broken.');
   });
   await openApp(await stage.addMember(), { now });
-  await expectToSee('Noonish dropped a plate');
+  await expectToSee('Noonish has stopped');
   now.mockImplementation(Date.now);
 
   await tap('Start again');

@@ -25,13 +25,13 @@ export function DaySeparator({ day }: { day: string }) {
   );
 }
 
-type LineProps = { event: keyof typeof EVENTS; text: string; isOutdated: boolean };
+type LineProps = { event?: keyof typeof EVENTS; text: string; isOutdated?: boolean };
 
 export function SystemLine({ event, text, isOutdated }: LineProps) {
   const styles = useStyles();
   return (
     <Row style={styles.centered}>
-      <Pill label={text} {...(!isOutdated && EVENTS[event])} />
+      <Pill label={text} {...(event && !isOutdated && EVENTS[event])} />
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { regions } from '@/assets/maps';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
+import { useInputListener } from '@/components/ui/inputListener';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { tint } from '@/constants/palette';
@@ -20,6 +21,7 @@ type Props = { center: Position; radiusM: number; onChange: (radiusM: number) =>
 
 export function RadiusControl({ center, radiusM, onChange }: Props) {
   const colors = useColors();
+  const noteInput = useInputListener();
   const { lat, lng } = center;
   const step = nearestStep(radiusM);
   const reach = describeRadius(radiusM);
@@ -32,6 +34,7 @@ export function RadiusControl({ center, radiusM, onChange }: Props) {
     const chosenM = RADIUS_STEPS_M[chosenStep];
     if (chosenM === undefined || chosenStep === step) return;
     playHaptic('tick');
+    noteInput();
     onChange(chosenM);
   }
 

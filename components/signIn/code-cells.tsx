@@ -2,6 +2,7 @@ import { chunk, range } from 'es-toolkit';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldNote } from '@/components/ui/field-note';
+import { useInputListener } from '@/components/ui/inputListener';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/constants/theme';
@@ -13,10 +14,12 @@ type Props = { code: string; length: number; error?: string; onChange: (typed: s
 /** One unseen input lies over the cells, so that typing, pasting and autofill work as usual. */
 export function CodeCells({ code, length, error, onChange }: Props) {
   const styles = useStyles();
+  const noteInput = useInputListener();
 
   /** A whole code that is pasted or filled in takes the place of the digits before it. */
   function changeText(text: string) {
     const added = digitsOf(text).slice(code.length);
+    noteInput();
     onChange(added.length >= length ? added : text);
   }
 

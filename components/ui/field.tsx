@@ -5,6 +5,7 @@ import { themedStyles, useColors } from '@/constants/theme';
 import { radius, space, typography } from '@/constants/tokens';
 
 import { FieldNote } from './field-note';
+import { useInputListener } from './inputListener';
 import { Column } from './layout';
 import { Text } from './text';
 
@@ -14,9 +15,10 @@ export type FieldProps = ComponentProps<typeof TextInput> & {
   error?: string;
 };
 
-export function Field({ label, hint, error, onFocus, onBlur, ...input }: FieldProps) {
+export function Field({ label, hint, error, onChangeText, onFocus, onBlur, ...input }: FieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  const noteInput = useInputListener();
   const [isFocused, setFocused] = useState(false);
 
   return (
@@ -29,6 +31,10 @@ export function Field({ label, hint, error, onFocus, onBlur, ...input }: FieldPr
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
+        onChangeText={(text) => {
+          noteInput();
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -10,6 +10,8 @@ import { Row } from './layout';
 import { Mark } from './mark';
 import { Text } from './text';
 
+export const HEADER_HEIGHT = 52;
+
 // Like the system's own bars, a header grows only a little with the text size.
 const MAX_SCALE = 1.3;
 
@@ -61,7 +63,7 @@ export function BackHeader({ title, onBack, action }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.page },
-  content: { minHeight: 52, paddingHorizontal: space.sm },
+  content: { minHeight: HEADER_HEIGHT, paddingHorizontal: space.sm },
   brand: { paddingLeft: space.md },
   title: { flex: 1 },
   action: { minWidth: TOUCH_TARGET },

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 
 import { tint, type Tone } from '@/constants/palette';
 import { themedStyles, useColors } from '@/constants/theme';
@@ -62,10 +62,14 @@ export function LinkRow({ onPress, ...row }: RowProps & { onPress: () => void })
   );
 }
 
-type SwitchRowProps = RowProps & { value: boolean; onChange: (value: boolean) => void };
+type SwitchRowProps = RowProps & {
+  value: boolean;
+  pending?: boolean;
+  onChange: (value: boolean) => void;
+};
 
 /** The whole row is the switch, for a thumb and for a screen reader. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
+export function SwitchRow({ value, pending, onChange, ...row }: SwitchRowProps) {
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -74,9 +78,12 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       aria-label={row.label}
       accessibilityHint={row.detail}
       aria-checked={value}
+      aria-busy={pending}
+      disabled={pending}
       onPress={() => onChange(!value)}
     >
       <InfoRow {...row}>
+        {pending && <ActivityIndicator color={colors.muted} />}
         <View aria-hidden style={styles.untouchable}>
           <Switch
             value={value}

@@ -5,6 +5,7 @@ import { themedStyles } from '@/constants/theme';
 import { radius, space } from '@/constants/tokens';
 
 import { Button } from './button';
+import { HEADER_HEIGHT } from './header';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -12,7 +13,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 type Props = ToastConfigParams<{ retry?: () => void }>;
 
-function ToastCard({ type, text1: message, isVisible, hide, props: { retry } }: Props) {
+function ToastCard({ type, text1: message, isVisible, props: { retry } }: Props) {
   const styles = useStyles();
   useAnnouncement(isVisible ? message : undefined);
   if (!message) return null;
@@ -27,17 +28,7 @@ function ToastCard({ type, text1: message, isVisible, hide, props: { retry } }: 
       <Text variant="calloutStrong" style={styles.message}>
         {message}
       </Text>
-      {retry && (
-        <Button
-          label="Retry"
-          variant="tinted"
-          compact
-          onPress={() => {
-            hide();
-            retry();
-          }}
-        />
-      )}
+      {retry && <Button label="Retry" variant="tinted" compact onPress={retry} />}
     </Row>
   );
 }
@@ -47,7 +38,7 @@ const config = { success: renderCard, error: renderCard };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + space.sm} />;
+  return <Toast config={config} topOffset={insets.top + HEADER_HEIGHT + space.sm} />;
 }
 
 const useStyles = themedStyles((colors) => ({

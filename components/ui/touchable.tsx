@@ -10,6 +10,7 @@ import Animated, {
 import { opacity, SPRING } from '@/constants/tokens';
 
 import { playHaptic } from './haptics';
+import { useInputListener } from './inputListener';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -21,6 +22,7 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
 
 /** The base of all that can be tapped: it dips and gives a light haptic. */
 export function Touchable({ onPress, style, ...props }: Props) {
+  const noteInput = useInputListener();
   const pressed = useSharedValue(0);
   const restingOpacity = props.disabled ? opacity.disabled : 1;
   const feedback = useAnimatedStyle(() => ({
@@ -35,6 +37,7 @@ export function Touchable({ onPress, style, ...props }: Props) {
       onPressOut={() => pressed.set(withSpring(0, SPRING))}
       onPress={() => {
         playHaptic('tap');
+        noteInput();
         onPress();
       }}
       style={[style, feedback]}

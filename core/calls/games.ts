@@ -11,7 +11,11 @@ const roundSchema = z.object({ matchId: idSchema, roundId: idSchema });
 export const gameCalls = {
   startLadder: takes(
     z.object({ matchId: idSchema, resultId: pickedIdSchema, roles: rolesSchema }),
-  ).returns<{ resultId: string }>(),
+  ).returns<{
+    resultId: string;
+    /** Set if an earlier try had run this ladder, with other roles. */
+    keptEarlierRoles?: true;
+  }>(),
   /** Where a round is open already, the reply names that one and none is started. */
   startBalanceRound: takes(roundSchema.extend({ roundId: pickedIdSchema })).returns<{
     roundId: string;

@@ -14,6 +14,8 @@ export type ChatRow = { id: string; at: Instant } & (
   | { type: 'proposal'; message: MessageOf<'time' | 'place'> }
   | { type: 'game'; message: MessageOf<'ladder' | 'balance'> }
   | { type: 'system'; message: MessageOf<'system'> }
+  /** A message of a type that only a newer version knows. */
+  | { type: 'unknown' }
 );
 
 export type RowOf<Type extends ChatRow['type']> = Extract<ChatRow, { type: Type }>;
@@ -46,6 +48,8 @@ function messageRow(message: Message, userId: string): ChatRow {
       return { type: 'game', id, at, message };
     case 'system':
       return { type: 'system', id, at, message };
+    default:
+      return { type: 'unknown', id, at };
   }
 }
 
@@ -107,7 +111,7 @@ export function chatRows({ userId, messages, outbox, blockedIds }: Thread): Chat
 /** The id of the thread's last row, if that is the member's own message or card. */
 export function ownLastId(rows: ChatRow[], userId: string): string | undefined {
   const last = rows.at(-1);
-  if (!last || last.type === 'day') return undefined;
+  if (!last || last.type === 'day' || last.type === 'unknown') return undefined;
   const { senderId } = isBubble(last) ? last : last.message;
   return senderId === userId ? last.id : undefined;
 }

@@ -1,3 +1,4 @@
+import { UNREAD_MS } from '@/core/matches/recent';
 import { isUpcoming, type Match } from '@/core/model/match';
 import { SYSTEM_SENDER, type ReadMark } from '@/core/model/message';
 import type { Instant } from '@/core/time/types';
@@ -16,7 +17,8 @@ export function isUnread(match: Match, reader: Reader, now: Instant): boolean {
     return isPartner && !reader.blockedIds.includes(senderId);
   }
 
+  const unreadAfter = Math.max(mark?.readUpTo ?? 0, now - UNREAD_MS);
   return Object.entries(match.lastSentAt).some(
-    ([senderId, sentAt]) => counts(senderId) && sentAt > (mark?.readUpTo ?? 0),
+    ([senderId, sentAt]) => counts(senderId) && sentAt > unreadAfter,
   );
 }

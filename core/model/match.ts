@@ -18,7 +18,8 @@ export type Proposal<Choice> = {
   acceptedBy: string[];
 };
 
-export type MatchState = 'proposed' | 'confirmed' | 'done' | 'cancelled';
+export const MATCH_STATES = ['proposed', 'confirmed', 'done', 'cancelled'] as const;
+export type MatchState = (typeof MATCH_STATES)[number];
 
 /** Every member reads this, so a block, an absence and a cancellation are all `memberLeft`. */
 type MatchEndReason = 'finished' | 'memberLeft' | 'unanswered' | 'withdrawn';

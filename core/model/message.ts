@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { ClockTime, Instant } from '@/core/time/types';
 
 import type { BalancePayload, LadderPayload } from './games';
@@ -43,10 +45,18 @@ export const CANCELLATION_IDS = { line: 'cancellation_1', note: 'cancellation_2'
 
 export type NewText = Pick<Message, 'id' | 'matchId' | 'senderId' | 'body'>;
 
-export type SendStatus = 'sending' | 'sent' | 'failed';
-
 /** A member's own message as the phone keeps it, until it comes back with the chat. */
-export type OutboxEntry = NewText & { writtenAt: Instant; status: SendStatus };
+export const outboxEntrySchema = z.object({
+  id: z.string(),
+  matchId: z.string(),
+  senderId: z.string(),
+  body: z.string(),
+  writtenAt: z.number(),
+  status: z.enum(['sending', 'sent', 'failed']),
+});
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+export type SendStatus = OutboxEntry['status'];
 
 /** Exists once the member has opened the chat. `readUpTo` is a `sentAt`, never the phone's time. */
 export type ReadMark = { userId: string; matchId: string; readUpTo: Instant };

@@ -1,11 +1,15 @@
 import type { Instant } from '@/core/time/types';
 
+const MATCH_EVENTS = ['matched', 'confirmed', 'cancelled', 'rate'] as const;
+
+export const NOTICE_TYPES = [...MATCH_EVENTS, 'message', 'repeatPaused'] as const;
+
 /** What happened, in ids. The phone finds the words, so that no name is stored. */
 export type PushPayload = {
   /** The same for every retry of one event, so that nobody is told twice. */
   id: string;
 } & (
-  | { type: 'matched' | 'confirmed' | 'cancelled' | 'rate'; matchId: string }
+  | { type: (typeof MATCH_EVENTS)[number]; matchId: string }
   | { type: 'message'; matchId: string; messageId: string }
   | { type: 'repeatPaused' }
 );

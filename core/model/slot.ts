@@ -9,6 +9,8 @@ import { minutesOfDay } from '@/core/time/wallClock';
 import { idSchema } from './id';
 import type { NamedSite } from './user';
 
+export const SLOT_STATES = ['open', 'matched', 'expired', 'cancelled'] as const;
+
 export const kindSchema = z.enum(['lunch', 'coffee']);
 export type Kind = z.infer<typeof kindSchema>;
 
@@ -106,7 +108,7 @@ export type Slot = SlotSettings &
     startsAt: Instant;
     endsAt: Instant;
     geohash: string;
-    state: 'open' | 'matched' | 'expired' | 'cancelled';
+    state: (typeof SLOT_STATES)[number];
     /** Null while the slot is open or matched. */
     endReason: SlotEndReason | null;
     /** If set, a matched slot ends for this reason instead of reopening. */

@@ -1,11 +1,9 @@
+import { RATING_PROMPT_MS } from '@/core/matches/recent';
 import { DONE_AFTER_MS, partnersOf, type Match } from '@/core/model/match';
 import { Refusal } from '@/core/refusal';
-import { DAY } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 
 export const LOW_RATINGS_TO_FLAG = 3;
-
-const PROMPT_PERIOD_MS = 7 * DAY;
 
 export function isLow(stars: number): boolean {
   return stars === 1 || stars === 2;
@@ -52,6 +50,6 @@ export function matchesToRate(
   const answeredIds = new Set(answered.map(({ matchId }) => matchId));
   return matches
     .filter((match) => whyNotRatable(match, rater, now) === null && !answeredIds.has(match.id))
-    .filter(({ meetsAt }) => now - meetsAt < PROMPT_PERIOD_MS)
+    .filter(({ meetsAt }) => now - meetsAt < RATING_PROMPT_MS)
     .sort((a, b) => b.meetsAt - a.meetsAt);
 }

@@ -1,8 +1,12 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { createContext, use, useEffect, useState } from 'react';
 
 import { reportError } from '@/domains/diagnostics/reportError';
-import { tellConnectivity } from '@/services/firebase/connection';
+import { reconnect } from '@/services/firebase/connection';
 import type { Services } from '@/services/services';
+
+import { watchAppState } from './appState';
 
 export const OnlineContext = createContext(true);
 
@@ -10,17 +14,22 @@ export function useIsOnline(): boolean {
   return use(OnlineContext);
 }
 
-/** Follows the phone's connection for `OnlineContext`, and keeps Firestore in step with it. */
+/** Follows the phone's connection for `OnlineContext`, and keeps Firestore and queries in step. */
 export function useConnectionWatch({ connectivity, firebase }: Services): boolean {
   const [isOnline, setOnline] = useState(true);
 
-  useEffect(() => connectivity.watch(setOnline), [connectivity]);
+  useEffect(() => watchAppState((state) => focusManager.setFocused(state === 'active')), []);
 
   useEffect(() => {
-    if (isOnline) return;
-    tellConnectivity(firebase, false).catch(reportError);
-    return () => void tellConnectivity(firebase, true).catch(reportError);
-  }, [firebase, isOnline]);
+    let last: { isConnected: boolean; networkType?: string } | undefined;
+    return connectivity.watch((isConnected, networkType) => {
+      const hasChanged = last ? !isEqual(last, { isConnected, networkType }) : !isConnected;
+      last = { isConnected, networkType };
+      if (hasChanged) reconnect(firebase, isConnected).catch(reportError);
+      onlineManager.setOnline(isConnected);
+      setOnline(isConnected);
+    });
+  }, [connectivity, firebase]);
 
   return isOnline;
 }

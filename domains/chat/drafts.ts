@@ -1,9 +1,11 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { reportError } from '@/domains/diagnostics/reportError';
 import type { StoredValue } from '@/storage/storedValue';
 
-type Draft = { matchId: string; text: string };
+export const draftSchema = z.object({ matchId: z.string(), text: z.string() });
+type Draft = z.infer<typeof draftSchema>;
 
 const MAX_DRAFTS = 20;
 

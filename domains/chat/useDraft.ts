@@ -6,10 +6,12 @@ import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 import { perAccount, useAccount } from '@/domains/session/account';
 
-import { createDrafts } from './drafts';
+import { createDrafts, draftSchema } from './drafts';
 import { useOutbox } from './useOutbox';
 
-const useDrafts = perAccount(({ storage }) => createDrafts(storage.value('drafts')));
+const useDrafts = perAccount(({ storage }) =>
+  createDrafts(storage.value('drafts', draftSchema.array())),
+);
 
 export function useDraft(matchId: string) {
   const { newId, now } = useServices();

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { outboxEntrySchema } from '@/core/model/message';
 import { reportError } from '@/domains/diagnostics/reportError';
 import { perAccount } from '@/domains/session/account';
 import { Unreachable } from '@/services/firebase/requests';
@@ -9,7 +10,7 @@ import { createOutboxSender } from './outboxSender';
 import { countUnsent, createOutbox } from './outbox';
 
 export const useOutbox = perAccount(({ storage }, { firebase }) => {
-  const outbox = createOutbox(storage.value('outbox'));
+  const outbox = createOutbox(storage.value('outbox', outboxEntrySchema.array()));
   const sender = createOutboxSender(outbox, {
     deliver: (message) => deliverMessage(firebase, message),
     onError(error) {

@@ -9,7 +9,8 @@ import { useAccount } from '@/domains/session/account';
 import { readMarksFeed, saveReadMark } from '@/services/repositories/readMarks';
 
 export function useReadMarks() {
-  return useLive(readMarksFeed(useServices().firebase, useAccount().userId)).data;
+  const { firebase, now } = useServices();
+  return useLive(readMarksFeed(firebase, useAccount().userId, now())).data;
 }
 
 /** Marks a chat as read up to the newest message on screen. The background shows none. */

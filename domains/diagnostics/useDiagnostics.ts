@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { errorReportSchema } from '@/core/diagnostics/errorReport';
 import { Refusal } from '@/core/refusal';
 import { watchAppState } from '@/domains/app/appState';
 import { useIsOnline } from '@/domains/app/connection';
@@ -15,7 +16,9 @@ import { call, Unreachable } from '@/services/firebase/requests';
 import { createDiagnosticsLog, type DiagnosticsLog } from './diagnosticsLog';
 import { keepErrorsWith, reportError } from './reportError';
 
-const useLog = perAccount(({ storage }) => createDiagnosticsLog(storage.value('errorReports')));
+const useLog = perAccount(({ storage }) =>
+  createDiagnosticsLog(storage.value('errorReports', errorReportSchema.array())),
+);
 
 async function send(firebase: Firebase, log: DiagnosticsLog) {
   const batch = await log.take();

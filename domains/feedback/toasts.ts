@@ -1,27 +1,61 @@
 import { useEffect } from 'react';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { SECOND } from '@/core/time/durations';
 
-const useNextToast = create<{ toast?: ToastShowParams }>(() => ({}));
+const VISIBLE_MS = { success: 3 * SECOND, error: 10 * SECOND };
+
+type Note = {
+  type: keyof typeof VISIBLE_MS;
+  message: string;
+  retry?: () => void;
+  endsOnInput?: boolean;
+};
+
+const useToasts = create<{ toast?: Note; inputCount: number }>(() => ({ inputCount: 0 }));
 
 export function showSuccess(message: string): void {
-  useNextToast.setState({ toast: { type: 'success', text1: message, visibilityTime: 3 * SECOND } });
+  useToasts.setState({ toast: { type: 'success', message } });
 }
 
+/** It goes as soon as the member does anything else, so its Retry never sends what is outdated. */
 export function showFailure(message: string, retry?: () => void): void {
-  useNextToast.setState({
-    toast: { type: 'error', text1: message, props: { retry }, visibilityTime: 10 * SECOND },
-  });
+  useToasts.setState({ toast: { type: 'error', message, retry, endsOnInput: true } });
+}
+
+/** It stays its full time, for a member who is already on their way to something else. */
+export function showLastingFailure(message: string): void {
+  useToasts.setState({ toast: { type: 'error', message } });
+}
+
+export function withdrawRetry(): void {
+  useToasts.setState(({ toast }) => ({ toast: toast?.retry ? undefined : toast }));
+}
+
+/** For each tap, key, drag and change of screen. */
+export function noteInput(): void {
+  useToasts.setState(({ toast, inputCount }) => ({
+    toast: toast?.endsOnInput ? undefined : toast,
+    inputCount: inputCount + 1,
+  }));
+}
+
+export function countInputs(): number {
+  return useToasts.getState().inputCount;
 }
 
 /** Shows a toast after the next render, so that a dialog that is closing doesn't take it along. */
 export function useToastDelivery(): void {
-  const { toast } = useNextToast();
+  const toast = useToasts((state) => state.toast);
   useEffect(() => {
     if (!toast) return;
-    Toast.show(toast);
-    useNextToast.setState({ toast: undefined });
+    const { type, message, retry } = toast;
+    Toast.show({ type, text1: message, props: { retry }, visibilityTime: VISIBLE_MS[type] });
+    return () => {
+      Toast.hide();
+      // Otherwise the next account to sign in would be shown it again.
+      if (useToasts.getState().toast === toast) useToasts.setState({ toast: undefined });
+    };
   }, [toast]);
 }

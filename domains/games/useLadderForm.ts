@@ -8,6 +8,7 @@ import { playersOf } from '@/core/games/players';
 import { MAX_ROLES, roleSchema, roleSetsFor } from '@/core/games/roles';
 import type { Match } from '@/core/model/match';
 import { useServices } from '@/domains/app/services';
+import { showLastingFailure } from '@/domains/feedback/toasts';
 import { useCall } from '@/domains/feedback/useCall';
 
 // A field array can't hold bare strings.
@@ -17,7 +18,13 @@ const toRoles = (rows: { role: string }[]) => rows.map(({ role }) => role);
 
 export function useLadderForm(match: Match, onStarted: (resultId: string) => void) {
   const [resultId] = useState(useServices().newId);
-  const start = useCall('startLadder', { onDone: (reply) => onStarted(reply.resultId) });
+  const start = useCall('startLadder', {
+    onDone(reply) {
+      onStarted(reply.resultId);
+      if (reply.keptEarlierRoles)
+        showLastingFailure('This ladder had already run, with your earlier roles.');
+    },
+  });
   const playerCount = playersOf(match).length;
   const roleSets = roleSetsFor(match.kind, playerCount);
 

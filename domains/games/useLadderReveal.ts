@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useReducedMotion } from 'react-native-reanimated';
+import { z } from 'zod';
 
 import { useServices } from '@/domains/app/services';
 import { reportError } from '@/domains/diagnostics/reportError';
@@ -8,7 +9,7 @@ import { useAccount } from '@/domains/session/account';
 /** Whether a ladder's result may show yet: once its run was watched, or where none would be seen. */
 export function useLadderReveal(resultId: string) {
   const { isScreenReaderOn } = useServices();
-  const watched = useAccount().storage.value<boolean>(`watchedLadders/${resultId}`);
+  const watched = useAccount().storage.value(`watchedLadders/${resultId}`, z.boolean());
   const queryClient = useQueryClient();
   const queryKey = ['watchedLadder', resultId];
 

@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import type { Remote } from '@/core/remote';
@@ -7,7 +8,8 @@ import { reportError, reportUnlessDenied } from '@/domains/diagnostics/reportErr
 import type { Feed, Snapshot } from '@/services/firebase/feeds';
 import type { CacheEntry } from '@/storage/cache';
 
-const LOAD_TIMEOUT_MS = 15 * SECOND;
+/** How long a feed may be without the server, at its start or later, before it counts as failed. */
+const SILENCE_TIMEOUT_MS = 15 * SECOND;
 
 /** Holds a feed's data: first from the phone's cache, then from the server while it is in use. */
 export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>) {
@@ -17,7 +19,7 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
 
   function watch() {
     const fail = () => store.setState({ hasFailed: true });
-    const timer = setTimeout(fail, LOAD_TIMEOUT_MS);
+    const failUnlessHeard = debounce(fail, SILENCE_TIMEOUT_MS);
     const releaseCache = cache.hold();
     let hasServerData = false;
     let saved: Data | undefined;
@@ -26,7 +28,8 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
       hasServerData ||= snapshot.isCurrent;
       // Until then an empty snapshot means "offline", and must not wipe what the phone has saved.
       if (!hasServerData) return;
-      clearTimeout(timer);
+      if (snapshot.isCurrent) failUnlessHeard.cancel();
+      else failUnlessHeard();
       // What has not changed keeps its identity, so its rows don't render again.
       const data = replaceEqualDeep(store.getState().data, feed.upgrade(snapshot.data));
       store.setState({ data, hasFailed: false });
@@ -39,9 +42,10 @@ export function createLiveStore<Data>(feed: Feed<Data>, cache: CacheEntry<Data>)
       reportUnlessDenied(error);
     });
     store.setState({ hasFailed: false });
+    failUnlessHeard();
 
     return () => {
-      clearTimeout(timer);
+      failUnlessHeard.cancel();
       unsubscribe();
       releaseCache();
     };

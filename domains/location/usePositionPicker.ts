@@ -8,6 +8,7 @@ import type { Position } from '@/core/geo/position';
 import type { LocationProblem } from '@/core/location/fix';
 import { draggedPin, exactPin, openingPin, pinAt, roughPin, type Pin } from '@/core/location/pin';
 import { useCompany } from '@/domains/company/useCompany';
+import { noteInput } from '@/domains/feedback/toasts';
 
 import { findPlaces } from './places';
 import { useLocate } from './useLocate';
@@ -47,6 +48,7 @@ export function usePositionPicker(opening: PickerStart, onMove?: () => void) {
   }
 
   function movePin(next: Pin) {
+    noteInput();
     setChosen(next);
     onMove?.();
   }

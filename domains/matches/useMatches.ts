@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit';
+
 import type { Match } from '@/core/model/match';
 import type { Remote } from '@/core/remote';
 import { useServices } from '@/domains/app/services';
@@ -6,14 +8,28 @@ import { usePages } from '@/domains/live/usePages';
 import { useAccount } from '@/domains/session/account';
 import { matchFeed, matchPages } from '@/services/repositories/matches';
 
-/** The member's latest matches, which include every upcoming one. */
+function useMatchPages() {
+  const { firebase, now } = useServices();
+  return matchPages(firebase, useAccount().userId, now());
+}
+
+/** The member's matches of the last week, and every upcoming one. */
 export function useMatches(): Remote<Match[]> {
-  const page = useLive(matchPages(useServices().firebase, useAccount().userId).latest);
+  const page = useLive(useMatchPages().recent);
   return { ...page, data: page.data?.items };
 }
 
 export function useMatchHistory() {
-  return usePages(matchPages(useServices().firebase, useAccount().userId));
+  const recent = useMatches();
+  const { data: older, ...olderPages } = usePages(useMatchPages().older);
+  const all = unionBy(recent.data ?? [], older ?? [], ({ id }) => id);
+  // An empty list is shown only once both parts are known to be empty.
+  const isLoaded = recent.data && (older !== undefined || all.length > 0);
+  return {
+    ...(recent.data ? olderPages : recent),
+    older: olderPages.older,
+    data: isLoaded ? all : undefined,
+  };
 }
 
 /** The list's copy comes first: it is there at once, and offline it is the newer of the two. */

@@ -1,6 +1,7 @@
 import { compact, debounce } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 
+import { isKnownNotice } from '@/core/model/known';
 import type { PushPayload } from '@/core/model/push';
 import { bannerFor, newestOfEach, type News } from '@/core/notices/summary';
 import { isInFront } from '@/domains/app/appState';
@@ -52,7 +53,7 @@ export function useBanners(isAllowed: boolean): void {
 
     const showSoon = debounce(() => void showGathered().catch(reportUnlessDenied), DEBOUNCE_MS);
     const stop = push.onMessage((payload) => {
-      if (isInSight(payload)) return;
+      if (!isKnownNotice(payload) || isInSight(payload)) return;
       gathered.push(payload);
       showSoon();
     }, reportUnlessDenied);

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import { useAction } from '@/domains/feedback/useAction';
 import { useAccount } from '@/domains/session/account';
@@ -10,7 +11,7 @@ const IDS_KEPT = 30;
 
 /** The matches that Home no longer asks about on this phone. They are undefined until read. */
 export function useDismissedPrompts() {
-  const stored = useAccount().storage.value<string[]>('dismissedRatingPrompts');
+  const stored = useAccount().storage.value('dismissedRatingPrompts', z.array(z.string()));
   const queryClient = useQueryClient();
   const { data: matchIds } = useQuery({
     queryKey: QUERY_KEY,

@@ -11,16 +11,13 @@ import { useDismissedPrompts } from './useDismissedPrompts';
 import { useMissedMeals } from './useMissedMeals';
 import { useRater } from './useRater';
 
-// More than anybody gives in the week that Home asks about a meal.
-const RATINGS_READ = 30;
-
 /** The recent meals that wait for the member's rating, the latest first. */
 export function useMatchesToRate(): Match[] {
-  const feed = latestRatingsFeed(useServices().firebase, useAccount().userId, RATINGS_READ);
-  const ratings = useLive(feed).data;
+  const { firebase } = useServices();
+  const now = useNow();
+  const ratings = useLive(latestRatingsFeed(firebase, useAccount().userId, now)).data;
   const matches = useMatches().data;
   const rater = useRater();
-  const now = useNow();
   const missed = useMissedMeals();
   const dismissedIds = useDismissedPrompts().matchIds;
   if (!matches || !ratings || !missed || !dismissedIds) return [];

@@ -4,10 +4,9 @@ import { useLive } from '@/domains/live/useLive';
 import { useAccount } from '@/domains/session/account';
 import { missedMealsFeed } from '@/services/repositories/ratings';
 
-const MISSED_MEALS_READ = 30;
-
-/** The latest meals of which the member has said "We didn’t meet". */
+/** The latest meals of which the member has said "We didn’t meet". Offline there may be none saved. */
 export function useMissedMeals(): MissedMeal[] | undefined {
-  return useLive(missedMealsFeed(useServices().firebase, useAccount().userId, MISSED_MEALS_READ))
-    .data;
+  const { firebase, now } = useServices();
+  const { data, hasFailed } = useLive(missedMealsFeed(firebase, useAccount().userId, now()));
+  return data ?? (hasFailed ? [] : undefined);
 }

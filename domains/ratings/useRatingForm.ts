@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { ratingSchema } from '@/core/ratings/ratingSchema';
 import { useServices } from '@/domains/app/services';
-import { showSuccess } from '@/domains/feedback/toasts';
+import { showLastingFailure, showSuccess } from '@/domains/feedback/toasts';
 import { useCall } from '@/domains/feedback/useCall';
 
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
@@ -16,7 +16,14 @@ export function useRatingForm(matchId: string) {
     setSaved(true);
     showSuccess(`Thanks, your ${what} is saved.`);
   };
-  const rate = useCall('rateMatch', { onDone: thankFor('rating') });
+  const rate = useCall('rateMatch', {
+    onDone: thankFor('rating'),
+    onRefused({ code, message }) {
+      // The earlier rating stands, so there is nothing left to do on this screen.
+      setSaved(code === 'already-exists');
+      showLastingFailure(message);
+    },
+  });
   const missed = useCall('reportMissedMeal', { onDone: thankFor('answer') });
 
   const { control, handleSubmit, setValue, formState } = useForm({

@@ -5,7 +5,7 @@ import { savePreferences } from '@/services/repositories/users';
 
 type Change = Parameters<typeof savePreferences>[2];
 
-/** A change shows in `useMember()` at once, and a failure to save it brings a toast. */
+/** A change shows in `useMember()` only once the server has it. */
 export function useSavePreferences(onSaved?: () => void) {
   const { firebase } = useServices();
   const { userId } = useAccount();

@@ -1,7 +1,8 @@
 import { pick } from 'es-toolkit';
+import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 
-import type { Kind, SlotSettings } from '@/core/model/slot';
+import { kindSchema, slotSettingsSchema, type Kind, type SlotSettings } from '@/core/model/slot';
 import { defaultSettings } from '@/core/slots/draft';
 import { useIsSmallCompany } from '@/domains/company/useIsSmallCompany';
 import { reportError } from '@/domains/diagnostics/reportError';
@@ -10,19 +11,26 @@ import { useMember } from '@/domains/session/member';
 
 const REMEMBERED_CHOICES = ['waitsForNew', 'onlyNew', 'smallestGroup'] as const;
 
-type Habits = {
+const habitsSchema = z.object({
   /** Only what the member chose, so that a default can still change. */
-  choices: Partial<SlotSettings>;
-  lastPosted: Partial<Record<Kind, SlotSettings>>;
-};
+  choices: z
+    .object({
+      waitsForNew: z.boolean(),
+      onlyNew: z.boolean(),
+      smallestGroup: slotSettingsSchema.shape.smallestGroup.unwrap(),
+    })
+    .partial(),
+  lastPosted: z.partialRecord(kindSchema, slotSettingsSchema),
+});
+type Habits = z.infer<typeof habitsSchema>;
 
 const useHabits = perAccount(({ storage }) => {
-  const stored = storage.value<Habits>('slotHabits');
+  const stored = storage.value('slotHabits', habitsSchema);
   const store = createStore<Habits>(() => ({ choices: {}, lastPosted: {} }));
 
   async function restore() {
     // The one choice that format 1 kept.
-    const waitsForNew = await storage.value<boolean>('waitsForNew').read();
+    const waitsForNew = await storage.value('waitsForNew', z.boolean()).read();
     const earlier = waitsForNew === undefined ? {} : { choices: { waitsForNew } };
     store.setState((await stored.read()) ?? earlier);
   }

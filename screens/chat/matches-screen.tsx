@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { MoreToLoad } from '@/components/chat/more-to-load';
-import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/heading';
 import { Column } from '@/components/ui/layout';
@@ -12,9 +11,9 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { matchListRows, type MatchListRow } from '@/core/chat/matchList';
-import { useIsOnline } from '@/domains/app/connection';
 import { useNow } from '@/domains/app/useNow';
 import { useMatchHistory } from '@/domains/matches/useMatches';
+import { OfflineBanner } from '@/screens/session/offline-banner';
 
 import { MatchItem } from './match-item';
 
@@ -34,7 +33,6 @@ function renderRow({ item }: { item: MatchListRow }) {
 }
 
 function Opening() {
-  const isOnline = useIsOnline();
   return (
     <Column gap="lg">
       <Heading
@@ -42,13 +40,7 @@ function Opening() {
         title="Who you meet"
         message="Agree on a place and a time, then go."
       />
-      {!isOnline && (
-        <Banner
-          tone="muted"
-          icon="cloud-offline"
-          message="Offline. This list may be out of date."
-        />
-      )}
+      <OfflineBanner />
     </Column>
   );
 }

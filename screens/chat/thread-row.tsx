@@ -57,6 +57,8 @@ function RowContent({ row, match, onOpen }: Props) {
       return <ProposalMessage key={row.id} match={match} message={row.message} />;
     case 'game':
       return <GameMessage key={row.id} match={match} message={row.message} />;
+    case 'unknown':
+      return <SystemLine text="Update Noonish to see this message" />;
     case 'system':
       return (
         <SystemLine

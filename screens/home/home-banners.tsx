@@ -1,11 +1,11 @@
 import { Banner } from '@/components/ui/banner';
 import type { Repeat } from '@/core/model/slot';
 import { describeRepeat } from '@/core/slots/wording';
-import { useIsOnline } from '@/domains/app/connection';
 import { useRepeatChange } from '@/domains/slots/useRepeatChange';
 import { useRepeats } from '@/domains/slots/useSlots';
 import { useBanNotice } from '@/domains/slots/useAvailability';
 import { LocationBanners } from '@/screens/location/location-banners';
+import { OfflineBanner } from '@/screens/session/offline-banner';
 import { ConfirmEmailBanner } from '@/screens/signIn/confirm-email-banner';
 
 function PausedBanner({ repeat }: { repeat: Repeat }) {
@@ -20,15 +20,12 @@ function PausedBanner({ repeat }: { repeat: Repeat }) {
 }
 
 export function HomeBanners() {
-  const isOnline = useIsOnline();
   const banNotice = useBanNotice();
   const paused = useRepeats().data?.filter(({ renewsAt }) => renewsAt === null);
 
   return (
     <>
-      {!isOnline && (
-        <Banner tone="muted" icon="cloud-offline" message="Offline. This may be out of date." />
-      )}
+      <OfflineBanner />
       <ConfirmEmailBanner />
       <LocationBanners />
       {banNotice && <Banner tone="danger" icon="pause-circle" message={banNotice} />}

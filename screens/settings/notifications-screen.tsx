@@ -1,24 +1,24 @@
 import { Banner } from '@/components/ui/banner';
 import { Heading } from '@/components/ui/heading';
-import { RowGroup, SwitchRow } from '@/components/ui/rows';
+import { RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import type { NotificationToggles } from '@/core/model/user';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 import { usePushToken } from '@/domains/notices/usePushToken';
 import { useMember } from '@/domains/session/member';
-import { useSavePreferences } from '@/domains/settings/useSavePreferences';
+
+import { PreferenceSwitch } from './preference-switch';
 
 export function NotificationsScreen() {
   const { notifier } = useServices();
   const { notifications } = useMember();
-  const save = useSavePreferences();
   const isRefused = usePushToken(true) === null;
   const openSettings = useAction(() => notifier.openSettings());
 
   const toggle = (name: keyof NotificationToggles) => ({
     value: notifications[name],
-    onChange: (isOn: boolean) => save.run({ [`notifications.${name}`]: isOn }),
+    field: `notifications.${name}` as const,
   });
 
   return (
@@ -33,34 +33,34 @@ export function NotificationsScreen() {
         />
       )}
       <RowGroup>
-        <SwitchRow
+        <PreferenceSwitch
           icon="sparkles"
           label="New matches"
           detail="When a slot gets a match"
           {...toggle('matches')}
         />
-        <SwitchRow
+        <PreferenceSwitch
           icon="chatbubble"
           tone="sky"
           label="Messages"
           detail="When someone writes in a chat"
           {...toggle('messages')}
         />
-        <SwitchRow
+        <PreferenceSwitch
           icon="calendar"
           tone="success"
           label="Plans"
           detail="When one is confirmed or cancelled, or a partner arrives"
           {...toggle('plans')}
         />
-        <SwitchRow
+        <PreferenceSwitch
           icon="alarm"
           tone="coffee"
           label="Reminders"
           detail="Before you meet, and if you have not answered a match"
           {...toggle('reminders')}
         />
-        <SwitchRow
+        <PreferenceSwitch
           icon="star"
           tone="lunch"
           label="Ratings"
@@ -69,7 +69,7 @@ export function NotificationsScreen() {
         />
       </RowGroup>
       <RowGroup>
-        <SwitchRow
+        <PreferenceSwitch
           icon="mail"
           tone="rose"
           label="Also by email"

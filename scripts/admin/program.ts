@@ -9,6 +9,7 @@ import type { Project } from './operator';
 import type { openProject } from './project';
 import { addRequestCommands } from './requestCommands';
 import { addStatusCommand } from './statusCommand';
+import { addVersionCommand } from './versionCommand';
 
 export function createProgram(open: typeof openProject): Command {
   const program = new Command('npm run admin --')
@@ -34,5 +35,6 @@ export function createProgram(open: typeof openProject): Command {
   addModerationCommands(program, project);
   addDataCommands(program, project);
   addStatusCommand(program, project);
+  addVersionCommand(program, project);
   return program;
 }

@@ -13,9 +13,9 @@ test('a connection that is not known yet counts as online', () => {
   createConnectivity().watch(listener);
   const [report] = NetInfo.addEventListener.mock.lastCall;
 
-  report({ isConnected: null });
+  report({ isConnected: null, type: 'unknown' });
 
-  expect(listener).toHaveBeenCalledWith(true);
+  expect(listener).toHaveBeenCalledWith(true, 'unknown');
 });
 
 test('returning from the background reads the connection again', () => {

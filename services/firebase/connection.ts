@@ -18,6 +18,7 @@ export function connectFirebase(app: FirebaseApp, persistence: Persistence): Fir
 }
 
 /** Firestore can't see a phone's connection, and left alone it waits up to a minute to retry. */
-export function tellConnectivity({ db }: Firebase, isOnline: boolean): Promise<void> {
-  return isOnline ? enableNetwork(db) : disableNetwork(db);
+export async function reconnect({ db }: Firebase, isOnline: boolean): Promise<void> {
+  // The SDK queues these in the order of the calls, so a later change can't come between them.
+  await Promise.all([disableNetwork(db), isOnline && enableNetwork(db)]);
 }

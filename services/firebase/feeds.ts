@@ -29,7 +29,7 @@ const OPTIONS = { includeMetadataChanges: true };
 
 export function documentFeed<Doc>(
   ref: DocumentReference,
-  upgrade = identity<Doc>,
+  upgrade: (doc: Doc) => Doc | null = identity,
 ): Feed<Doc | null> {
   return {
     key: ref.path,
@@ -48,14 +48,24 @@ export function documentFeed<Doc>(
   };
 }
 
+type QueryOptions<Doc> = {
+  read?: (doc: QueryDocumentSnapshot) => Doc;
+  isKnown?: (doc: Doc) => boolean;
+  upgrade?: (doc: Doc) => Doc;
+};
+
 export function queryFeed<Doc>(
   key: string,
   query: Query,
-  { read = (doc: QueryDocumentSnapshot) => doc.data() as Doc, upgrade = identity<Doc> } = {},
+  {
+    read = (doc) => doc.data() as Doc,
+    isKnown = () => true,
+    upgrade = identity,
+  }: QueryOptions<Doc> = {},
 ): Feed<Doc[]> {
   return {
     key,
-    upgrade: (docs) => docs.map(upgrade),
+    upgrade: (docs) => docs.filter(isKnown).map(upgrade),
     watch: (onData, onError) =>
       onSnapshot(
         query,

@@ -1,11 +1,9 @@
 import {
   collection,
-  deleteDoc,
   doc,
   getDocsFromServer,
   query,
   serverTimestamp,
-  setDoc,
   where,
   type FieldValue,
   type Firestore,
@@ -17,7 +15,7 @@ import { blockId, type Block } from '@/core/model/block';
 import type { Firebase } from '@/services/firebase/connection';
 import { isDenied } from '@/services/firebase/errors';
 import { queryFeed } from '@/services/firebase/feeds';
-import { acknowledged } from '@/services/firebase/requests';
+import { commit } from '@/services/firebase/requests';
 
 type Pair = Pick<Block, 'blockerId' | 'blockedId'>;
 
@@ -44,18 +42,20 @@ export function blocksFeed({ db }: Firebase, blockerId: string) {
   return queryFeed('blocks', blocksBy(db, blockerId), { read: readBlock });
 }
 
-export async function addBlock({ db }: Firebase, block: Omit<Block, 'createdAt'>) {
+export async function addBlock(firebase: Firebase, block: Omit<Block, 'createdAt'>) {
+  const { db } = firebase;
   const stored: Block<FieldValue> = { ...block, createdAt: serverTimestamp() };
   try {
-    await acknowledged(setDoc(refOf(db, block), stored));
+    await commit(firebase, (tx) => tx.set(refOf(db, block), stored));
   } catch (error) {
     if (!isDenied(error) || !(await isStored(db, block))) throw error;
   }
 }
 
-export async function liftBlock({ db }: Firebase, pair: Pair) {
+export async function liftBlock(firebase: Firebase, pair: Pair) {
+  const { db } = firebase;
   try {
-    await acknowledged(deleteDoc(refOf(db, pair)));
+    await commit(firebase, (tx) => tx.delete(refOf(db, pair)));
   } catch (error) {
     if (!isDenied(error) || (await isStored(db, pair))) throw error;
   }

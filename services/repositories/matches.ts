@@ -1,32 +1,79 @@
-import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
+import { formatISO } from 'date-fns';
+import {
+  collection,
+  doc,
+  documentId,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+  type QueryConstraint,
+} from 'firebase/firestore';
 
+import { RATING_PROMPT_MS, UNREAD_MS } from '@/core/matches/recent';
+import { isKnownMatch } from '@/core/model/known';
 import type { Match } from '@/core/model/match';
 import { upgradeMatch } from '@/core/model/upgrade';
+import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
-import { documentFeed } from '@/services/firebase/feeds';
+import { documentFeed, queryFeed } from '@/services/firebase/feeds';
 
 import { pagesOf } from './pages';
 
-/** More than a lunch and two coffees on every weekday that can be booked. */
-const MATCHES_A_PAGE = 50;
+/** More than a lunch and three coffees on every recent and coming weekday. */
+const MAX_RECENT_MATCHES = 100;
+const OLDER_MATCHES_A_PAGE = 20;
 
-/** A member's matches, from the latest date back. */
-export function matchPages({ db }: Firebase, userId: string) {
-  return pagesOf<Match>({
-    key: 'matches',
-    newestFirst: query(
-      collection(db, 'matches'),
-      where('memberIds', 'array-contains', userId),
-      orderBy('date', 'desc'),
-      orderBy(documentId(), 'desc'),
-    ),
-    pageSize: MATCHES_A_PAGE,
-    read: (docs) => docs.map((stored) => stored.data() as Match),
+function firstRecentDate(now: Instant) {
+  return formatISO(now - RATING_PROMPT_MS, { representation: 'date' });
+}
+
+function matchesOf(db: Firestore, userId: string, ...constraints: QueryConstraint[]) {
+  const own = where('memberIds', 'array-contains', userId);
+  return query(collection(db, 'matches'), own, ...constraints);
+}
+
+/** A member's matches, from the latest date back. The recent ones include every upcoming one. */
+export function matchPages({ db }: Firebase, userId: string, now: Instant) {
+  const pages = (key: string, side: '>=' | '<', pageSize: number) =>
+    pagesOf<Match>({
+      key,
+      newestFirst: matchesOf(
+        db,
+        userId,
+        where('date', side, firstRecentDate(now)),
+        orderBy('date', 'desc'),
+        orderBy(documentId(), 'desc'),
+      ),
+      pageSize,
+      read: (docs) => docs.map((stored) => stored.data() as Match).filter(isKnownMatch),
+      upgrade: upgradeMatch,
+      cursorOf: ({ date, id }) => [date, id],
+    });
+
+  return {
+    recent: pages('matches', '>=', MAX_RECENT_MATCHES).latest,
+    older: pages('olderMatches', '<', OLDER_MATCHES_A_PAGE),
+  };
+}
+
+/** The older matches whose chat has gone on, and so can be unread. */
+export function olderChatsFeed({ db }: Firebase, userId: string, now: Instant) {
+  const stillChatting = matchesOf(
+    db,
+    userId,
+    where('lastMessage.sentAt', '>', now - UNREAD_MS),
+    where('date', '<', firstRecentDate(now)),
+    orderBy('lastMessage.sentAt'),
+    orderBy('date'),
+  );
+  return queryFeed<Match>('olderChats', stillChatting, {
+    isKnown: isKnownMatch,
     upgrade: upgradeMatch,
-    cursorOf: ({ date, id }) => [date, id],
   });
 }
 
 export function matchFeed({ db }: Pick<Firebase, 'db'>, matchId: string) {
-  return documentFeed<Match>(doc(db, 'matches', matchId), upgradeMatch);
+  const upgrade = (match: Match) => (isKnownMatch(match) ? upgradeMatch(match) : null);
+  return documentFeed(doc(db, 'matches', matchId), upgrade);
 }

@@ -1,16 +1,29 @@
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
+import { RATING_PROMPT_MS } from '@/core/matches/recent';
 import type { MissedMeal, Rating } from '@/core/model/rating';
+import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
 import { queryFeed } from '@/services/firebase/feeds';
+
+// More than anybody gives in the week that Home asks about a meal.
+const MAX_ANSWERS = 30;
 
 function ratingsBy({ db }: Firebase, userId: string) {
   return query(collection(db, 'ratings'), where('raterId', '==', userId));
 }
 
-export function latestRatingsFeed(firebase: Firebase, userId: string, count: number) {
-  const latest = query(ratingsBy(firebase, userId), orderBy('createdAt', 'desc'), limit(count));
-  return queryFeed<Rating>(`ratings?latest=${count}`, latest);
+function ofPromptPeriod(now: Instant) {
+  return [
+    where('createdAt', '>', now - RATING_PROMPT_MS),
+    orderBy('createdAt', 'desc'),
+    limit(MAX_ANSWERS),
+  ];
+}
+
+export function latestRatingsFeed(firebase: Firebase, userId: string, now: Instant) {
+  const latest = query(ratingsBy(firebase, userId), ...ofPromptPeriod(now));
+  return queryFeed<Rating>(`ratings?latest=${MAX_ANSWERS}`, latest);
 }
 
 /** Holds one rating or none. It is a query, because only the server can work out a rating's id. */
@@ -19,10 +32,7 @@ export function matchRatingFeed(firebase: Firebase, userId: string, matchId: str
   return queryFeed<Rating>(`ratings?match=${matchId}`, ofMatch);
 }
 
-export function missedMealsFeed({ db }: Firebase, userId: string, count: number) {
+export function missedMealsFeed({ db }: Firebase, userId: string, now: Instant) {
   const own = query(collection(db, 'missedMeals'), where('reporterId', '==', userId));
-  return queryFeed<MissedMeal>(
-    `missedMeals?latest=${count}`,
-    query(own, orderBy('createdAt', 'desc'), limit(count)),
-  );
+  return queryFeed<MissedMeal>('missedMeals', query(own, ...ofPromptPeriod(now)));
 }

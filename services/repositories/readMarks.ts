@@ -1,18 +1,15 @@
-import { collection, doc, limit, orderBy, query, setDoc, where } from 'firebase/firestore';
+import { collection, doc, orderBy, query, setDoc, where } from 'firebase/firestore';
 
+import { UNREAD_MS } from '@/core/matches/recent';
 import { readMarkId, type ReadMark } from '@/core/model/message';
+import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
 import { queryFeed } from '@/services/firebase/feeds';
 
-/** Twice the latest page of matches, which are the ones that can show as unread. */
-const RECENT_MARKS = 100;
-
-export function readMarksFeed({ db }: Firebase, userId: string) {
-  const own = query(collection(db, 'readMarks'), where('userId', '==', userId));
-  return queryFeed<ReadMark>(
-    'readMarks',
-    query(own, orderBy('readUpTo', 'desc'), limit(RECENT_MARKS)),
-  );
+export function readMarksFeed({ db }: Firebase, userId: string, now: Instant) {
+  const own = where('userId', '==', userId);
+  const recent = [where('readUpTo', '>', now - UNREAD_MS), orderBy('readUpTo', 'desc')];
+  return queryFeed<ReadMark>('readMarks', query(collection(db, 'readMarks'), own, ...recent));
 }
 
 export function saveReadMark({ db }: Firebase, mark: ReadMark): Promise<void> {

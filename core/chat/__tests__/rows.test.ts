@@ -88,3 +88,7 @@ test('the result of a blocked member’s round is hidden', () => {
 
   expect(rowsOf([result], { blockedIds: ['lee'] })).toEqual([]);
 });
+
+test('a message of an unknown type gets a row that says so', () => {
+  expect(typesOf(rowsOf([from('lee', { type: 'poll' })]))).toEqual(['day', 'unknown']);
+});

@@ -1,5 +1,6 @@
 import { DAY } from '@/core/time/durations';
 import type { Scene } from '@/dev/screenshots/scene';
+import { MONDAY_MORNING } from '@/dev/testing/fixtures';
 import { storeAll } from '@/dev/testing/records';
 import { aPost, aRepeat } from '@/dev/testing/slots';
 import { inDays } from '@/dev/testing/stage';
@@ -26,7 +27,7 @@ export const busyWeek: Scene = async ({ stage, signIn, see, scrollTo, snap }) =>
   await signIn(maya);
   await see('Accept 12:00');
   await snap('home');
-  await scrollTo('I’m away');
+  await scrollTo(/^Open coffee/);
   await snap('home-slots');
 };
 
@@ -50,12 +51,38 @@ export const confirmedPlan: Scene = async ({ stage, signIn, see, snap }) => {
 };
 
 export const onHold: Scene = async ({ stage, signIn, see, tap, snap }) => {
-  const away = { from: inDays(4), to: inDays(6) };
-  const maya = await stage.addMember({ ...MAYA, away, bannedUntil: Date.now() + 5 * DAY });
+  const absences = [{ from: inDays(4), to: inDays(6) }];
+  const maya = await stage.addMember({ ...MAYA, absences, bannedUntil: Date.now() + 5 * DAY });
   await storeAll(repeatsIn(stage.backend.db), [aRepeat(maya, { renewsAt: null })]);
   await signIn(maya);
   await see('Resume');
   await snap('home-on-hold');
   await tap('New slot');
   await snap('slot-editor-on-hold');
+};
+
+export const firstWeek: Scene = async ({ stage, signIn, see, tap, scrollTo, snap }) => {
+  const everyDay = aPost(
+    { weekdays: [1, 2, 3], matchesFirstDateAtOnce: true },
+    { waitsForNew: true },
+  );
+  await stage.call(await stage.addMember(LEO), 'postSlots', everyDay);
+  await signIn(await stage.addMember(MAYA));
+  for (const name of ['New slot', 'Monday', 'Tuesday', 'Wednesday', /^Post \d slots/])
+    await tap(name);
+  await see('Say hello');
+  await snap('home-new-match');
+  await tap('Later');
+  await snap('home-after-posting');
+  await scrollTo(/^Open lunch/);
+  await snap('home-waiting');
+  await tap(/^Open lunch/);
+  await snap('slot-waiting');
+};
+
+export const today: Scene = async ({ stage, page, signIn, tap, snap }) => {
+  await signIn(await stage.addMember(MAYA));
+  await page.clock.setFixedTime(MONDAY_MORNING);
+  await tap('Lunch today');
+  await snap('home-today');
 };

@@ -60,3 +60,26 @@ test('a saved copy is upgraded as it loads', async () => {
 
   expect(store.getState().data).toEqual(['saved', 'upgraded']);
 });
+
+describe('when the server falls silent', () => {
+  beforeEach(() => {
+    report({ data: ['fresh'], isCurrent: true });
+    jest.useFakeTimers();
+    report({ data: ['fresh'], isCurrent: false });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('the feed soon counts as failed, and keeps its data', () => {
+    jest.runAllTimers();
+
+    expect(live.store.getState()).toMatchObject({ data: ['fresh'], hasFailed: true });
+  });
+
+  test('only for a moment, the feed does not fail', () => {
+    report({ data: ['fresh'], isCurrent: true });
+    jest.runAllTimers();
+
+    expect(live.store.getState().hasFailed).toBe(false);
+  });
+});

@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import { isEqual } from 'es-toolkit';
+
 import { drawLadder, SEED_COUNT } from '@/core/games/ladder';
 import { Refusal } from '@/core/refusal';
 import { addMessage } from '@/functions/src/chat/messages';
@@ -21,7 +23,10 @@ export const startLadder = memberCall(
         tx.get(results.select()),
         claimId(tx, results, { pickedId, userId, authorField: 'startedBy' }),
       ]);
-      if (isRetry) return { resultId };
+      if (isRetry) {
+        const first = (await tx.get(results.doc(resultId))).data();
+        return isEqual(first?.roles, roles) ? { resultId } : { resultId, keptEarlierRoles: true };
+      }
       if (roles.length < playerIds.length) {
         throw new Refusal(
           'invalid-argument',

@@ -39,8 +39,10 @@ export const reportMember = memberCall('reportMember', async (backend, member, i
   await db.runTransaction(async (tx) => {
     const claim = { pickedId: reportId, userId: member.id, authorField: 'reporterId' } as const;
     const { id, isRetry } = await claimId(tx, reportsIn(db), claim);
-    if (isRetry) return;
+    const earlier = isRetry ? (await tx.get(reportsIn(db).doc(id))).data() : undefined;
+    // One that was changed after a lost reply replaces the first, and is open again.
+    if (earlier?.reason === reason && earlier.note === note) return;
     const report = { id, reporterId: member.id, aboutId, matchId, quote, reason, note };
-    tx.create(reportsIn(db).doc(id), { ...report, resolvedAt: null, createdAt: now() });
+    tx.set(reportsIn(db).doc(id), { ...report, resolvedAt: null, createdAt: now() });
   });
 });

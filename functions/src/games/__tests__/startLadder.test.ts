@@ -57,6 +57,12 @@ test('a retry makes no second game', async () => {
   expect(await ladderMessages()).toHaveLength(1);
 });
 
+test('a retry with other roles is told that the earlier ones stand', async () => {
+  await start(kim);
+
+  expect(await start(kim, { roles: ROLES.toReversed() })).toHaveProperty('keptEarlierRoles', true);
+});
+
 test('two runs that start at once get a number each', async () => {
   await Promise.all([start(kim), start(lee, { resultId: 'second' })]);
 

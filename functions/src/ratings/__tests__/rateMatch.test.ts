@@ -82,6 +82,17 @@ test('a retry succeeds and saves nothing more', async () => {
   expect(await server.list('ratings')).toHaveLength(1);
 });
 
+test.each([{ stars: 1 }, { meetAgain: true }, { note: 'Came late' }])(
+  'a retry that was changed to %o is told which rating stands',
+  async (change) => {
+    await rate(kim, match, { clientId: 'same' });
+
+    await expect(rate(kim, match, { clientId: 'same', ...change })).rejects.toThrow(
+      'Your first rating, of 4 stars, stands.',
+    );
+  },
+);
+
 test('each member of a match has a rating of their own', async () => {
   await rate(kim, match);
   await rate(lee, match);

@@ -63,3 +63,11 @@ test('the 21st report of a day is refused', async () => {
 
   await expect(report()).rejects.toMatchObject({ code: 'resource-exhausted' });
 });
+
+test('a report that was changed after a lost reply replaces the first', async () => {
+  await report({ reason: 'spam' });
+
+  await report({ reason: 'harassment' });
+
+  expect(await server.list('reports')).toMatchObject([{ reason: 'harassment' }]);
+});
