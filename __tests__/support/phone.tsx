@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
+import XMLHttpRequest from 'xhr2';
 import { createStore } from 'zustand';
 
 import { App } from '@/bootstrap/app';
@@ -101,7 +103,7 @@ export function setPhoneClock(now: number) {
   jest.useFakeTimers({ now, advanceTimers: true, doNotFake });
 }
 
-/** Calls and sign-in go through `fetch`. The app itself takes Firestore offline. */
+/** Calls go through `fetch`, and transactions through xhr2. The app itself stops its listeners. */
 export const setAirplaneMode = (isOn: boolean) => act(() => isOnline.setState(!isOn));
 
 const realFetch = globalThis.fetch;
@@ -112,6 +114,14 @@ globalThis.fetch = async (input, init) => {
   request.headers.set('Connection', 'close');
   return realFetch(request);
 };
+
+class AirplaneAgent extends Agent {
+  createConnection(options, callback) {
+    if (isOnline.getState()) return super.createConnection(options, callback);
+    callback(new Error('Network request failed'));
+  }
+}
+XMLHttpRequest.nodejsSet({ httpAgent: new AirplaneAgent() });
 
 /** A connection that is up but answers nothing, for as long as the work takes. */
 export async function withRepliesHeld(work: () => Promise<void>) {
