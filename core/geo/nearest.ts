@@ -3,13 +3,20 @@ import { minBy } from 'es-toolkit';
 import { boundsAround, contains } from './bounds';
 import { distanceM, type Position } from './position';
 
+/** The places within so many metres, in their given order. */
+export function within<Place extends Position>(
+  places: Place[],
+  position: Position,
+  withinM: number,
+): Place[] {
+  const box = boundsAround(position, withinM);
+  return places.filter((place) => contains(box, place) && distanceM(position, place) <= withinM);
+}
+
 export function nearest<Place extends Position>(
   places: Place[],
   position: Position,
   withinM: number,
 ): Place | undefined {
-  const box = boundsAround(position, withinM);
-  const close = places.filter((place) => contains(box, place));
-  const place = minBy(close, (other) => distanceM(position, other));
-  return place && distanceM(position, place) <= withinM ? place : undefined;
+  return minBy(within(places, position, withinM), (place) => distanceM(position, place));
 }

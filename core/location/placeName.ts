@@ -2,11 +2,11 @@ import { memoize } from 'es-toolkit';
 
 import { officeAt } from '@/core/company/offices';
 import { contains } from '@/core/geo/bounds';
-import { nearest } from '@/core/geo/nearest';
+import { nearest, within } from '@/core/geo/nearest';
 import type { Position } from '@/core/geo/position';
 import type { Region } from '@/core/map/region';
 import type { Atlas } from '@/core/map/search';
-import { townsOf } from '@/core/map/towns';
+import { townsOf, type Town } from '@/core/map/towns';
 import type { Office } from '@/core/model/company';
 
 /** As "Near Kaivokatu 8" in "Central Helsinki". */
@@ -15,7 +15,7 @@ export type PlaceName = { title: string; area: string };
 type Named = Position & { name: string };
 
 const NEAR_M = 200;
-const NEAR_TOWN_M = 40_000;
+const TOWN_REACH_M = { district: 2000, city: 10_000, countryside: 40_000 };
 
 export function formatCoordinates({ lat, lng }: Position): string {
   const degrees = (value: number, side: string) => `${Math.abs(value).toFixed(4)}°\u00a0${side}`;
@@ -46,12 +46,22 @@ export function nameNearby(position: Position, offices: Office[], regions: Regio
   return landmark && `Near ${landmark.name}`;
 }
 
+/** Between the districts of a city, its own name says more than that of a district further off. */
+function townAt(position: Position, largestFirst: Town[]): Town | undefined {
+  const towns = within(largestFirst, position, TOWN_REACH_M.countryside);
+  return (
+    nearest(towns, position, TOWN_REACH_M.district) ??
+    within(towns, position, TOWN_REACH_M.city)[0] ??
+    nearest(towns, position, TOWN_REACH_M.countryside)
+  );
+}
+
 export function namePlace(position: Position, offices: Office[], atlas: Atlas): PlaceName {
   const title = nameNearby(position, offices, atlas.regions);
   const region = regionAt(position, atlas.regions);
   if (region) return { title: title ?? formatCoordinates(position), area: region.name };
 
-  const town = nearest(townsOf(atlas.world), position, NEAR_TOWN_M);
+  const town = townAt(position, townsOf(atlas.world));
   if (!town) return { title: title ?? formatCoordinates(position), area: 'No town nearby' };
   const nearTown = `Near ${town.name}`;
   return title ? { title, area: nearTown } : { title: nearTown, area: town.area };

@@ -43,5 +43,7 @@ export function describePlacesToEat(regions: Region[], center: Position, radiusM
   if (count === 0)
     return isAllMapped ? 'No places to eat on the map here' : 'Places to eat aren’t mapped here';
   const places = countOf(count, 'place');
-  return isAllMapped ? `${places} to eat inside` : `At least ${places} to eat inside`;
+  return isAllMapped
+    ? `${places} to eat in this radius`
+    : `At least ${places} to eat in this radius`;
 }

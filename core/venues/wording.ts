@@ -48,7 +48,7 @@ export function describeWalk(metres: number): string {
   return `About ${walkingMinutes(metres)} min on foot · ${describeDistance(metres)}`;
 }
 
-/** The hours on the day of the meal, such as "Closed at 12:00. Open on Mondays 17:00–23:00". */
+/** The hours on the day of the meal, such as "Open on Mondays 17:00–23:00". */
 export function describeHours(
   { hours, isClosed }: NearbyVenue,
   meal: { date: CalendarDate; time: ClockTime },
@@ -62,7 +62,7 @@ export function describeHours(
   );
   if (spans.length === 0) return `Closed on ${days}`;
   const open = `Open on ${days} ${spans.join(', ')}`;
-  return isClosed ? `Closed at ${written(meal.time)}. ${open}` : open;
+  return isClosed ? `Closed at ${written(meal.time)}\n${open}` : open;
 }
 
 export function describeDataAge({ dataDate }: Venue): string {

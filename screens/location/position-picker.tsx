@@ -31,10 +31,19 @@ type Props = PickerStart & {
   children?: ReactNode;
 };
 
-function PinSummary({ pin: { position, precision } }: { pin: Pin }) {
+function PinSummary({
+  pin: { position, precision },
+  hasOffices,
+}: {
+  pin: Pin;
+  hasOffices: boolean;
+}) {
+  const advice = hasOffices
+    ? 'Tap an office, search, or move the map.'
+    : 'Search, or move the map.';
   const { title, area } = usePlaceName(position);
   const summary = {
-    unset: { icon: 'search', title: 'No place chosen yet', detail: 'Search, or move the map.' },
+    unset: { icon: 'search', title: 'No place chosen yet', detail: advice },
     rough: { icon: 'earth', title, detail: `${area} · Not exact` },
     exact: { icon: 'location', title, detail: area },
   } as const;
@@ -60,7 +69,7 @@ export function PositionPicker({
     <Button label="Back to the map" icon="map" variant="tinted" onPress={search.close} />
   ) : (
     <Column gap="md">
-      <PinSummary pin={pin} />
+      <PinSummary pin={pin} hasOffices={Boolean(offices?.length)} />
       {children}
       <Button
         label={confirmLabel}

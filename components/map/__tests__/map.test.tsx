@@ -230,7 +230,7 @@ describe('the radius control', () => {
     await showControl(300);
 
     expect(slider()).toHaveAccessibilityValue({
-      text: /^300\u00a0m · about 4 min on foot\. \d+ places to eat inside$/,
+      text: /^300\u00a0m · about 4 min on foot\. \d+ places to eat in this radius$/,
     });
   });
 

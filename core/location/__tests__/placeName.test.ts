@@ -44,6 +44,10 @@ test('names it after a town outside every region', () => {
   });
 });
 
+test('names it after its city where no district is near', () => {
+  expect(titleAt({ lat: 37.5, lng: 127.0365 })).toBe('Near Seoul');
+});
+
 test('gives coordinates far from any town', () => {
   expect(titleAt({ lat: -34.6037, lng: -28.3816 })).toBe('34.6037°\u00a0S, 28.3816°\u00a0W');
 });

@@ -34,14 +34,16 @@ test.each([
 
 test.each([
   [200, 'No places to eat on the map here'],
-  [300, '1 place to eat inside'],
-  [500, '2 places to eat inside'],
+  [300, '1 place to eat in this radius'],
+  [500, '2 places to eat in this radius'],
 ])('a ring of %i m has "%s"', (radiusM, text) => {
   expect(describePlacesToEat([town], HELSINKI, radiusM)).toBe(text);
 });
 
 test('a ring that reaches past the map gives its count as a minimum', () => {
-  expect(describePlacesToEat([town], HELSINKI, 1500)).toBe('At least 3 places to eat inside');
+  expect(describePlacesToEat([town], HELSINKI, 1500)).toBe(
+    'At least 3 places to eat in this radius',
+  );
 });
 
 test('a ring off the map claims no count', () => {
@@ -51,5 +53,5 @@ test('a ring off the map claims no count', () => {
 });
 
 test('overlapping regions count a place once', () => {
-  expect(describePlacesToEat([town, town], HELSINKI, 300)).toBe('1 place to eat inside');
+  expect(describePlacesToEat([town, town], HELSINKI, 300)).toBe('1 place to eat in this radius');
 });

@@ -1,6 +1,7 @@
 import type { Scene } from '@/dev/screenshots/scene';
 import { HELSINKI } from '@/dev/testing/fixtures';
 import { inDays } from '@/dev/testing/stage';
+import { addVenues } from '@/dev/testing/venues';
 import { seedVenues } from '@/scripts/map/seedVenues';
 
 const offices = [{ id: 'hq', name: 'Head office', ...HELSINKI }];
@@ -8,6 +9,8 @@ const places = [{ id: 'canteen', name: 'Canteen', officeId: 'hq', note: 'by the 
 
 export const previewingPlaces: Scene = async ({ stage, signIn, tap, type, see, snap }) => {
   await seedVenues(stage.backend.db);
+  const hours = Array<string>(7).fill('17:00-23:00');
+  await addVenues(stage.backend.db, [{ name: 'Pizzeria Sera', cuisines: ['pizza'], hours }]);
   await stage.addCompany({ offices, places });
   const maya = await stage.addMember({ displayName: 'Maya Lindqvist' });
   const jonas = await stage.addMember({ displayName: 'Jonas Berg', team: 'Finance' });
@@ -27,7 +30,7 @@ export const previewingPlaces: Scene = async ({ stage, signIn, tap, type, see, s
   await type('Search or type a place', 'piza');
   await see('Closed');
   await snap('places-forgiving');
-  await tap('Closed');
+  await tap('Pizzeria Sera');
   await snap('places-preview-closed');
   await tap('Close');
   await type('Search or type a place', 'maya bar and grill');
