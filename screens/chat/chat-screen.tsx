@@ -10,8 +10,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
       from={useMatch(route.params.matchId)}
       ifGone={{
         icon: 'chatbubbles',
-        title: 'This chat is gone',
-        message: 'Its match is no longer available.',
+        title: 'This chat is not available',
+        message: 'It belongs to another account, or no longer exists.',
         action: { label: 'Go back', onPress: () => navigation.goBack() },
       }}
     >

@@ -16,7 +16,8 @@ import type { Match } from '@/core/model/match';
 import { upgradeMatch } from '@/core/model/upgrade';
 import type { Instant } from '@/core/time/types';
 import type { Firebase } from '@/services/firebase/connection';
-import { documentFeed, queryFeed } from '@/services/firebase/feeds';
+import { isDenied } from '@/services/firebase/errors';
+import { documentFeed, queryFeed, type Feed } from '@/services/firebase/feeds';
 
 import { pagesOf } from './pages';
 
@@ -73,7 +74,15 @@ export function olderChatsFeed({ db }: Firebase, userId: string, now: Instant) {
   });
 }
 
-export function matchFeed({ db }: Pick<Firebase, 'db'>, matchId: string) {
+export function matchFeed({ db }: Pick<Firebase, 'db'>, matchId: string): Feed<Match | null> {
   const upgrade = (match: Match) => (isKnownMatch(match) ? upgradeMatch(match) : null);
-  return documentFeed(doc(db, 'matches', matchId), upgrade);
+  const feed = documentFeed(doc(db, 'matches', matchId), upgrade);
+  return {
+    ...feed,
+    // A link can name somebody else's match or none at all, and the rules refuse both.
+    watch: (onData, onError) =>
+      feed.watch(onData, (error) =>
+        isDenied(error) ? onData({ data: null, isCurrent: true }) : onError(error),
+      ),
+  };
 }

@@ -8,6 +8,7 @@ import { startSession } from '@/services/repositories/auth';
 let kim, url;
 
 beforeEach(async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   kim = await stage.addMember();
   const match = await stage.addMatch([kim, await stage.addMember({ displayName: 'Lee' })]);
   url = `noonish://chat/${match.id}`;
@@ -16,11 +17,18 @@ beforeEach(async () => {
 test('a link that starts the app opens its chat, with Home behind it', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   await openApp(kim);
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
 
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   await tap('Back');
   await expectToSee('New slot');
+});
+
+test('a link to somebody else’s chat says so', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+
+  await openApp(await stage.addMember());
+
+  await expectToSee('This chat is not available');
 });
 
 test('a link waits through sign-in', async () => {

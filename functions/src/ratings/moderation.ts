@@ -1,7 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { isLow } from '@/core/ratings/rules';
-import { LOW_RATINGS_TO_FLAG } from '@/core/ratings/rules';
+import { isLow, LOW_RATINGS_TO_FLAG } from '@/core/ratings/rules';
 import { Refusal } from '@/core/refusal';
 import type { Instant } from '@/core/time/types';
 import { missedMealsIn } from '@/functions/src/matches/missedMeals';

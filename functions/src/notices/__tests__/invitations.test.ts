@@ -1,6 +1,5 @@
-import { simpleParser } from 'mailparser';
-
 import { project, server } from '@/__tests__/support/server';
+import { calendarPartIn } from '@/dev/mailbox/calendarPart';
 import * as mailbox from '@/dev/mailbox/client';
 import { announceBatch } from '@/functions/src/notices/announce';
 
@@ -132,11 +131,8 @@ test('over SMTP, each calendar part names its own method', async () => {
   await cancelAs(lee);
 
   const methods = (await mailbox.mailTo(kim.email)).map(async ({ raw }) => {
-    const { attachments } = await simpleParser(raw);
-    const { headers, content } = attachments.find(
-      ({ contentType }) => contentType === 'text/calendar',
-    );
-    return [headers.get('content-type').params.method, readInvitation(String(content)).method];
+    const { method, content } = await calendarPartIn(raw);
+    return [method, readInvitation(content).method];
   });
 
   expect(await Promise.all(methods)).toEqual([
