@@ -13,8 +13,7 @@ export function WorldOutline({ camera, size, margin, palette }: Props) {
   return (
     <>
       <Rect
-        x={-margin}
-        y={-margin}
+        transform={`translate(${-margin} ${-margin})`}
         width={size.width + 2 * margin}
         height={size.height + 2 * margin}
         fill={palette.water}
