@@ -49,6 +49,7 @@ export function Thread({ match, isTyping, onOpen }: Props) {
       renderRow={({ item }) => <ThreadRow row={item} match={match} onOpen={onOpen} />}
       header={header}
       footer={
+        history.data &&
         !isTyping && (
           <>
             <SuggestedPlaces match={match} />
