@@ -42,9 +42,24 @@ service cloud.firestore {
         return tags.size() <= index || isText(tags[index], 96);
       }
 
+      function photoAt(photoUrl) {
+        return /databases/$(database)/documents/photos/$(photoUrl.split('/')[1]);
+      }
+
+      // So a member never has more than one photo stored.
+      function deletesReplacedPhoto() {
+        return !changedFields().hasAny(['photoUrl']) || resource.data.photoUrl == null
+          || !existsAfter(photoAt(resource.data.photoUrl));
+      }
+
+      function isProfileLocked() {
+        let lockedUntil = resource.data.get('profileLockedUntil', null);
+        return lockedUntil != null && lockedUntil > request.time.toMillis();
+      }
+
       function isOwnPhoto(photoUrl) {
         return photoUrl.matches('photos/[0-9a-f-]{36}')
-          && getAfter(/databases/$(database)/documents/photos/$(photoUrl.split('/')[1])).data.ownerId == userId;
+          && getAfter(photoAt(photoUrl)).data.ownerId == userId;
       }
 
       // The sizes are four times the app's limits, which count a letter with its marks as one.
@@ -73,7 +88,8 @@ service cloud.firestore {
         let profile = ['displayName', 'team', 'title', 'photoUrl', 'tags'];
         let preferences = ['defaultRadiusM', 'defaultTarget', 'notifications', 'diet', 'sharesDiagnostics', 'pushToken'];
         return changedFields().hasOnly(profile.concat(preferences))
-          && (!changedFields().hasAny(profile) || isProfile(request.resource.data))
+          && (!changedFields().hasAny(profile) || (isProfile(request.resource.data) && !isProfileLocked()))
+          && deletesReplacedPhoto()
           && arePreferences(request.resource.data);
       }
 

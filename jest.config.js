@@ -31,6 +31,7 @@ const onPhone = (platform, testMatch) => ({
   testMatch,
   resolver: '<rootDir>/__tests__/support/phoneResolver.js',
   setupFiles: ['<rootDir>/__tests__/support/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/indexes/watchPhoneQueries.ts'],
   // SWC is many times faster than Babel, which only React Native code needs.
   transform: { [`/node_modules/(${PLAIN_ES_MODULES.join('|')})/.+\\.m?js$`]: '@swc/jest' },
   transformIgnorePatterns: transforming([...PLAIN_ES_MODULES, ...PHONE_ES_MODULES]),
@@ -53,10 +54,13 @@ module.exports = {
       ...onNode('unit', ['**/*.test.ts']),
       testPathIgnorePatterns: ['/node_modules/', ...NEED_EMULATORS],
     },
-    onNode(
-      'server',
-      NEED_EMULATORS.map((folder) => `${folder}**/*.test.ts`),
-    ),
+    {
+      ...onNode(
+        'server',
+        NEED_EMULATORS.map((folder) => `${folder}**/*.test.ts`),
+      ),
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/indexes/watchServerQueries.ts'],
+    },
     onPhone('ios', ['**/*.test.tsx']),
     // The acceptance checks, and the parts that behave differently on Android.
     onPhone('android', ['<rootDir>/{__tests__/acceptance,components/ui,services}/**/*.test.tsx']),

@@ -5,6 +5,7 @@ import type { Notifier } from '@/services/notifier';
 export class FakeNotifier implements Notifier {
   shown: Banner[] = [];
   reminders: Reminder[] = [];
+  maxDelayMs = 0;
   private listener?: (destination: Destination) => void;
   private waitingTap?: Destination;
 

@@ -13,6 +13,7 @@ export type Routes = {
   SignIn: undefined;
   Code: CodeStep;
   Privacy: undefined;
+  Terms: undefined;
   Loading: undefined;
   LockedOut: undefined;
   ProfileSetup: undefined;

@@ -36,6 +36,7 @@ import { LockedOutScreen } from '@/screens/session/locked-out-screen';
 import { NotificationsScreen } from '@/screens/settings/notifications-screen';
 import { PrivacyScreen } from '@/screens/settings/privacy-screen';
 import { SlotDefaultsScreen } from '@/screens/settings/slot-defaults-screen';
+import { TermsScreen } from '@/screens/settings/terms-screen';
 import { CodeScreen } from '@/screens/signIn/code-screen';
 import { ConfirmEmailScreen } from '@/screens/signIn/confirm-email-screen';
 import { SignInScreen } from '@/screens/signIn/sign-in-screen';
@@ -53,8 +54,11 @@ const Stack = createNativeStackNavigator<Routes>();
 const NO_HEADER = { headerShown: false };
 const BRAND_HEADER = { header: () => <BrandHeader /> };
 
-const privacy = (
-  <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+const legal = (
+  <>
+    <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+    <Stack.Screen name="Terms" component={TermsScreen} options={{ title: 'Terms' }} />
+  </>
 );
 const locationPicker = (
   <Stack.Screen
@@ -105,7 +109,7 @@ const SCREENS: Record<Flow, ReactNode> = {
     <>
       <Stack.Screen name="SignIn" component={SignInScreen} options={NO_HEADER} />
       <Stack.Screen name="Code" component={CodeScreen} />
-      {privacy}
+      {legal}
     </>
   ),
   loading: <Stack.Screen name="Loading" component={LoadingScreen} options={BRAND_HEADER} />,
@@ -118,7 +122,7 @@ const SCREENS: Record<Flow, ReactNode> = {
   profileSetup: (
     <>
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} options={NO_HEADER} />
-      {privacy}
+      {legal}
       {deleteAccount}
     </>
   ),
@@ -126,7 +130,7 @@ const SCREENS: Record<Flow, ReactNode> = {
     <>
       <Stack.Screen name="LocationSetup" component={LocationSetupScreen} options={NO_HEADER} />
       {locationPicker}
-      {privacy}
+      {legal}
       {deleteAccount}
     </>
   ),
@@ -200,7 +204,7 @@ const SCREENS: Record<Flow, ReactNode> = {
       />
       {adminOnly}
       {locationPicker}
-      {privacy}
+      {legal}
     </>
   ),
 };

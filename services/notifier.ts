@@ -1,6 +1,6 @@
 import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import {
   destinationSchema,
@@ -8,10 +8,13 @@ import {
   type Destination,
   type Reminder,
 } from '@/core/notices/banner';
+import { HOUR } from '@/core/time/durations';
 
 /** The phone's own notifications. */
 export type Notifier = {
   show: (banner: Banner) => Promise<void>;
+  /** How late the system may show a reminder. */
+  maxDelayMs: number;
   /** Withdraws every reminder that is not among these. */
   setReminders: (reminders: Reminder[]) => Promise<void>;
   /** Leaves nothing of the account: no reminder, no banner and no tap that waits. */
@@ -74,6 +77,8 @@ export function createNotifier(): Notifier {
 
   return {
     show: (banner) => schedule(banner, { channelId: CHANNEL_ID }),
+    // Android 14 gives exact alarms only to clocks and calendars, unless the member changes a setting.
+    maxDelayMs: Platform.OS === 'android' ? HOUR : 0,
     setReminders,
     async clear() {
       Notifications.clearLastNotificationResponse();

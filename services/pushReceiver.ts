@@ -16,10 +16,11 @@ const installationId = storedValue('installationId', z.string());
 async function askPermission(): Promise<string> {
   // Android 13 shows no prompt until the app has a channel.
   if (Platform.OS === 'android') {
+    // If this fails, as is reported for Expo Go, the library uses a channel of its own.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Matches, messages and plans',
       importance: Notifications.AndroidImportance.HIGH,
-    });
+    }).catch(console.error);
   }
   await Notifications.requestPermissionsAsync();
   const id = randomUUID();

@@ -12,7 +12,7 @@ import { Mirror, type Delivery } from './support/mirror';
 const RANDOM_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|[0-9A-Za-z]{20}/g;
 // It counts how often a slot was marked due, which a second delivery does again.
 const REVISION = /revision: \d+/g;
-const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})|lastSentAt: \{.*?\}/g;
+const EMULATORS_TIME = /sentAt: (\d+|Timestamp \{.*?\})|lastSentAt: \{.*?\}|'\d{12}\.\d{9}'/g;
 // An invitation breaks its long lines, also in the middle of an id.
 const FOLD = '\\r\\n ';
 

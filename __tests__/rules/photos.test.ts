@@ -54,6 +54,17 @@ describe('a saved photo', () => {
   test('cannot become a colleague’s photo', () =>
     assertFails(updateDoc(doc(dbOf(lee), 'users/lee'), { photoUrl })));
 
+  test('is not left behind by the profile', () =>
+    assertFails(updateDoc(doc(dbOf(kim), 'users/kim'), { photoUrl: null })));
+
+  test('goes together with its place in the profile', () => {
+    const db = dbOf(kim);
+    const removal = writeBatch(db)
+      .delete(doc(db, photoUrl))
+      .update(doc(db, 'users/kim'), { photoUrl: null });
+    return assertSucceeds(removal.commit());
+  });
+
   test('is deleted by its owner', () => assertSucceeds(deleteDoc(doc(dbOf(kim), photoUrl))));
 
   test.each(EVERYBODY_ELSE)('is not deleted by %s', (_, other) =>

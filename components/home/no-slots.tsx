@@ -18,7 +18,7 @@ export function NoSlots() {
       <EmptyState
         icon="cafe"
         tone="lunch"
-        title="Your table is waiting"
+        title="Start with a slot"
         message="No slots yet — add your first lunch or coffee."
       />
       <Card>

@@ -6,14 +6,15 @@ import { idSchema } from '@/core/model/id';
 import type { Overview } from '@/core/overview/periods';
 import { teamSchema } from '@/core/profile/profileSchema';
 import type { Team } from '@/core/profile/teams';
+import { textSchema } from '@/core/text/characters';
 
 import { takes } from './contract';
 
 const memberListSchema = z.object({
   status: listedStatusSchema,
-  query: z.string().max(MAX_QUERY_LENGTH, `Search with at most ${MAX_QUERY_LENGTH} characters.`),
+  query: textSchema(MAX_QUERY_LENGTH, `Search with at most ${MAX_QUERY_LENGTH} characters.`),
   /** The `next` of the page before, or empty for the first. */
-  after: z.string().max(1000),
+  after: textSchema(1000),
 });
 
 /** Only for an admin of a verified company, and always about their own. */
@@ -23,7 +24,9 @@ export const companyCalls = {
   readOverview: takes(z.object({})).returns<Overview>(),
   exportOverview: takes(z.object({})).returns<{ csv: string }>(),
   countTeams: takes(z.object({})).returns<{ teams: Team[] }>(),
-  renameTeam: takes(z.object({ from: z.string().min(1).max(1000), to: teamSchema })).returns(),
+  renameTeam: takes(
+    z.object({ from: textSchema(1000).pipe(z.string().min(1)), to: teamSchema }),
+  ).returns(),
   removeMember: takes(z.object({ userId: idSchema })).returns(),
   restoreMember: takes(z.object({ userId: idSchema })).returns(),
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '@/core/model/id';
 import type { NearbyVenue } from '@/core/model/venue';
+import { textSchema } from '@/core/text/characters';
 import { clockTimeSchema } from '@/core/time/types';
 import { MAX_RECENT_PLACES } from '@/core/venues/rank';
 
@@ -9,9 +10,10 @@ import { takes } from './contract';
 
 const MAX_QUERY_LENGTH = 200;
 
-const querySchema = z
-  .string()
-  .max(MAX_QUERY_LENGTH, `Search with at most ${MAX_QUERY_LENGTH} characters.`);
+const querySchema = textSchema(
+  MAX_QUERY_LENGTH,
+  `Search with at most ${MAX_QUERY_LENGTH} characters.`,
+);
 
 export const venueCalls = {
   /** Venues around the match's midpoint, best first. An empty query suggests some for its kind. */

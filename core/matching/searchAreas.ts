@@ -15,7 +15,7 @@ export type Search = Position &
 
 /** A box to read, on some dates. */
 export type Area = Pick<Search, 'kind' | 'groupSize'> & {
-  /** Null for the slots that are open to all, of whatever company. */
+  /** Null for the slots that are open to any company. */
   companyId: string | null;
   box: Bounds;
   dates: CalendarDate[];
@@ -30,7 +30,7 @@ export function searchesFor(slot: PoolSlot, now: Instant): Search[] {
   return sizes.map((groupSize) => ({ ...widenToCells(slot), groupSize }));
 }
 
-/** Another company's slots can fit only if both sides are open to all. */
+/** Another company's slots can fit only if both sides are open to any company. */
 function areasOf(search: Search): Area[] {
   const { date, kind, groupSize, radiusM, target } = search;
   const companyIds = target === 'open' ? [search.companyId, null] : [search.companyId];

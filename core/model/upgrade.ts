@@ -22,6 +22,7 @@ export function upgradeUser(
     | 'avoidedAddresses'
     | 'emailState'
     | 'confirmEmailBy'
+    | 'profileLockedUntil'
   >,
 ): User {
   return {
@@ -32,6 +33,7 @@ export function upgradeUser(
     avoidedAddresses: [],
     emailState: 'confirmed',
     confirmEmailBy: null,
+    profileLockedUntil: null,
     ...user,
   };
 }

@@ -72,6 +72,8 @@ export type User = Profile &
     emailState: 'confirmed' | 'reminded' | 'lapsed';
     /** Null for a member of format 1, until the sweep gives them their first date. */
     confirmEmailBy: Instant | null;
+    /** Set after too many changes of the profile in a day. */
+    profileLockedUntil: Instant | null;
     lat: number | null;
     lng: number | null;
     timeZone: string | null;
@@ -148,6 +150,7 @@ export function newUser(identity: Pick<User, 'id' | 'email' | 'companyId' | 'cre
     isLocationRough: false,
     cancellations: [],
     bannedUntil: null,
+    profileLockedUntil: null,
     away: null,
     absences: [],
     savedPlaces: [],

@@ -8,8 +8,8 @@ import type { Reminder } from './banner';
 
 export const REMINDER_LEAD_MS = 15 * MINUTE;
 
-function reminderOf(match: Match, reader: Reader): Reminder {
-  const showsAt = match.meetsAt - REMINDER_LEAD_MS;
+function reminderOf(match: Match, reader: Reader, maxDelayMs: number): Reminder {
+  const showsAt = match.meetsAt - REMINDER_LEAD_MS - maxDelayMs;
   const plan = compact([describeWhen(match, { ...reader, now: showsAt }), match.venueName]);
   return {
     id: `reminder/${match.id}`,
@@ -21,9 +21,10 @@ function reminderOf(match: Match, reader: Reader): Reminder {
   };
 }
 
-export function remindersFor(matches: Match[], reader: Reader): Reminder[] {
+/** On a phone that may show a reminder `maxDelayMs` late, each is set that much earlier. */
+export function remindersFor(matches: Match[], reader: Reader, maxDelayMs = 0): Reminder[] {
   return matches
     .filter(({ state }) => state === 'confirmed')
-    .map((match) => reminderOf(match, reader))
+    .map((match) => reminderOf(match, reader, maxDelayMs))
     .filter(({ showsAt }) => showsAt > reader.now);
 }

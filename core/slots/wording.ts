@@ -59,7 +59,7 @@ export function describeWait(slot: Slot, now: Instant, is24Hour: boolean): strin
   if (isResting(slot)) return 'Resting · your week is full';
   if (slot.onlyNew) return 'Looking for someone new';
   if (isWaitingForNew(slot, now)) return `Looking for someone new until ${cutOff}`;
-  if (slot.hasWaitingPartner && now < slot.cutOffAt) return `Someone may be free from ${cutOff}`;
+  if (slot.hasWaitingPartner && now < slot.cutOffAt) return `May get a match on ${cutOff}`;
   return undefined;
 }
 

@@ -1,5 +1,10 @@
 import { deburr } from 'es-toolkit';
 
+/** Cutting a text can leave half an emoji, which Firestore refuses. */
+export function withoutLoneSurrogates(text: string): string {
+  return text.replace(/\p{Cs}/gu, '');
+}
+
 /** One line as it should be stored: composed, trimmed, with single spaces. */
 export function tidyLine(text: string): string {
   return text

@@ -19,7 +19,8 @@ export function useReminders(matches: Match[] | undefined, token: string | null 
 
   useEffect(() => {
     if (matches === undefined || token === undefined) return;
-    const reminders = isWanted && token ? remindersFor(matches, readerNow()) : [];
+    const reminders =
+      isWanted && token ? remindersFor(matches, readerNow(), notifier.maxDelayMs) : [];
     if (isEqual(reminders, scheduled.current)) return;
     scheduled.current = reminders;
     notifier.setReminders(reminders).catch(reportError);

@@ -9,6 +9,7 @@ import { jpegUri } from '@/core/profile/photo';
 import { profileSchema } from '@/core/profile/profileSchema';
 import { mergedNameOf, nearestTeam, suggestTeams } from '@/core/profile/teams';
 import { useServices } from '@/domains/app/services';
+import { showFailure } from '@/domains/feedback/toasts';
 import { useAction } from '@/domains/feedback/useAction';
 import { useAnswer } from '@/domains/feedback/useCall';
 import { useMember } from '@/domains/session/member';
@@ -16,8 +17,10 @@ import { saveProfile } from '@/services/repositories/users';
 
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
+const LOCKED = 'You’ve changed your profile a lot today. Try again tomorrow.';
+
 export function useProfileForm(onSaved?: () => void) {
-  const { firebase, newId, pickPhoto } = useServices();
+  const { firebase, newId, now, pickPhoto } = useServices();
   const member = useMember();
   const [opened] = useState<Profile>(member);
   const { teams = [], merges = [] } = useAnswer('listTeams', {}).data ?? {};
@@ -48,7 +51,8 @@ export function useProfileForm(onSaved?: () => void) {
 
   /** Only what was edited, as an admin may have renamed the team since the form opened. */
   function saveChanges(profile: Profile) {
-    save.run(pickBy(profile, (value, field) => !isEqual(value, opened[field])));
+    if ((member.profileLockedUntil ?? 0) > now()) showFailure(LOCKED);
+    else save.run(pickBy(profile, (value, field) => !isEqual(value, opened[field])));
   }
 
   const mergedTeam = mergedNameOf(merges, team);

@@ -32,6 +32,7 @@ export function createProductionBackend(): Backend {
       appUrl: APP_URL,
       appStoreUrl: process.env.APP_STORE_URL,
       playStoreUrl: process.env.PLAY_STORE_URL,
+      supportEmail: process.env.SUPPORT_EMAIL,
     },
     push: createInboxPush(db, Date.now),
     hashKey: settings.HASH_KEY,

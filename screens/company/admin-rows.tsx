@@ -37,7 +37,7 @@ export function AdminRows() {
         icon="calendar-clear"
         tone="rose"
         label="Closed days"
-        detail="Holidays, when nobody is matched"
+        detail="Holidays that routines skip"
         onPress={() => navigation.navigate('ClosedDays')}
       />
       <InviteRow />

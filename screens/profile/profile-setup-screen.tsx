@@ -1,8 +1,10 @@
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/heading';
+import { RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { useProfileForm } from '@/domains/profile/useProfileForm';
 import { SetupBar } from '@/screens/session/setup-bar';
+import { DiagnosticsSwitch } from '@/screens/settings/diagnostics-switch';
 
 import { ProfileFields } from './profile-fields';
 
@@ -21,6 +23,9 @@ export function ProfileSetupScreen() {
         message="This is what your matches will see."
       />
       <ProfileFields form={form} />
+      <RowGroup>
+        <DiagnosticsSwitch />
+      </RowGroup>
     </Screen>
   );
 }

@@ -2,13 +2,12 @@ import { Linking } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { linkToApp } from '@/core/links';
 import { useServices } from '@/domains/app/services';
 import { useAction } from '@/domains/feedback/useAction';
 
 export function UpdateScreen() {
   const { firebase } = useServices();
-  const openStores = useAction(() => Linking.openURL(linkToApp(firebase.webUrl)));
+  const openStores = useAction(() => Linking.openURL(`${firebase.webUrl}/update`));
 
   return (
     <Screen edges={['top', 'bottom']}>

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TARGETS } from '@/components/slots/choices';
-import { LinkRow, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { describeDistance } from '@/core/geo/wording';
 import { useMember } from '@/domains/session/member';
 import { chooseAppearance, useAppearance } from '@/domains/settings/appearance';
-import { useSavePreferences } from '@/domains/settings/useSavePreferences';
 import { useSupport } from '@/domains/settings/useSupport';
 import { LocationRow } from '@/screens/location/location-row';
 
+import { DiagnosticsSwitch } from './diagnostics-switch';
 import { DietRow } from './diet-row';
 
 const APPEARANCES = [
@@ -69,8 +69,6 @@ export function AppearanceSection() {
 
 export function SafetySection() {
   const navigation = useNavigation();
-  const member = useMember();
-  const save = useSavePreferences();
   const support = useSupport();
 
   return (
@@ -88,19 +86,18 @@ export function SafetySection() {
           label="Don’t match me with"
           onPress={() => navigation.navigate('AvoidedAddresses')}
         />
-        <SwitchRow
-          icon="pulse"
-          tone="sky"
-          label="Share diagnostics"
-          detail="Usage counts and error reports, stored without your name."
-          value={member.sharesDiagnostics}
-          onChange={(sharesDiagnostics) => save.run({ sharesDiagnostics })}
-        />
+        <DiagnosticsSwitch />
         <LinkRow
           icon="shield-checkmark"
           tone="success"
           label="What Noonish collects"
           onPress={() => navigation.navigate('Privacy')}
+        />
+        <LinkRow
+          icon="document-text"
+          tone="muted"
+          label="Terms of use"
+          onPress={() => navigation.navigate('Terms')}
         />
         <LinkRow
           icon="help-buoy"

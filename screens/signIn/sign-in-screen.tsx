@@ -1,9 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { Welcome } from '@/components/signIn/welcome';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useEmailForm } from '@/domains/signIn/useEmailForm';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -32,12 +35,27 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Button label="I already have a code" variant="plain" compact onPress={form.skipToCode} />
         </Column>
       </Card>
-      <Button
-        label="What Noonish collects"
-        variant="plain"
-        compact
-        onPress={() => navigation.navigate('Privacy')}
-      />
+      <Column gap="xs">
+        <Text variant="small" tone="muted" centered>
+          By signing in you accept the terms of use.
+        </Text>
+        <Row wrap gap="xs" style={styles.links}>
+          <Button
+            label="Terms of use"
+            variant="plain"
+            compact
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            label="What Noonish collects"
+            variant="plain"
+            compact
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Row>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

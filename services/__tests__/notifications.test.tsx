@@ -15,7 +15,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'installation' }));
@@ -42,6 +42,14 @@ test('Android has its channel by the time of the prompt', async () => {
   await createPushReceiver().register();
 
   expect(channels).toBe(Platform.select({ android: 1, ios: 0 }));
+});
+
+test('a channel that can’t be made does not stop notifications', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation();
+  system.setNotificationChannelAsync.mockRejectedValueOnce(new Error('No channels here.'));
+
+  expect(await createPushReceiver().register()).toBe('installation');
+  log.mockRestore();
 });
 
 test('somebody who refused gets no token and no second prompt', async () => {

@@ -77,7 +77,7 @@ test('a slot from a withdrawn match names nobody', () => {
 
 test.each([
   [{ waitsForNew: true }, 'Looking for someone new until Fri 15 Jan, 15:00'],
-  [{ hasWaitingPartner: true }, 'Someone may be free from Fri 15 Jan, 15:00'],
+  [{ hasWaitingPartner: true }, 'May get a match on Fri 15 Jan, 15:00'],
   [{ matchesLeft: 0 }, 'Resting · your week is full'],
 ])('next Monday’s slot with %j says "%s"', (fields, progress) => {
   expect(describeSlot(aSlot(kim, { date: '2027-01-18', ...fields }), [], READER).progress).toBe(

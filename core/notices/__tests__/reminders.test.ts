@@ -24,3 +24,9 @@ test('a proposed or cancelled match has none', () => {
 test('a reminder whose moment has passed is not set again', () => {
   expect(remindersFor([confirmed], { ...kim, now: confirmed.meetsAt - 10 * MINUTE })).toEqual([]);
 });
+
+test('a reminder that may come an hour late is set an hour earlier', () => {
+  const [{ showsAt }] = remindersFor([confirmed], kim, 60 * MINUTE);
+
+  expect(showsAt).toBe(confirmed.meetsAt - 75 * MINUTE);
+});

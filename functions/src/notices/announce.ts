@@ -12,6 +12,7 @@ import type { Change } from '@/functions/src/platform/feature';
 
 import { shouldNotify } from './audience';
 import { emailOnce } from './emails';
+import { isPartOfFlood } from './flood';
 import type { MatchBatch } from './matchBatches';
 import { emailAbout } from './messageEmails';
 
@@ -35,6 +36,7 @@ export async function announce(backend: Backend, announcement: Announcement) {
 export async function announceMessage(backend: Backend, { before, after }: Change<StoredMessage>) {
   if (!after || before) return;
   const message = upgradeMessage(after);
+  if (await isPartOfFlood(backend.db, message)) return;
   const match = (await matchesIn(backend.db).doc(message.matchId).get()).data();
   if (!match) return;
 

@@ -14,6 +14,7 @@ export type Links = {
   appUrl: string;
   appStoreUrl?: string;
   playStoreUrl?: string;
+  supportEmail?: string;
 };
 
 /** All that a handler touches outside itself. The entry point builds it and hands it in. */

@@ -24,7 +24,7 @@ export type Content = {
   paragraphs: string[];
   code?: string;
   cards?: Card[];
-  sections?: { heading: string; paragraphs: string[] }[];
+  sections?: { title: string; paragraphs: string[] }[];
   button?: Link;
   links?: Link[];
   footer?: string[];
@@ -54,7 +54,7 @@ function renderText(content: Content): string {
     ...[content.heading, ...content.paragraphs].map(tidyLine),
     content.code,
     ...cards.map(cardText),
-    ...sections.flatMap(({ heading, paragraphs }) => [heading, ...paragraphs]),
+    ...sections.flatMap(({ title, paragraphs }) => [title, ...paragraphs]),
     ...[content.button, ...links].map(linkLine),
     ...footer,
   ]).join('\n\n');

@@ -78,7 +78,7 @@ export const LAYOUT_TEMPLATE = `<!doctype html>
   {{/if}}
   {{#each cards}}${CARD}{{/each}}
   {{#each sections}}
-  <h2 class="text" style="margin:32px 0 0;${TITLE}">{{heading}}</h2>
+  <h2 class="text" style="margin:32px 0 0;${TITLE}">{{title}}</h2>
   {{#each paragraphs}}<p class="muted" style="${BODY}">{{this}}</p>{{/each}}
   {{/each}}
   ${BUTTON}

@@ -16,3 +16,12 @@ test('offers the stores that the operator has named', () => {
 test.each(['/', '/chat', '/chat/"><script>', '/other/match-1'])('has no page at %s', (path) => {
   expect(pageAt(links, path).status).toBe(404);
 });
+
+test.each([
+  ['/terms', 'How to treat others'],
+  ['/privacy', 'What your company sees'],
+  ['/delete-account', 'write to help@noonish.test'],
+  ['/update', 'Install on Android'],
+])('%s says "%s"', (path, words) => {
+  expect(pageAt({ ...links, supportEmail: 'help@noonish.test' }, path).html).toContain(words);
+});

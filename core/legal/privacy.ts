@@ -1,13 +1,9 @@
-import type { IconName } from '@/components/ui/icon';
-import type { Tone } from '@/constants/palette';
-
-type Topic = { icon: IconName; tone: Tone; title: string; paragraphs: string[] };
+import type { Topic } from './topic';
 
 /** The members' version of docs/privacy.md. A change to what is stored changes both. */
 export const PRIVACY_TOPICS: Topic[] = [
   {
-    icon: 'mail',
-    tone: 'primary',
+    subject: 'email',
     title: 'Your work email',
     paragraphs: [
       'It signs you in, tells us your company, and brings news of your matches. Your matches never see it. Noonish never reads your contacts.',
@@ -15,18 +11,16 @@ export const PRIVACY_TOPICS: Topic[] = [
     ],
   },
   {
-    icon: 'person',
-    tone: 'sky',
+    subject: 'profile',
     title: 'Your profile and slots',
     paragraphs: [
       'People you are matched with see your name, team, company, job title, photo and interests. Your team’s name is also suggested to colleagues who join.',
       'Only you see your diet. It changes the order of the places that are suggested to you.',
-      'Only you see your slots. Others get just a rough idea of how many people fit theirs.',
+      'Only you see your slots, days away, saved locations and people to skip. Others get just a rough idea of how many people fit theirs.',
     ],
   },
   {
-    icon: 'location',
-    tone: 'coffee',
+    subject: 'location',
     title: 'Your location',
     paragraphs: [
       'Noonish uses your location to find people within your radius, and never locates you in the background. A slot holds the location that it was for, and is erased 30 days after its date.',
@@ -36,8 +30,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     ],
   },
   {
-    icon: 'chatbubbles',
-    tone: 'lunch',
+    subject: 'chats',
     title: 'Chats, ratings and reports',
     paragraphs: [
       'Only the people in a match can open its chat. Chats are stored on our server, and are not end-to-end encrypted. The others see whether you have answered or arrived, never what you have read.',
@@ -45,8 +38,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     ],
   },
   {
-    icon: 'business',
-    tone: 'sky',
+    subject: 'company',
     title: 'What your company sees',
     paragraphs: [
       'Its admin sees your name, team, photo and email, and whether that email is confirmed. They can remove you and rename your team.',
@@ -55,8 +47,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     ],
   },
   {
-    icon: 'pulse',
-    tone: 'rose',
+    subject: 'diagnostics',
     title: 'Diagnostics',
     paragraphs: [
       'The app counts how often its screens are opened, and reports where in its code an error happened. Neither is stored with your name, words or position. Both go after 90 days, and a switch in Settings stops them.',
@@ -64,8 +55,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     ],
   },
   {
-    icon: 'trash',
-    tone: 'danger',
+    subject: 'deletion',
     title: 'When you delete your account',
     paragraphs: [
       'Your email, profile, photo, location, slots, blocks and rating notes are erased. Your messages stay under “Former member”, unless you erase them too. Stars and reports stay without your name.',
