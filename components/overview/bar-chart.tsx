@@ -29,7 +29,7 @@ function Labels({ bars, isPercent }: Pick<Props, 'bars' | 'isPercent'>) {
   const underBar = { width: percent(1 / columnsOf(bars)), alignItems: 'center' } as const;
 
   return (
-    <View style={[styles.labels, !hasRoom && styles.atBothEnds]}>
+    <View aria-hidden style={[styles.labels, !hasRoom && styles.atBothEnds]}>
       {labelled.map(({ label, value, isMarked }, index) => (
         <View key={label} style={hasRoom ? underBar : index > 0 && styles.atEnd}>
           <Text

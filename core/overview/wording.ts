@@ -38,6 +38,9 @@ export const MEASURES_BY: Record<Unit, Measure[]> = {
 
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
+// With a space at which no line breaks.
+const DAY = 'd\u00a0MMM';
+
 export function formatFigure(figure: number | null, isPercent: boolean): string {
   if (figure === null) return '–';
   return isPercent ? `${figure}%` : figure.toLocaleString('en');
@@ -48,10 +51,10 @@ export function describePeriod({ unit, start }: Period): string {
   const first = parseISO(start);
   if (unit === 'month') return format(first, 'MMMM yyyy');
   const last = addDays(first, 6);
-  return `${format(first, isSameMonth(first, last) ? 'd' : 'd MMM')}–${format(last, 'd MMM')}`;
+  return `${format(first, isSameMonth(first, last) ? 'd' : DAY)}–${format(last, DAY)}`;
 }
 
 /** As `4 Jan` or `Jan`, for the axis of a chart. */
 export function labelPeriod({ unit, start }: Period): string {
-  return format(parseISO(start), unit === 'month' ? 'MMM' : 'd MMM');
+  return format(parseISO(start), unit === 'month' ? 'MMM' : DAY);
 }

@@ -1,4 +1,11 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type SetOptions,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { domainOf } from '@/core/signIn/address';
 import { DAY, HOUR } from '@/core/time/durations';
@@ -68,11 +75,14 @@ export async function readSpentScopes(
     .map(({ scope }) => scope);
 }
 
+/** A transaction or a batch. */
+type Writer = { set: (ref: DocumentReference, data: DocumentData, options: SetOptions) => unknown };
+
 /** It adds without reading, so that sign-ins don't wait for each other's locks. */
-export function charge(tx: Transaction, db: Firestore, budgets: Budget[], amount: 1 | -1): void {
+export function charge(writer: Writer, db: Firestore, budgets: Budget[], amount: 1 | -1): void {
   for (const { id, key, endsAt } of budgets) {
     const count = { id, key, used: FieldValue.increment(amount), ...expiringAt(endsAt) };
-    tx.set(countsIn(db).doc(id), count, { merge: true });
+    writer.set(countsIn(db).doc(id), count, { merge: true });
   }
 }
 

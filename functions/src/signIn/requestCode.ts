@@ -39,7 +39,9 @@ async function requireBudget({ db }: Backend, address: string, budgets: Budget[]
   if (!members.empty) return;
 
   const ofCaller = budgets.filter(({ scope }) => scope === 'caller');
-  await db.runTransaction((tx) => Promise.resolve(charge(tx, db, ofCaller, 1)));
+  const batch = db.batch();
+  charge(batch, db, ofCaller, 1);
+  await batch.commit();
   throw new Refusal(
     'resource-exhausted',
     'New accounts are paused, because too many codes were not used. Try again tomorrow.',
