@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { KINDS } from '@/components/ui/kinds';
-import { Row, Words } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useTimeFormat } from '@/components/ui/useTimeFormat';
@@ -14,6 +14,7 @@ import type { Instant } from '@/core/time/types';
 
 type Props = { match: Match; now: Instant; details?: 'open' | 'folded' };
 
+const ICON_SIZE = 18;
 const CHEVRONS = { open: 'chevron-up', folded: 'chevron-down' } as const;
 
 /** The plan in a line, above its details if it has any. */
@@ -22,24 +23,31 @@ export function PlanSummary({ match, now, details }: Props) {
   const time = match.meetTime ? format.time(match.meetTime) : format.window(match.window);
 
   return (
-    <Row style={styles.line}>
-      <Icon name={KINDS[match.kind].icon} tone={match.kind} size={18} />
-      <Row fill wrap>
-        <Words>
+    <Column style={styles.summary}>
+      <Row>
+        <Icon name={KINDS[match.kind].icon} tone={match.kind} size={ICON_SIZE} />
+        <Row fill wrap style={styles.when}>
           <Text variant="calloutStrong">{`${formatDay(match.date, now)} · ${time}`}</Text>
-          {match.venueName && details !== 'open' && (
-            <Text variant="small" tone="muted" numberOfLines={1}>
-              {match.venueName}
-            </Text>
-          )}
-        </Words>
-        <Pill {...describeState(match, now)} />
+          <Pill {...describeState(match, now)} />
+        </Row>
+        {details && <Icon name={CHEVRONS[details]} tone="muted" size={ICON_SIZE} />}
       </Row>
-      {details && <Icon name={CHEVRONS[details]} tone="muted" size={18} />}
-    </Row>
+      {match.venueName && details !== 'open' && (
+        <Text variant="small" tone="muted" numberOfLines={1} style={styles.place}>
+          {match.venueName}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: space.huge, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  summary: {
+    minHeight: space.huge,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  when: { justifyContent: 'space-between' },
+  place: { marginLeft: ICON_SIZE + space.sm },
 });
