@@ -10,6 +10,7 @@ test('iOS can ask only for the calendar, location while in use and photos', () =
 
   expect(prompts.sort()).toEqual([
     'NSCalendarsUsageDescription',
+    'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);

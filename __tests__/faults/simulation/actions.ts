@@ -4,6 +4,7 @@ import type { Random } from '@/core/random';
 import { isUpcoming } from '@/core/model/match';
 import type { Repeat } from '@/core/model/slot';
 import type { User } from '@/core/model/user';
+import { settingsOf } from '@/core/slots/draft';
 import { daysAfter } from '@/core/time/wallClock';
 import type { TestServer } from '@/dev/testing/testServer';
 
@@ -62,13 +63,14 @@ export const ACTIONS = {
     }),
   ),
 
-  edit: action(3, openSlots, (slot, { call }, random) =>
-    call(ownerOf(slot), 'editSlot', {
+  edit: action(3, openSlots, async (slot, { call }, random) => {
+    const { change } = await call(ownerOf(slot), 'explainSlot', { slotId: slot.id });
+    return call(ownerOf(slot), 'editSlot', {
       slotId: slot.id,
-      settings: someSettings(random),
+      settings: change ? { ...settingsOf(slot), ...change } : someSettings(random),
       scope: random.pick(SCOPES),
-    }),
-  ),
+    });
+  }),
 
   deleteSlot: action(1, openSlots, (slot, { call }, random) =>
     call(ownerOf(slot), 'deleteSlot', { slotId: slot.id, scope: random.pick(SCOPES) }),
