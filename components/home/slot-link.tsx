@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { SLOT_STATES } from '@/components/slots/choices';
 import { Icon } from '@/components/ui/icon';
-import { Row, Words } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -24,12 +24,10 @@ export function SlotLink({ slot, onPress }: { slot: Slot; onPress: () => void })
       onPress={onPress}
       style={styles.tab}
     >
-      <Row wrap>
-        <Words>
-          <Text variant="small" tone="muted">
-            {compact([`Slot ${window}`, slot.place?.name]).join(' · ')}
-          </Text>
-        </Words>
+      <Row>
+        <Text variant="small" tone="muted" style={styles.words}>
+          {compact([`Slot ${window}`, slot.place?.name]).join(' · ')}
+        </Text>
         <Pill {...state} />
         <Icon name="chevron-forward" tone="muted" size={16} />
       </Row>
@@ -38,6 +36,7 @@ export function SlotLink({ slot, onPress }: { slot: Slot; onPress: () => void })
 }
 
 const useStyles = themedStyles((colors) => ({
+  words: { flex: 1 },
   tab: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
