@@ -47,7 +47,7 @@ test.each([
   const seen = await server.addSlot(kim, { date: FRIDAY, waitsForNew: true, dueAt: now });
   await wake(kim, match);
 
-  await markChecked(server.backend.db, [seen], poolOf([]), now);
+  await markChecked(server.backend.db, [seen], { pool: poolOf([]), booked: [] }, now);
 
   expect((await stored(seen)).dueAt).toBeLessThanOrEqual(now);
 });
