@@ -55,6 +55,18 @@ test('a failure’s toast goes when its screen is left', async () => {
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
 });
 
+test('Retry does not stay behind a sheet', async () => {
+  await openApp(await stage.addMember());
+  await tapEach('New slot', 'Monday');
+  await setAirplaneMode(true);
+  await tap('Post 2 slots');
+  await expectToSee('Retry');
+
+  await tapEach(/^Start time/, 'Close');
+
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 test('a question that failed is asked again when the phone is back online', async () => {
   const kim = await stage.addMember();
   await stage.call(kim, 'postSlots', aPost());

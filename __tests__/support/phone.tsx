@@ -21,6 +21,9 @@ import { createPhoneServices, type Services } from '@/services/services';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// React takes a stack trace for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // Unlike a phone's XMLHttpRequest, xhr2 can't stream, and listeners stall when they poll instead.
 const OVER_FETCH = { useFetchStreams: true, experimentalAutoDetectLongPolling: false };
 

@@ -45,6 +45,10 @@ export function PlaceRow({ place, onPress, opensPreview, pending, disabled }: Pr
     <Icon name="add-circle-outline" tone="primary" size={24} />
   );
 
+  const closedPill = place.source === 'map' && place.isClosed && (
+    <Pill label="Closed" tone="danger" />
+  );
+
   return (
     <Touchable
       accessibilityHint={opensPreview ? 'Shows this place' : 'Suggests this place in the chat'}
@@ -53,8 +57,7 @@ export function PlaceRow({ place, onPress, opensPreview, pending, disabled }: Pr
       onPress={onPress}
     >
       <InfoRow label={titleOf(place)} detail={describeOption(place)} {...lookOf(place)}>
-        {place.source === 'map' && place.isClosed && <Pill label="Closed" tone="danger" />}
-        {pending ? <ActivityIndicator color={colors.primary} /> : sign}
+        {pending ? <ActivityIndicator color={colors.primary} /> : closedPill || sign}
       </InfoRow>
     </Touchable>
   );

@@ -19,7 +19,11 @@ function ToastCard({ type, text1: message, isVisible, props: { retry } }: Props)
   if (!message) return null;
 
   return (
-    <Row gap="md" aria-hidden={!isVisible} style={styles.toast}>
+    <Row
+      gap="md"
+      aria-hidden={!isVisible}
+      style={[styles.toast, type === 'error' && styles.failure]}
+    >
       {type === 'success' ? (
         <Icon name="checkmark-circle" tone="success" />
       ) : (
@@ -51,9 +55,10 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.sm,
     borderRadius: radius.dialog,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.success,
     backgroundColor: colors.card,
     boxShadow: `0 10px 28px -10px ${colors.scrim}`,
   },
+  failure: { borderColor: colors.danger },
   message: { flex: 1 },
 }));

@@ -29,16 +29,21 @@ export function showLastingFailure(message: string): void {
   useToasts.setState({ toast: { type: 'error', message } });
 }
 
+/** At once, because after the next render a sheet may have opened, and only its toast would go. */
+function hideToast(): void {
+  Toast.hide();
+  useToasts.setState({ toast: undefined });
+}
+
 export function withdrawRetry(): void {
-  useToasts.setState(({ toast }) => ({ toast: toast?.retry ? undefined : toast }));
+  if (useToasts.getState().toast?.retry) hideToast();
 }
 
 /** For each tap, key, drag and change of screen. */
 export function noteInput(): void {
-  useToasts.setState(({ toast, inputCount }) => ({
-    toast: toast?.endsOnInput ? undefined : toast,
-    inputCount: inputCount + 1,
-  }));
+  const { toast, inputCount } = useToasts.getState();
+  useToasts.setState({ inputCount: inputCount + 1 });
+  if (toast?.endsOnInput) hideToast();
 }
 
 export function countInputs(): number {
@@ -53,9 +58,8 @@ export function useToastDelivery(): void {
     const { type, message, retry } = toast;
     Toast.show({ type, text1: message, props: { retry }, visibilityTime: VISIBLE_MS[type] });
     return () => {
-      Toast.hide();
       // Otherwise the next account to sign in would be shown it again.
-      if (useToasts.getState().toast === toast) useToasts.setState({ toast: undefined });
+      if (useToasts.getState().toast === toast) hideToast();
     };
   }, [toast]);
 }

@@ -73,4 +73,5 @@ export const readingEmails: Scene = async ({ page, stage, snap }) => {
 
   const links = { ...backend.links, appUrl: '#', appStoreUrl: '#', playStoreUrl: '#' };
   await snapHtml('link-page', pageAt(links, '/open').html);
+  await snapHtml('deletion-page', pageAt(links, '/delete-account').html);
 };

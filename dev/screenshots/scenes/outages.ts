@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { APP_CONFIG_PATH } from '@/core/model/appConfig';
 import type { Scene } from '@/dev/screenshots/scene';
 
 export const waitingForAnAnswer: Scene = async ({ page, stage, signIn, see, snap }) => {
@@ -38,4 +39,13 @@ export const goingOffline: Scene = async ({ page, stage, signIn, tap, see, snap 
   await snap('home-offline');
   await tap(/^Matches/);
   await snap('matches-offline');
+};
+
+export const outdated: Scene = async ({ stage, signIn, see, snap }) => {
+  const config = stage.backend.db.doc(APP_CONFIG_PATH);
+  await signIn(await stage.addMember());
+  await config.set({ minimumVersion: '99.0.0' });
+  await see('Update Noonish');
+  await snap('update');
+  await config.delete();
 };

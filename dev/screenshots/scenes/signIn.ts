@@ -6,6 +6,9 @@ import { budgetsOf } from '@/functions/src/signIn/budgets';
 export const signingIn: Scene = async ({ type, tap, see, snap }) => {
   await see('Noonish');
   await snap('sign-in');
+  await tap('Terms of use');
+  await snap('terms');
+  await tap('Back');
   await type('Work email', 'maya@gmail.com');
   await tap('Email me a code');
   await see('Use your work email.');

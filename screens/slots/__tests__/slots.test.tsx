@@ -11,7 +11,8 @@ import {
 import { weekdayOf } from '@/core/slots/dates';
 import { DAY } from '@/core/time/durations';
 import { formatDate } from '@/core/time/format';
-import { metresNorth } from '@/dev/testing/fixtures';
+import { instantAt } from '@/core/time/zones';
+import { HELSINKI_ZONE, metresNorth } from '@/dev/testing/fixtures';
 import { aPost, SEOUL } from '@/dev/testing/slots';
 import { inDays } from '@/dev/testing/stage';
 
@@ -221,6 +222,15 @@ describe('Home', () => {
 
       await expectToSee('You have 2 open slots.');
     });
+  });
+
+  test('posts only today in two taps', async () => {
+    const date = [2, 3, 4].map(inDays).find((day) => weekdayOf(day) <= 5);
+    await openApp(await stage.addMember(), { now: () => instantAt(date, '09:00', HELSINKI_ZONE) });
+
+    await tapEach('Lunch today', 'Post for today');
+
+    await expectToSee('You have 1 open slot.');
   });
 
   test('stops a repeat', async () => {
