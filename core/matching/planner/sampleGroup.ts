@@ -17,14 +17,19 @@ function prefer(options: Vertex[], isBetter: (option: Vertex) => boolean, random
   return better.length > 0 ? better : options;
 }
 
-function sampleNextMember(members: Vertex[], options: Vertex[], random: Random): Vertex {
-  const dissolvesNoOtherGroup = (option: Vertex) =>
+function dissolvesNoOtherGroup(members: Vertex[]) {
+  return (option: Vertex) =>
     isUnassigned(option) || members.some(({ group }) => group === option.group);
-  const isNewToAll = (option: Vertex) =>
-    !members.some(({ member }) => haveMet(member, option.member));
+}
 
-  const cheapest = members.length === 1 ? options : prefer(options, dissolvesNoOtherGroup, random);
-  return random.pick(prefer(cheapest, isNewToAll, random));
+function isNewToAll(members: Vertex[]) {
+  return (option: Vertex) => !members.some(({ member }) => haveMet(member, option.member));
+}
+
+function sampleNextMember(members: Vertex[], options: Vertex[], random: Random): Vertex {
+  const cheapest =
+    members.length === 1 ? options : prefer(options, dissolvesNoOtherGroup(members), random);
+  return random.pick(prefer(cheapest, isNewToAll(members), random));
 }
 
 /** A random group of a vertex and some of these neighbours. It can miss a group that exists. */
