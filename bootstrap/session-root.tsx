@@ -13,10 +13,10 @@ import { useIsOutdated } from '@/domains/session/useIsOutdated';
 import { flowOf, type Session } from '@/navigation/flow';
 import { FlowStack } from '@/navigation/stack';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
-import { UpdateScreen } from '@/screens/session/update-screen';
 
 import { MemberTasks } from './member-tasks';
 import { createQueryClient } from './queryClient';
+import { UpdateScreen } from './update-screen';
 
 function Navigation({ session }: { session: Session }) {
   const theme = useNavigationTheme();

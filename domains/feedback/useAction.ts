@@ -13,9 +13,6 @@ export type ActionOptions<Input, Result> = {
   onRefused?: (refusal: Refusal, input: Input) => void;
 };
 
-const UNREACHABLE = 'Couldn’t reach Noonish.';
-const FAULT = 'Something went wrong in Noonish.';
-
 /**
  * The one way to run what a member asked for. `isPending` drives the spinner, and a failure brings
  * a toast, which offers Retry for as long as this is the last thing that the member did.
@@ -30,11 +27,16 @@ export function useAction<Input = void, Result = void>(
     onSuccess: (result, input) => onDone?.(result, input),
     onError(error, input, inputsAtStart) {
       const show = countInputs() === inputsAtStart ? showFailure : showLastingFailure;
-      if (error instanceof Refusal)
-        return onRefused ? onRefused(error, input) : show(error.message);
-
-      if (!(error instanceof Unreachable)) reportError(error);
-      show(error instanceof Unreachable ? UNREACHABLE : FAULT, () => run(input));
+      const retry = () => run(input);
+      if (error instanceof Refusal) {
+        if (onRefused) onRefused(error, input);
+        else show(error.message);
+      } else if (error instanceof Unreachable) {
+        show('Couldn’t reach Noonish.', retry);
+      } else {
+        reportError(error);
+        show('Something went wrong in Noonish.', retry);
+      }
     },
   });
   const run: (input: Input) => void = mutate;

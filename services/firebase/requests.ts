@@ -67,11 +67,9 @@ export async function call<Name extends CallName>(
 }
 
 /** Writes in a transaction, because the SDK shows any other write as made before it is sent. */
-export function commit(
+export async function commit(
   { auth, db }: Firebase,
   write: (tx: Transaction) => Transaction | Promise<void>,
 ): Promise<void> {
-  return request(auth, () =>
-    runTransaction(db, async (tx) => void (await write(tx)), { maxAttempts: 2 }),
-  );
+  await request(auth, () => runTransaction(db, async (tx) => write(tx), { maxAttempts: 2 }));
 }
