@@ -10,7 +10,7 @@ import { filterLists, readQueries } from '@/functions/src/platform/queries';
 const WORK_WEEK_MS = 5 * DAY;
 
 /** These members' slots of this week and later, in any state. */
-export function readCurrentSlots(
+export async function readCurrentSlots(
   { db, now }: Backend,
   userIds: string[],
   tx?: Transaction,
