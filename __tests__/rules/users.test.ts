@@ -69,6 +69,7 @@ test.each([
   ['a saved location', { savedPlaces: [{ id: 'far', name: 'Far', lat: 1, lng: 2 }] }],
   ['an absence', { absences: [{ from: '2027-01-11', to: '2027-01-12' }] }],
   ['an address to avoid', { avoidedAddresses: ['lee@acme.test'] }],
+  ['the end of a profile’s lock', { profileLockedUntil: 1 }],
   ['an unknown field', { plan: 'premium' }],
   ['a deleted field', { tags: deleteField() }],
   ['the state of their email', { emailState: 'reminded' }],
