@@ -1,7 +1,7 @@
 import { orderBy, range, uniq } from 'es-toolkit';
 import MiniSearch, { type Query } from 'minisearch';
 
-import { LONG_WORD, UNSPACED_SCRIPT, wordsOf } from './wordSearch';
+import { LONG_WORD, looksInside, UNSPACED_SCRIPT, wordsOf } from './wordSearch';
 
 /** How well a typed word fits a text. */
 export const FIT = { whole: 4, start: 3, inside: 2, misspelled: 1 };
@@ -27,10 +27,8 @@ function wholeQuery(typed: string): Query {
   return { fields: ['words'], queries: uniq([typed, ...singulars]) };
 }
 
-/** A short word is not looked for inside others, so that "tea" finds no steak. */
 function insideQuery(typed: string): Query {
-  const looksInside = typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
-  return { fields: ['parts'], queries: looksInside ? [typed] : [], prefix: true };
+  return { fields: ['parts'], queries: looksInside(typed) ? [typed] : [], prefix: true };
 }
 
 /** Where words run together, a name is often typed with more after it: "스타벅스커피". */

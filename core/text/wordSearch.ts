@@ -14,9 +14,12 @@ export function wordsOf(text: string): string[] {
 }
 
 /** A short word counts only at the start of another, so that "tea" finds no steak. */
+export function looksInside(typed: string): boolean {
+  return typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
+}
+
 function findsWord(typed: string, word: string): boolean {
-  const looksInside = typed.length >= LONG_WORD || UNSPACED_SCRIPT.test(typed);
-  return looksInside ? word.includes(typed) : word.startsWith(typed);
+  return looksInside(typed) ? word.includes(typed) : word.startsWith(typed);
 }
 
 /** 2 if every typed word starts one of `words`, 1 if all are found somehow, and 0 otherwise. */

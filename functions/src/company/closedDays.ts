@@ -12,6 +12,7 @@ import { enforceRateLimit, type RateLimit } from '@/functions/src/platform/rateL
 import { readSlotsClosedBy } from '@/functions/src/slots/closedDays';
 
 import { adminCall } from './adminCall';
+import { changeCompany } from './changeCompany';
 
 const MAX_CLOSED_DAYS = 200;
 
@@ -34,11 +35,9 @@ function changeClosedDays(
   admin: User,
   change: (days: ClosedDay[]) => ClosedDay[],
 ) {
-  const ref = companiesIn(backend.db).doc(admin.companyId);
-  return backend.db.runTransaction(async (tx) => {
-    const { closedDays } = required(await tx.get(ref));
+  return changeCompany(backend.db, admin.companyId, ({ closedDays }) => {
     const coming = closedDays.filter(({ date }) => date >= earliestDate(backend));
-    tx.update(ref, { closedDays: sortBy(change(coming), ['date']) });
+    return { closedDays: sortBy(change(coming), ['date']) };
   });
 }
 

@@ -6,13 +6,13 @@ import { CONFIRM_EVERY_DAYS, CONFIRM_NOTICE_MS, EMAIL_LAPSED } from '@/core/sign
 import { formatDate } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 import { dateAt } from '@/core/time/zones';
+import { deliver } from '@/functions/src/notices/deliver';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { onWrite } from '@/functions/src/platform/feature';
 import { composeMail } from '@/functions/src/platform/layout';
-import { isMailFailure, type Mail } from '@/functions/src/platform/mailer';
-import { sendMail } from '@/functions/src/platform/sendMail';
+import type { Mail } from '@/functions/src/platform/mailer';
 import { unlessChanged } from '@/functions/src/platform/unlessChanged';
 import { readRepeats, repeatsIn } from '@/functions/src/slots/ownSlots';
 
@@ -38,10 +38,8 @@ async function remind(backend: Backend, doc: QueryDocumentSnapshot<User>): Promi
   if (!marked) return;
 
   try {
-    await sendMail(backend, reminderMail(backend, doc.data()));
+    await deliver(backend, reminderMail(backend, doc.data()));
   } catch (error) {
-    // Another try would be refused too, or would send the mail twice.
-    if (isMailFailure(error, 'noMailbox', 'refused', 'unconfirmed')) return;
     const unchanged = { lastUpdateTime: marked.writeTime };
     await unlessChanged(doc.ref.update({ emailState: 'confirmed' }, unchanged));
     throw error;

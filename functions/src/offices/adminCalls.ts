@@ -1,18 +1,7 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import { withOffice, withoutOffice } from '@/core/company/offices';
 import { withPlace } from '@/core/company/places';
-import type { Company } from '@/core/model/company';
 import { adminCall } from '@/functions/src/company/adminCall';
-import { companiesIn } from '@/functions/src/platform/collections';
-import { required } from '@/functions/src/platform/documents';
-
-function changeCompany(db: Firestore, id: string, change: (company: Company) => Partial<Company>) {
-  const ref = companiesIn(db).doc(id);
-  return db.runTransaction(async (tx) => {
-    tx.update(ref, change(required(await tx.get(ref))));
-  });
-}
+import { changeCompany } from '@/functions/src/company/changeCompany';
 
 export const saveOffice = adminCall('saveOffice', ({ db }, { companyId }, office) =>
   changeCompany(db, companyId, ({ offices }) => ({ offices: withOffice(offices, office) })),

@@ -1,9 +1,9 @@
 import { chunk, compact, flatMapAsync, uniq } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { RATING_PROMPT_MS } from '@/core/matches/recent';
 import { countFigures, type Activity, type SlotOutcome } from '@/core/overview/figures';
 import { finishesAt, nextPeriod } from '@/core/overview/periods';
-import { DAY } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
 import { withoutMissed } from '@/functions/src/matches/missedMeals';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
@@ -19,8 +19,6 @@ import { tallySlots } from './tallySlots';
 
 const PERIODS_A_SWEEP = 50;
 const MATCHES_A_READ = 1000;
-// For so long the app asks about a meal.
-const ANSWERS_COME_WITHIN_MS = 7 * DAY;
 
 async function readSlots(db: Firestore, period: StoredPeriod): Promise<SlotOutcome[]> {
   const tallies = await slotTalliesIn(db)
@@ -58,7 +56,7 @@ async function readAnswers(db: Firestore, { slots, meals }: Omit<Activity, 'answ
  */
 async function countPeriod({ db, now }: Backend, doc: QueryDocumentSnapshot<StoredPeriod>) {
   const period = doc.data();
-  const answeredAt = finishesAt(period) + ANSWERS_COME_WITHIN_MS;
+  const answeredAt = finishesAt(period) + RATING_PROMPT_MS;
   const isLastCount = now() >= answeredAt;
 
   const slots = await readSlots(db, period);
