@@ -1,5 +1,5 @@
 import type { Figures } from '@/core/overview/figures';
-import { WEEKDAY_NAMES } from '@/core/overview/wording';
+import { WEEKDAY_NAMES } from '@/core/slots/wording';
 
 import { BarChart } from './bar-chart';
 import { ChartCard } from './chart-card';

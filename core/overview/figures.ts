@@ -1,7 +1,7 @@
-import { getISODay, parseISO } from 'date-fns';
 import { memoize } from 'es-toolkit';
 
 import { WEEKDAYS } from '@/core/model/slot';
+import { weekdayOf } from '@/core/slots/dates';
 import type { CalendarDate } from '@/core/time/types';
 
 export const MIN_PEOPLE = 5;
@@ -52,8 +52,9 @@ function countMeals(meals: Activity['meals'], slots: SlotOutcome[]): Figure {
 export function countFigures({ slots, meals, answers }: Activity): Figures {
   const people = countPeople(slots);
   const firstMeetings = meals.filter(({ isFirstMeeting }) => isFirstMeeting);
-  const weekdayOf = memoize((date: CalendarDate) => getISODay(parseISO(date)));
-  const slotsOn = (weekday: number) => slots.filter(({ date }) => weekdayOf(date) === weekday);
+  const cachedWeekdayOf = memoize(weekdayOf);
+  const slotsOn = (weekday: number) =>
+    slots.filter(({ date }) => cachedWeekdayOf(date) === weekday);
 
   return {
     activeMembers: people < MIN_PEOPLE ? null : people,

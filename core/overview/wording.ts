@@ -36,8 +36,6 @@ export const MEASURES_BY: Record<Unit, Measure[]> = {
   month: [...WEEKLY, 'meetAgainPercent'],
 };
 
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
-
 // With a space at which no line breaks.
 const DAY = 'd\u00a0MMM';
 

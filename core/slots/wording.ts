@@ -16,7 +16,7 @@ import type { LocalClock } from './dates';
 
 export const ALREADY_TAKEN = 'You already have a slot then.';
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
 export function nameOfWeekday(weekday: number): { long: string; short: string } {
   const long = WEEKDAY_NAMES[weekday - 1] ?? '';

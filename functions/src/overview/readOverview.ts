@@ -8,7 +8,8 @@ import {
   type Overview,
   type Unit,
 } from '@/core/overview/periods';
-import { MEASURES, MEASURES_BY, WEEKDAY_NAMES } from '@/core/overview/wording';
+import { MEASURES, MEASURES_BY } from '@/core/overview/wording';
+import { WEEKDAY_NAMES } from '@/core/slots/wording';
 import type { Instant } from '@/core/time/types';
 import { daysAfter } from '@/core/time/wallClock';
 import { adminCall } from '@/functions/src/company/adminCall';
