@@ -36,7 +36,8 @@ const CONSEQUENCES = {
   blocked: { ownSlotEnds: null, countsTowardsBan: false, matchEnds: 'memberLeft' },
   lostAccess: { ownSlotEnds: 'lostAccess', countsTowardsBan: false, matchEnds: 'withdrawn' },
   unattended: { ownSlotEnds: 'paused', countsTowardsBan: false, matchEnds: 'withdrawn' },
-  closed: { ownSlotEnds: 'closed', countsTowardsBan: false, matchEnds: 'withdrawn' },
+  // The slots that the closed day covers have been withdrawn already.
+  closed: { ownSlotEnds: null, countsTowardsBan: false, matchEnds: 'withdrawn' },
   unanswered: {
     ownSlotEnds: null,
     countsTowardsBan: false,
@@ -47,6 +48,7 @@ const CONSEQUENCES = {
 
 /** One member leaves some upcoming matches, which counts as one decision. */
 export type Departure = {
+  /** `SYSTEM_SENDER` for a closed day, which is no member's doing. */
   leaverId: string;
   reason: keyof typeof CONSEQUENCES;
   matches: Match[];

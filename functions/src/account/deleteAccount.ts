@@ -1,11 +1,10 @@
-import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { accountCall } from '@/functions/src/platform/calls';
+import { forEachDocument } from '@/functions/src/platform/paging';
 
 import { beginDeletion, deletionsIn } from './deletions';
 import { finishDeletion } from './finishDeletion';
-
-const DELETIONS_A_SWEEP = 50;
 
 /** Also for a member who is locked out: their data is still theirs to delete. */
 export const deleteAccount = accountCall(
@@ -17,7 +16,7 @@ export const deleteAccount = accountCall(
 );
 
 /** Finishes the deletions that were cut short, and those that the operator began. */
-export async function finishDeletions(backend: Backend): Promise<void> {
-  const { docs } = await deletionsIn(backend.db).limit(DELETIONS_A_SWEEP).get();
-  await attemptEach(docs, ({ id }) => finishDeletion(backend, id));
+export function finishDeletions(backend: Backend, deadline: Instant): Promise<void> {
+  const query = deletionsIn(backend.db);
+  return forEachDocument(backend, { query, deadline }, ({ id }) => finishDeletion(backend, id));
 }

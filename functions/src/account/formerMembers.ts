@@ -3,11 +3,12 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { FormerMember } from '@/core/model/formerMember';
 import { BAN } from '@/core/slots/ban';
 import { DAY } from '@/core/time/durations';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { formerMembersIn } from '@/functions/src/platform/collections';
 import { dataOf } from '@/functions/src/platform/documents';
 import { keyedHash } from '@/functions/src/platform/keyedHash';
+import { forEachDocument } from '@/functions/src/platform/paging';
 import { readQueries } from '@/functions/src/platform/queries';
 import { flagsIn } from '@/functions/src/ratings/collections';
 import { blocksOn, moveBlock } from '@/functions/src/safety/blocks';
@@ -15,8 +16,6 @@ import { reportsIn } from '@/functions/src/safety/reports';
 
 /** As long as a cancellation counts, which is also time enough for a late block or report. */
 export const FORMER_MEMBER_RETENTION_MS = BAN.withinDays * DAY;
-
-const REVIEWS_A_SWEEP = 100;
 
 /** What an address's deleted accounts leave to its next one. `passTo` only writes. */
 export async function readInheritedRestrictions(tx: Transaction, backend: Backend, email: string) {
@@ -50,9 +49,10 @@ async function isStillNeeded(db: Firestore, { id, standing, successorId }: Forme
 }
 
 /** Forgets each former member who has no restriction, block, flag or open report left. */
-export async function forgetFormerMembers({ db, now }: Backend): Promise<void> {
-  const due = await formerMembersIn(db).where('reviewAt', '<=', now()).limit(REVIEWS_A_SWEEP).get();
-  await attemptEach(due.docs, async (doc) => {
+export function forgetFormerMembers(backend: Backend, deadline: Instant): Promise<void> {
+  const { db, now } = backend;
+  const query = formerMembersIn(db).where('reviewAt', '<=', now());
+  return forEachDocument(backend, { query, deadline }, async (doc) => {
     if (await isStillNeeded(db, doc.data()))
       await doc.ref.update({ reviewAt: now() + FORMER_MEMBER_RETENTION_MS });
     else await doc.ref.delete();

@@ -7,17 +7,14 @@ import { formatDate } from '@/core/time/format';
 import type { Instant } from '@/core/time/types';
 import { dateAt } from '@/core/time/zones';
 import { deliver } from '@/functions/src/notices/deliver';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { usersIn } from '@/functions/src/platform/collections';
 import { onWrite } from '@/functions/src/platform/feature';
 import { composeMail } from '@/functions/src/platform/layout';
 import type { Mail } from '@/functions/src/platform/mailer';
+import { forEachDocument } from '@/functions/src/platform/paging';
 import { unlessChanged } from '@/functions/src/platform/unlessChanged';
 import { readRepeats, repeatsIn } from '@/functions/src/slots/ownSlots';
-
-const REMINDERS_A_SWEEP = 100;
-const LAPSES_A_SWEEP = 1000;
 
 function reminderMail({ links, now }: Backend, { email, confirmEmailBy, timeZone }: User): Mail {
   const date = formatDate(dateAt(confirmEmailBy ?? now(), timeZone ?? 'UTC'));
@@ -46,22 +43,18 @@ async function remind(backend: Backend, doc: QueryDocumentSnapshot<User>): Promi
   }
 }
 
-export async function remindToConfirmEmail(backend: Backend, deadline: Instant): Promise<void> {
-  const { docs } = await usersIn(backend.db)
+export function remindToConfirmEmail(backend: Backend, deadline: Instant): Promise<void> {
+  const query = usersIn(backend.db)
     .where('status', '==', 'active')
     .where('emailState', '==', 'confirmed')
     .where('confirmEmailBy', '>', backend.now())
-    .where('confirmEmailBy', '<=', backend.now() + CONFIRM_NOTICE_MS)
-    .limit(REMINDERS_A_SWEEP)
-    .get();
-  await attemptEach(docs, async (doc) => {
-    if (backend.now() < deadline) await remind(backend, doc);
-  });
+    .where('confirmEmailBy', '<=', backend.now() + CONFIRM_NOTICE_MS);
+  return forEachDocument(backend, { query, deadline }, (doc) => remind(backend, doc));
 }
 
-export async function lapseOverdueMembers({ db, now }: Backend): Promise<void> {
-  const overdue = usersIn(db).where('confirmEmailBy', '<=', now()).limit(LAPSES_A_SWEEP);
-  await attemptEach((await overdue.select().get()).docs, ({ ref, updateTime }) =>
+export function lapseOverdueMembers(backend: Backend, deadline: Instant): Promise<void> {
+  const query = usersIn(backend.db).where('confirmEmailBy', '<=', backend.now());
+  return forEachDocument(backend, { query, deadline }, ({ ref, updateTime }) =>
     unlessChanged(ref.update(EMAIL_LAPSED, { lastUpdateTime: updateTime })),
   );
 }

@@ -2,10 +2,11 @@ import type { CollectionGroup, Firestore } from 'firebase-admin/firestore';
 
 import { timeLeftIn } from '@/core/games/balance';
 import type { BalanceRound } from '@/core/model/games';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
+import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { memberCall } from '@/functions/src/platform/calls';
-import { dataOf, required } from '@/functions/src/platform/documents';
+import { required } from '@/functions/src/platform/documents';
+import { forEachDocument } from '@/functions/src/platform/paging';
 
 import { roundsIn } from './collections';
 import { closeRound, readOwnRound } from './rounds';
@@ -29,8 +30,9 @@ export const checkBalanceRound = memberCall(
 );
 
 /** Closes the rounds that ran out while nobody was watching. */
-export async function closeOverdueRounds({ db, now }: Backend): Promise<void> {
+export function closeOverdueRounds(backend: Backend, deadline: Instant): Promise<void> {
+  const { db, now } = backend;
   const rounds = db.collectionGroup('balanceRounds') as CollectionGroup<BalanceRound>;
-  const overdue = await rounds.where('state', '==', 'open').where('closesAt', '<=', now()).get();
-  await attemptEach(dataOf(overdue), (round) => closeOnce(db, round));
+  const query = rounds.where('state', '==', 'open').where('closesAt', '<=', now());
+  return forEachDocument(backend, { query, deadline }, (round) => closeOnce(db, round.data()));
 }

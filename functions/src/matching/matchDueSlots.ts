@@ -1,7 +1,7 @@
 import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn } from '@/functions/src/platform/collections';
-import { forEachPage } from '@/functions/src/platform/forEachPage';
+import { forEachPage } from '@/functions/src/platform/paging';
 
 import { matchSlots } from './matchSlots';
 import { NO_LIMITS } from './readPool';

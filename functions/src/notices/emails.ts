@@ -2,10 +2,10 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { DAY, HOUR, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection } from '@/functions/src/platform/collections';
 import { expiringAt, type Expiring } from '@/functions/src/platform/documents';
+import { forEachDocument } from '@/functions/src/platform/paging';
 
 import { sendEmail, type Email } from './sendEmail';
 
@@ -17,7 +17,6 @@ export const emailsIn = collection<StoredEmail>('emails');
 const RETRY_DELAYS_MS = [2 * MINUTE, 10 * MINUTE, HOUR, 4 * HOUR];
 // Longer than an event is retried, so that the record still stops a second email.
 const RETENTION_MS = 7 * DAY;
-const RETRIES_A_SWEEP = 100;
 
 /** Schedules the next try before this one starts, so that no two runs send the same email. */
 function claimAttempt({ db, now }: Backend, ref: DocumentReference<StoredEmail>, email: Email) {
@@ -43,9 +42,9 @@ export async function emailOnce(backend: Backend, id: string, email: Email): Pro
   await ref.update({ dueAt: null });
 }
 
-export async function retryEmails(backend: Backend, deadline: Instant): Promise<void> {
-  const due = emailsIn(backend.db).where('dueAt', '<=', backend.now()).limit(RETRIES_A_SWEEP);
-  await attemptEach((await due.get()).docs, async (doc) => {
-    if (backend.now() < deadline) await emailOnce(backend, doc.id, doc.data());
-  });
+export function retryEmails(backend: Backend, deadline: Instant): Promise<void> {
+  const query = emailsIn(backend.db).where('dueAt', '<=', backend.now());
+  return forEachDocument(backend, { query, deadline }, (doc) =>
+    emailOnce(backend, doc.id, doc.data()),
+  );
 }

@@ -1,9 +1,9 @@
 import { DAY, MINUTE } from '@/core/time/durations';
 import type { Instant } from '@/core/time/types';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection } from '@/functions/src/platform/collections';
 import { expiringAt, type Expiring } from '@/functions/src/platform/documents';
+import { forEachDocument } from '@/functions/src/platform/paging';
 
 /** The matches that one run of the matcher books. Closing it sends each member one email. */
 export type MatchBatch = Expiring & {
@@ -21,7 +21,7 @@ export function newBatch(id: string, deadline: Instant): MatchBatch {
   return { id, closesAt: deadline + GRACE_MS, ...expiringAt(deadline + 7 * DAY) };
 }
 
-export async function closeAbandonedBatches({ db, now }: Backend): Promise<void> {
-  const { docs } = await matchBatchesIn(db).where('closesAt', '<=', now()).get();
-  await attemptEach(docs, ({ ref }) => ref.update({ closesAt: null }));
+export function closeAbandonedBatches(backend: Backend, deadline: Instant): Promise<void> {
+  const query = matchBatchesIn(backend.db).where('closesAt', '<=', backend.now());
+  return forEachDocument(backend, { query, deadline }, ({ ref }) => ref.update({ closesAt: null }));
 }

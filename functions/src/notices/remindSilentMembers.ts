@@ -3,16 +3,14 @@ import type { Instant } from '@/core/time/types';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
+import { forEachDocument } from '@/functions/src/platform/paging';
 
 import { emailOnce } from './emails';
 
-const MATCHES_A_SWEEP = 200;
+export function remindSilentMembers(backend: Backend, deadline: Instant): Promise<void> {
+  const query = matchesIn(backend.db).where('remindsAt', '<=', backend.now());
 
-export async function remindSilentMembers(backend: Backend, deadline: Instant): Promise<void> {
-  const due = matchesIn(backend.db).where('remindsAt', '<=', backend.now()).limit(MATCHES_A_SWEEP);
-
-  await attemptEach((await due.get()).docs, async (match) => {
-    if (backend.now() >= deadline) return;
+  return forEachDocument(backend, { query, deadline }, async (match) => {
     await attemptEach(silentIdsOf(match.data()), (userId) =>
       emailOnce(backend, `${userId}_${match.id}_unanswered`, {
         userId,

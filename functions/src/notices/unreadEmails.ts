@@ -10,7 +10,8 @@ import { readMarksIn } from '@/functions/src/chat/readMarks';
 import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { collection, matchesIn } from '@/functions/src/platform/collections';
-import { dataOf, required } from '@/functions/src/platform/documents';
+import { required } from '@/functions/src/platform/documents';
+import { forEachPage } from '@/functions/src/platform/paging';
 import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 
 import { withoutBlocked } from './audience';
@@ -27,7 +28,6 @@ const checkRef = ({ db }: Backend, { matchId, id }: Pick<Message, 'id' | 'matchI
   unreadChecksIn(db).doc(`${matchId}_${id}`);
 
 const EMAIL_AFTER_MS = 10 * MINUTE;
-const CHECKS_A_SWEEP = 500;
 
 export async function scheduleUnreadCheck(backend: Backend, message: StoredMessage): Promise<void> {
   const { id, matchId, senderId, type, sentAt } = message;
@@ -72,15 +72,18 @@ async function emailIfUnread(
   await emailOnce(backend, emailId, { userId, event: 'message', senderId, matchIds: [match.id] });
 }
 
-export async function emailUnreadChats(backend: Backend, deadline: Instant): Promise<void> {
-  const { db, now } = backend;
-  const due = await unreadChecksIn(db).where('dueAt', '<=', now()).limit(CHECKS_A_SWEEP).get();
-  const byMatch = Object.entries(groupBy(dataOf(due), ({ matchId }) => matchId));
+function runChecks(backend: Backend, due: UnreadCheck[]): Promise<void> {
+  const { db } = backend;
+  const byMatch = Object.entries(groupBy(due, ({ matchId }) => matchId));
 
-  await attemptEach(byMatch, async ([matchId, checks]) => {
-    if (now() >= deadline) return;
+  return attemptEach(byMatch, async ([matchId, checks]) => {
     const match = required(await matchesIn(db).doc(matchId).get());
     await attemptEach(match.memberIds, (userId) => emailIfUnread(backend, match, userId, checks));
     await writeInBatches(db, checks, (batch, check) => batch.delete(checkRef(backend, check)));
   });
+}
+
+export function emailUnreadChats(backend: Backend, deadline: Instant): Promise<void> {
+  const query = unreadChecksIn(backend.db).where('dueAt', '<=', backend.now());
+  return forEachPage(backend, { query, deadline }, (due) => runChecks(backend, due));
 }

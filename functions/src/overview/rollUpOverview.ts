@@ -6,10 +6,10 @@ import { countFigures, type Activity, type SlotOutcome } from '@/core/overview/f
 import { finishesAt, nextPeriod } from '@/core/overview/periods';
 import type { Instant } from '@/core/time/types';
 import { withoutMissed } from '@/functions/src/matches/missedMeals';
-import { attemptEach } from '@/functions/src/platform/attemptEach';
 import type { Backend } from '@/functions/src/platform/backend';
 import { matchesIn } from '@/functions/src/platform/collections';
 import { dataOf, readAll } from '@/functions/src/platform/documents';
+import { forEachDocument } from '@/functions/src/platform/paging';
 import { filterLists, readQueries } from '@/functions/src/platform/queries';
 import { unlessChanged } from '@/functions/src/platform/unlessChanged';
 import { ratingsIn } from '@/functions/src/ratings/collections';
@@ -17,7 +17,6 @@ import { ratingsIn } from '@/functions/src/ratings/collections';
 import { periodsIn, slotTalliesIn, type StoredPeriod } from './collections';
 import { tallySlots } from './tallySlots';
 
-const PERIODS_A_SWEEP = 50;
 const MATCHES_A_READ = 1000;
 
 async function readSlots(db: Firestore, period: StoredPeriod): Promise<SlotOutcome[]> {
@@ -75,12 +74,8 @@ export async function rollUpOverview(backend: Backend, deadline: Instant): Promi
   const isUpToDate = await tallySlots(backend);
   if (!isUpToDate) return;
 
-  const due = periodsIn(backend.db).where('dueAt', '<=', backend.now()).limit(PERIODS_A_SWEEP);
-  await attemptEach(
-    (await due.get()).docs,
-    async (doc) => {
-      if (backend.now() < deadline) await countPeriod(backend, doc);
-    },
-    { atOnce: 3 },
+  const query = periodsIn(backend.db).where('dueAt', '<=', backend.now());
+  await forEachDocument(backend, { query, deadline, atOnce: 3 }, (doc) =>
+    countPeriod(backend, doc),
   );
 }

@@ -1,4 +1,5 @@
 import webmailDomains from 'email-providers/all.json';
+import { once } from 'es-toolkit';
 // The package's README gives this path for the bare list.
 import { DOMAINS as freeDomains } from 'free-email-domains-list/build/src/constants';
 import mailChecker from 'mailchecker';
@@ -10,13 +11,17 @@ import corrections from './domainCorrections.json';
 const INSTITUTION = /\.(edu|gov|ac)(\.[a-z]{2})?$/;
 const COUNTRY_OR_COMMON_ENDING = /\.([a-z]{2}|com|net|org)$/;
 
-const listed = new Set([
-  ...webmailDomains,
-  ...mailChecker.blacklist(),
-  ...[...freeDomains].filter((domain) => !INSTITUTION.test(domain)),
-  ...corrections.personal,
-]);
-for (const domain of corrections.notPersonal) listed.delete(domain);
+// On first use, as every function loads this file and only sign-in needs it.
+const listedDomains = once(() => {
+  const listed = new Set([
+    ...webmailDomains,
+    ...mailChecker.blacklist(),
+    ...[...freeDomains].filter((domain) => !INSTITUTION.test(domain)),
+    ...corrections.personal,
+  ]);
+  for (const domain of corrections.notPersonal) listed.delete(domain);
+  return listed;
+});
 
 /**
  * A domain and its parents, nearest first. They end before a suffix such as com.ar or spb.ru,
@@ -35,5 +40,7 @@ function isBigProvider(domain: string): boolean {
 
 /** Whether the lists know it as a webmail, relay, throw-away or internet provider's domain. */
 export function isPersonalDomain(domain: string): boolean {
-  return isBigProvider(domain) || domainAndParents(domain).some((name) => listed.has(name));
+  return (
+    isBigProvider(domain) || domainAndParents(domain).some((name) => listedDomains().has(name))
+  );
 }

@@ -7,11 +7,9 @@ import type { Instant } from '@/core/time/types';
 import type { Backend } from '@/functions/src/platform/backend';
 import { slotsIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
-import { forEachPage } from '@/functions/src/platform/forEachPage';
+import { forEachPage } from '@/functions/src/platform/paging';
 import { writeInBatches } from '@/functions/src/platform/writeInBatches';
 
-const SLOTS_A_SWEEP = 5000;
-const SLOTS_A_COMMIT = 100;
 const RETENTION_MS = 30 * DAY;
 
 /** Reads the slots again, as an edit or a match may have come since they were found. */
@@ -37,14 +35,14 @@ export function expireSlots(backend: Backend, deadline: Instant): Promise<void> 
     .where('state', '==', 'open')
     .where('endsAt', '<=', backend.now())
     .orderBy('endsAt');
-  return forEachPage(backend, { query, pageSize: SLOTS_A_COMMIT, deadline }, (found) =>
-    expire(backend, found),
-  );
+  return forEachPage(backend, { query, deadline }, (found) => expire(backend, found));
 }
 
 /** Old slots would add up to a history of where a member has been. */
-export async function eraseOldSlots({ db, now }: Backend): Promise<void> {
-  const old = slotsIn(db).where('endsAt', '<=', now() - RETENTION_MS);
-  const { docs } = await old.limit(SLOTS_A_SWEEP).get();
-  await writeInBatches(db, docs, (batch, { ref }) => batch.delete(ref));
+export function eraseOldSlots(backend: Backend, deadline: Instant): Promise<void> {
+  const { db, now } = backend;
+  const query = slotsIn(db).where('endsAt', '<=', now() - RETENTION_MS);
+  return forEachPage(backend, { query, deadline }, (old) =>
+    writeInBatches(db, old, (batch, { id }) => batch.delete(slotsIn(db).doc(id))),
+  );
 }

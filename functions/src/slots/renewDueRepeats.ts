@@ -9,7 +9,7 @@ import { readCurrentSlots } from '@/functions/src/matches/currentSlots';
 import type { Backend } from '@/functions/src/platform/backend';
 import { companiesIn, usersIn } from '@/functions/src/platform/collections';
 import { readAll } from '@/functions/src/platform/documents';
-import { forEachPage } from '@/functions/src/platform/forEachPage';
+import { forEachPage } from '@/functions/src/platform/paging';
 
 import { repeatsIn, writeRepeats, writeSlots } from './ownSlots';
 import { pauseIfUnattended } from './pauseRepeat';

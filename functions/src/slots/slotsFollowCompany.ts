@@ -15,13 +15,15 @@ import { movePlace } from './markDue';
 import { readSchedule, repeatsIn } from './ownSlots';
 
 async function followOffice(backend: Backend, office: Office, companyId: string): Promise<void> {
-  const { db } = backend;
+  const { db, now } = backend;
   const [slots, repeats] = await Promise.all([
     slotsIn(db).where('placeId', '==', office.id).get().then(dataOf),
     repeatsIn(db).where('settings.placeId', '==', office.id).get().then(dataOf),
   ]);
   const place = toNamedSite(office);
-  const outdated = [...slots, ...repeats].filter((stored) => !isEqual(stored.place, place));
+  // Past slots keep their place, and would make a retry start again from the first member.
+  const coming = slots.filter(({ endsAt }) => endsAt > now());
+  const outdated = [...coming, ...repeats].filter((stored) => !isEqual(stored.place, place));
 
   const moveFor = (userId: string) =>
     db.runTransaction(async (tx) => {
@@ -29,7 +31,7 @@ async function followOffice(backend: Backend, office: Office, companyId: string)
       if (!canHaveSlots(owner) || owner.companyId !== companyId) return;
       movePlace(tx, backend, { ...schedule, owner }, place);
     });
-  await attemptEach(uniq(outdated.map(({ userId }) => userId)), moveFor, { atOnce: 1 });
+  await attemptEach(uniq(outdated.map(({ userId }) => userId)), moveFor);
 }
 
 async function followCompany(backend: Backend, { before, after }: Change<Company>) {

@@ -1,7 +1,7 @@
 import { kim, lee, openDaysOf, post, statesOf } from '@/__tests__/support/colleagues';
 import { withTrigger } from '@/__tests__/support/deliver';
 import { server } from '@/__tests__/support/server';
-import { DAY } from '@/core/time/durations';
+import { DAY, HOUR } from '@/core/time/durations';
 import { HELSINKI, metresNorth } from '@/dev/testing/fixtures';
 import { slotsFollowCompany } from '@/functions/src/slots/slotsFollowCompany';
 
@@ -44,6 +44,33 @@ test('closing a day ends its matches, and reopens none of their slots', async ()
     'matched',
     'cancelled',
   ]);
+});
+
+test('a partner at another company gets their slot back', async () => {
+  const guest = await server.addMember({ companyId: 'globex' });
+  await server.addMatch([kim, guest], { date: '2027-01-19', target: 'open' });
+
+  await close(19);
+
+  expect(await statesOf(guest)).toEqual(['open']);
+});
+
+test('a meal that is over is not cancelled', async () => {
+  server.clock.now += 4 * HOUR;
+
+  await close(11);
+
+  expect(await statesOf(kim)).toEqual(['matched', 'matched']);
+});
+
+test('a damaged slot keeps no other open on a closed day', async () => {
+  await server.backend.db
+    .doc('slots/damaged')
+    .set({ companyId: 'acme', date: '2027-01-18', state: 'open', createdAt: 0 });
+
+  await expect(close(18)).rejects.toThrow('failed');
+
+  expect(await statesOf(kim)).toEqual(['matched', 'cancelled']);
 });
 
 test('closing a day counts against nobody', async () => {

@@ -45,7 +45,7 @@ const EVENTS = {
     await server.call({ id: 'kim' }, 'cancelMatch', { matchId: match.id });
     await deliver('cancelled');
   },
-  rate: () => finishMatches({ ...backend, now: () => match.meetsAt + DONE_AFTER_MS }),
+  rate: () => finishMatches({ ...backend, now: () => match.meetsAt + DONE_AFTER_MS }, Infinity),
 };
 
 const notifiedIds = async () => (await server.list('notices')).map(({ userId }) => userId);

@@ -48,6 +48,22 @@ test('slots follow their office when an admin moves it', async () => {
   expect(await slotsOf(kim)).toMatchObject([NEARBY, NEARBY]);
 });
 
+test('a repeated event of an office’s move leaves out the members who have followed it', async () => {
+  const admin = await server.addMember({ isAdmin: true });
+  await server.addSlot(kim, { date: '2026-12-21', state: 'expired', placeId: 'london' });
+  await post(kim, {}, { placeId: 'london' });
+  const company = server.backend.db.doc('companies/acme');
+  const before = await company.get();
+  await server.call(admin, 'saveOffice', { id: 'london', name: 'London', ...NEARBY });
+  const event = { before, after: await company.get() };
+  await slotsFollowCompany.run(server.backend, event);
+  const transactions = jest.spyOn(server.backend.db, 'runTransaction');
+
+  await slotsFollowCompany.run(server.backend, event);
+
+  expect(transactions).not.toHaveBeenCalled();
+});
+
 test('nobody posts at another member’s saved place', async () => {
   await savePlace();
 
