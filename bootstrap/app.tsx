@@ -1,16 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { InputListenerContext } from '@/components/ui/inputListener';
-import { ToastHost } from '@/components/ui/toast-host';
+import { ToastContext, ToastHost } from '@/components/ui/toast-host';
 import { SchemeContext } from '@/constants/theme';
 import { OnlineContext, useConnectionWatch } from '@/domains/app/connection';
 import { ServicesContext } from '@/domains/app/services';
 import { reportError } from '@/domains/diagnostics/reportError';
-import { noteInput, useToastDelivery } from '@/domains/feedback/toasts';
+import { noteInput, useCurrentToast } from '@/domains/feedback/toasts';
 import { useIncomingLinks } from '@/domains/notices/chatLinks';
 import type { Services } from '@/services/services';
 
@@ -19,9 +20,16 @@ import { SessionRoot } from './session-root';
 import { useScheme } from './useScheme';
 import { useStartUp } from './useStartUp';
 
-function Toasts() {
-  useToastDelivery();
-  return <ToastHost />;
+function WithToasts({ children }: { children: ReactNode }) {
+  const toast = useCurrentToast();
+  return (
+    <InputListenerContext value={noteInput}>
+      <ToastContext value={toast}>
+        {children}
+        <ToastHost />
+      </ToastContext>
+    </InputListenerContext>
+  );
 }
 
 export function App({ services }: { services: Services }) {
@@ -45,10 +53,9 @@ export function App({ services }: { services: Services }) {
                   FallbackComponent={CrashScreen}
                   onError={reportError}
                 >
-                  <InputListenerContext value={noteInput}>
+                  <WithToasts>
                     <SessionRoot account={account} />
-                    <Toasts />
-                  </InputListenerContext>
+                  </WithToasts>
                 </ErrorBoundary>
               </KeyboardProvider>
             </SafeAreaProvider>

@@ -1,12 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
 import { openApp, setAirplaneMode, setPhoneClock, stage } from '@/__tests__/support/phone';
-import { HOUR } from '@/core/time/durations';
-import { aPost } from '@/dev/testing/slots';
+import { HOUR, SECOND } from '@/core/time/durations';
+import { storeAll } from '@/dev/testing/records';
+import { aPost, aRepeat } from '@/dev/testing/slots';
+import { repeatsIn } from '@/functions/src/slots/ownSlots';
 import { call, Unreachable } from '@/services/firebase/requests';
 
 const UNREACHABLE = 'Couldn’t reach Noonish.';
+
+const noConnection = () => Promise.reject(new TypeError('Network request failed'));
+const noAnswer = () => new Promise(() => {});
 
 /** Answers the requests whose address matches, and lets all others through. */
 function answer(address, reply) {
@@ -67,6 +72,51 @@ test('Retry does not stay behind a sheet', async () => {
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
+describe('when a sheet opens by itself over a failure’s toast', () => {
+  beforeEach(async () => {
+    const kim = await stage.addMember();
+    await storeAll(repeatsIn(stage.backend.db), [aRepeat(kim, { renewsAt: null })]);
+    await openApp(kim);
+    answer(/changeRepeat/, noConnection);
+    await tap('Resume');
+    await expectToSee(UNREACHABLE);
+    await stage.addMatch([kim, await stage.addMember()]);
+    await expectToSee('Say hello');
+  });
+
+  test('the toast moves in front of it', () => {
+    const [sheet] = screen.container.queryAll(({ type }) => type === 'Modal');
+
+    expect(sheet).toContainElement(screen.getByText(UNREACHABLE));
+  });
+
+  test('a tap in the sheet ends the toast', async () => {
+    await tap('Later');
+
+    expect(screen.queryByText(UNREACHABLE)).toBeNull();
+  });
+});
+
+test('a change from Wi-Fi to mobile data opens a new connection', async () => {
+  let reportNetwork;
+  const connectivity = {
+    watch(listener) {
+      reportNetwork = listener;
+      listener(true, 'wifi');
+      return () => {};
+    },
+  };
+  await openApp(await stage.addMember(), { connectivity });
+  await expectToSee(/No slots yet/);
+  const requests = jest.spyOn(globalThis, 'fetch');
+
+  await act(() => reportNetwork(true, 'cellular'));
+
+  // Only the first request of a connection has no session id.
+  const opening = expect.stringMatching(/Listen\/channel(?!.*SID=)/);
+  await waitFor(() => expect(requests.mock.calls.map(([{ url }]) => url)).toContainEqual(opening));
+});
+
 test('a question that failed is asked again when the phone is back online', async () => {
   const kim = await stage.addMember();
   await stage.call(kim, 'postSlots', aPost());
@@ -95,8 +145,21 @@ test('a fault of the server is reported, and not blamed on the network', async (
 
 test('a token that can’t be refreshed is a network failure, not a reason to sign in', async () => {
   const { firebase } = await openApp(await stage.addMember());
-  answer(/securetoken/, () => Promise.reject(new TypeError('Network request failed')));
+  answer(/securetoken/, noConnection);
   setPhoneClock(Date.now() + 2 * HOUR);
 
   await expect(call(firebase, 'listTeams', {})).rejects.toThrow(Unreachable);
+});
+
+test('a token refresh that stalls holds a call for only ten seconds', async () => {
+  const { firebase } = await openApp(await stage.addMember());
+  await expectToSee(/No slots yet/);
+  answer(/securetoken/, noAnswer);
+  jest.useFakeTimers({ now: Date.now() + 2 * HOUR, advanceTimers: true });
+  const onFailure = jest.fn();
+
+  call(firebase, 'listTeams', {}).catch(onFailure);
+  await jest.advanceTimersByTimeAsync(10 * SECOND);
+
+  expect(onFailure).toHaveBeenCalledWith(expect.any(Unreachable));
 });

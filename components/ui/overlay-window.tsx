@@ -38,7 +38,6 @@ export function OverlayWindow({ onClose, children }: Props) {
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <InWindowContext value>{children}</InWindowContext>
-        {/* A modal covers the app's own toasts. */}
         <ToastHost />
       </GestureHandlerRootView>
     </Modal>

@@ -1,5 +1,8 @@
+import { without } from 'es-toolkit';
+import { createContext, use, useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { themedStyles } from '@/constants/theme';
 import { radius, space } from '@/constants/tokens';
@@ -40,9 +43,31 @@ function ToastCard({ type, text1: message, isVisible, props: { retry } }: Props)
 const renderCard = (props: Props) => <ToastCard {...props} />;
 const config = { success: renderCard, error: renderCard };
 
-export function ToastHost() {
+export const ToastContext = createContext<ToastShowParams | undefined>(undefined);
+
+function CurrentToast() {
   const insets = useSafeAreaInsets();
+  const toast = use(ToastContext);
+  useEffect(() => {
+    if (toast) Toast.show(toast);
+    else Toast.hide();
+  }, [toast]);
+
   return <Toast config={config} topOffset={insets.top + HEADER_HEIGHT + space.sm} />;
+}
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** A modal covers the app, so each has a host of its own. The toast is in the one that came last. */
+export function ToastHost() {
+  const id = useId();
+  const isInFront = useHosts(({ ids }) => ids.at(-1) === id);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: without(ids, id) }));
+  }, [id]);
+
+  return isInFront && <CurrentToast />;
 }
 
 const useStyles = themedStyles((colors) => ({

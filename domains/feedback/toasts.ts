@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import Toast from 'react-native-toast-message';
+import { useEffect, useMemo } from 'react';
+import type { ToastShowParams } from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { SECOND } from '@/core/time/durations';
@@ -29,10 +29,12 @@ export function showLastingFailure(message: string): void {
   useToasts.setState({ toast: { type: 'error', message } });
 }
 
-/** At once, because after the next render a sheet may have opened, and only its toast would go. */
 function hideToast(): void {
-  Toast.hide();
   useToasts.setState({ toast: undefined });
+}
+
+function hideIfCurrent(toast: Note | undefined): void {
+  if (useToasts.getState().toast === toast) hideToast();
 }
 
 export function withdrawRetry(): void {
@@ -50,16 +52,20 @@ export function countInputs(): number {
   return useToasts.getState().inputCount;
 }
 
-/** Shows a toast after the next render, so that a dialog that is closing doesn't take it along. */
-export function useToastDelivery(): void {
+export function useCurrentToast(): ToastShowParams | undefined {
   const toast = useToasts((state) => state.toast);
-  useEffect(() => {
-    if (!toast) return;
-    const { type, message, retry } = toast;
-    Toast.show({ type, text1: message, props: { retry }, visibilityTime: VISIBLE_MS[type] });
-    return () => {
-      // Otherwise the next account to sign in would be shown it again.
-      if (useToasts.getState().toast === toast) hideToast();
-    };
-  }, [toast]);
+  // Otherwise the next account to sign in would be shown it again.
+  useEffect(() => () => hideIfCurrent(toast), [toast]);
+
+  return useMemo(
+    () =>
+      toast && {
+        type: toast.type,
+        text1: toast.message,
+        props: { retry: toast.retry },
+        visibilityTime: VISIBLE_MS[toast.type],
+        onHide: () => hideIfCurrent(toast),
+      },
+    [toast],
+  );
 }
