@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectToSee, tap, type } from '@/__tests__/support/gestures';
-import { openApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
+import { expectGone, expectToSee, tap, type } from '@/__tests__/support/gestures';
+import { openApp, restartApp, setAirplaneMode, stage } from '@/__tests__/support/phone';
 import { HOUR, SECOND } from '@/core/time/durations';
 import { inDays } from '@/dev/testing/stage';
 import { roundsIn } from '@/functions/src/games/collections';
@@ -82,6 +82,18 @@ describe('a balance round', () => {
 
     expect(await screen.findByLabelText(`${round.optionA}: Lee`)).toBeOnTheScreen();
   });
+});
+
+test('Home’s question about a meal stays away once it is dismissed', async () => {
+  await stage.addMatch([kim, lee], { date: inDays(-3), kind: 'coffee' });
+  await openApp(kim);
+  await tap('Don’t ask about this lunch');
+  await expectGone('How was lunch?');
+
+  await restartApp();
+
+  await expectToSee('How was coffee?');
+  expect(screen.queryByText('How was lunch?')).toBeNull();
 });
 
 describe('a rating', () => {
