@@ -24,6 +24,8 @@ type Entry = Position & {
   name: string;
   area: string;
   english?: string;
+  /** What found a town in place of its name. It is not shown. */
+  otherName?: string;
   kind?: NameKind | 'address';
   houses?: House[];
   thousands?: number;
@@ -56,7 +58,7 @@ const KINDS: Record<NonNullable<Entry['kind']> | 'town', [MapResult['kind'], str
 };
 
 const isNumber = (word: string) => /^\d+[a-z]?$/.test(word);
-const namesOf = ({ name, english }: Entry) => compact([name, english]);
+const namesOf = ({ name, english, otherName }: Entry) => compact([otherName ?? name, english]);
 
 const regionIndexOf = memoize((region: Region) => {
   const { places, addresses } = region.names();

@@ -25,10 +25,30 @@ export function largestTownIn(world: World, timeZone: string): Town | undefined 
   return index === undefined ? undefined : townsOf(world)[index];
 }
 
+// Many other names are rare or old, so a town of that very name comes first unless it is far smaller.
+const OTHER_NAME_WEIGHT = 0.1;
+
+/** Each town, and then each once more for every other name that it has. */
+function underEveryName(world: World): (Town & { otherName?: string })[] {
+  const { otherNames } = world.towns();
+  const towns = townsOf(world);
+  const others = towns.flatMap((town, index) =>
+    (otherNames[index] ?? []).map((otherName) => ({
+      ...town,
+      otherName,
+      thousands: town.thousands * OTHER_NAME_WEIGHT,
+    })),
+  );
+  return [...towns, ...others];
+}
+
 /** Indexing every town at once would hold a phone up, so they are indexed by their first letters. */
 export const townIndexOf = memoize((world: World): TextIndex<Town> => {
+  const towns = underEveryName(world);
   const indexFor = memoize((start: string) =>
-    createTextIndex(at(townsOf(world), world.towns().byStart[start] ?? []), ({ name }) => [name]),
+    createTextIndex(at(towns, world.towns().byStart[start] ?? []), ({ name, otherName }) => [
+      otherName ?? name,
+    ]),
   );
   return (typed) => indexFor(startOf(typed))(typed);
 });

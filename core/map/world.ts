@@ -1,3 +1,5 @@
+import { UNSPACED_SCRIPT } from '@/core/text/wordSearch';
+
 /** The outline is cut into tiles once for each of these zoom levels. */
 export const OUTLINE_ZOOMS = { continents: 2, countries: 5 };
 
@@ -20,7 +22,9 @@ export type TownTable = {
   /** Indexes into `areaNames`. */
   areas: number[];
   areaNames: string[];
-  /** The towns that have a word with this `startOf`. */
+  /** Such as Wien or 서울. The list ends with the last large town. */
+  otherNames: string[][];
+  /** The names that have a word with this `startOf`, counted through `names` and then `otherNames`. */
   byStart: Record<string, number[]>;
   /** The largest town of each time zone. */
   byTimeZone: Record<string, number>;
@@ -28,7 +32,7 @@ export type TownTable = {
 
 export const TOWN_UNITS_A_DEGREE = 1000;
 
-export const startOf = (word: string) => word.slice(0, 3);
+export const startOf = (word: string) => word.slice(0, UNSPACED_SCRIPT.test(word) ? 2 : 3);
 
 /** What the map knows beyond its regions. Each part is loaded when it is first asked for. */
 export type World = {

@@ -27,7 +27,7 @@ const town = aRegion({
   ],
 });
 
-const noTowns = { towns: () => ({ names: [], byStart: {} }) };
+const noTowns = { towns: () => ({ names: [], byStart: {}, otherNames: [] }) };
 
 const namesFor = (query, among = [town]) =>
   searchAtlas({ regions: among, world: noTowns }, query, HELSINKI).map(({ name }) => name);
@@ -87,6 +87,28 @@ describe('on the bundled maps', () => {
     ['350 Fifth Avenue, New York', 'New York City (New York, United States)'],
   ])('"%s" finds %s', (query, best) => {
     expect(bestFor(query)).toBe(best);
+  });
+
+  test.each([
+    ['서울', 'Seoul'],
+    ['서울특별시 강남구 테헤란로 152', 'Seoul'],
+    ['横浜', 'Yokohama'],
+    ['київ', 'Kyiv'],
+    ['القاهرة', 'Cairo'],
+    ['Wien', 'Vienna'],
+    ['Roma', 'Rome'],
+    ['Bangalore', 'Bengaluru'],
+    ['Marienplatz 1, 80331 München', 'Munich'],
+  ])('"%s" finds %s by another of its names', (query, town) => {
+    expect(bestFor(query)).toContain(`${town} (`);
+  });
+
+  test('a town is listed once, however many of its names fit', () => {
+    const found = searchAtlas({ regions, world }, 'muni', HELSINKI);
+
+    expect(found.filter(({ detail }) => detail.includes('Bavaria'))).toMatchObject([
+      { name: 'Munich' },
+    ]);
   });
 
   test('with the pin in New York, "Manhattan" is the borough', () => {
