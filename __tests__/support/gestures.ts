@@ -16,8 +16,8 @@ export async function type(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function expectToSee(text: string | RegExp) {
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+export function expectToSee(text: string | RegExp) {
+  return waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 }
 
 export function expectGone(text: string | RegExp) {

@@ -3,6 +3,7 @@ import { Agent } from 'node:http';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
@@ -133,6 +134,9 @@ export async function withRepliesHeld(work: () => Promise<void>) {
   globalThis.fetch = (...request) => Promise.allSettled([done]).then(() => usualFetch(...request));
   await done.finally(() => (globalThis.fetch = usualFetch));
 }
+
+// Loading the app blocks Node, which needs a moment to drop the connections that closed meanwhile.
+beforeAll(() => delay(100));
 
 beforeEach(async () => {
   // The emulators answer when they please, so updates can't all be wrapped in act().
