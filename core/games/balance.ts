@@ -27,7 +27,7 @@ export function describeSplit(answers: BalanceAnswer[]): string {
   if (answers.length === 0) return 'Nobody picked';
   if (answers.length === 1) return 'Just one pick';
   if (onA === 0 || onB === 0) return 'You all agree';
-  return onA === onB ? 'Half and half' : 'All but one agree';
+  return onA === onB ? 'Half and half' : 'Only one disagrees';
 }
 
 export function describeProgress({ answeredIds, playerIds }: BalanceRound): string {

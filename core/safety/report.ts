@@ -10,7 +10,7 @@ export const reportReasonSchema = z.enum(
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const REASON_LABELS: Record<ReportReason, string> = {
-  noShow: 'Didn’t show up',
+  noShow: 'Didn’t come',
   harassment: 'Harassment or threats',
   inappropriate: 'Inappropriate words or photo',
   spam: 'Selling or recruiting',

@@ -8,7 +8,7 @@ import { useSignOut } from '@/domains/session/useSignOut';
 
 function describeSigningOut(unsentCount: number): string {
   if (unsentCount === 0) {
-    return 'This phone forgets your account. Your slots and matches carry on, and a new code signs you back in.';
+    return 'This phone forgets your account. Your slots and matches stay, and you can sign in again with a new code.';
   }
   const unsent = countOf(unsentCount, 'message has', 'messages have');
   return `${unsent} not been sent yet, and will be lost if you sign out now.`;

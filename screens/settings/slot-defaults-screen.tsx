@@ -30,7 +30,7 @@ export function SlotDefaultsScreen() {
     >
       <Heading
         eyebrow="New slots"
-        title="Your usual"
+        title="Your defaults"
         message="Slots that you have posted stay as they are."
       />
       <Section title="How far">

@@ -7,8 +7,8 @@ test.each([
   ['BBB', 'You all agree'],
   ['AB', 'Half and half'],
   ['ABBA', 'Half and half'],
-  ['AAB', 'All but one agree'],
-  ['ABBB', 'All but one agree'],
+  ['AAB', 'Only one disagrees'],
+  ['ABBB', 'Only one disagrees'],
 ])('the picks "%s" are summed up as "%s"', (picks, verdict) => {
   const answers = [...picks].map((choice, index) => ({ userId: `member ${index}`, choice }));
 

@@ -15,7 +15,7 @@ export const blockingAndReporting: Scene = async ({ stage, signIn, tap, see, sna
   await tap('Block or report');
   await snap('safety-sheet');
   await tap('Report');
-  await tap('Didn’t show up');
+  await tap('Didn’t come');
   await snap('safety-report');
   await tap('Back');
   await tap('Chat options');

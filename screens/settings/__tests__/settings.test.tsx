@@ -70,7 +70,7 @@ test('a report can block too, which ends the match', async () => {
   const { lee, match } = await openChatWithLee();
 
   await tapEach('Chat options', /Block or report/);
-  await tapEach(/Tell Noonish/, 'Didn’t show up', 'Also block them', 'Send report');
+  await tapEach(/Tell Noonish/, 'Didn’t come', 'Also block them', 'Send report');
 
   await expectStored(`matches/${match.id}`, { state: 'cancelled' });
   expect(await stage.list('reports')).toContainEqual(

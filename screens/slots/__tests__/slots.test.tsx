@@ -88,7 +88,7 @@ describe('the editor', () => {
     );
 
     await expectToSee('2 slots posted');
-    expect(screen.getByText('Your usual')).toBeOnTheScreen();
+    expect(screen.getByText('Your defaults')).toBeOnTheScreen();
   });
 
   test('posts a single date', async () => {
