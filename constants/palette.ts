@@ -5,6 +5,7 @@ const light = {
   text: '#0A0A0A',
   muted: '#666666',
   border: '#E5E5E5',
+  outline: '#D4D4D4',
   primary: '#6D28D9',
   lunch: '#A34A08',
   coffee: '#0F6B64',
@@ -14,6 +15,7 @@ const light = {
   rose: '#A3125B',
   onFill: '#FFFFFF',
   sun: '#F59E0B',
+  onSun: '#0A0A0A',
   knob: '#FFFFFF',
   scrim: '#00000066',
   shadow: '#0000000F',
@@ -28,6 +30,7 @@ const dark: Colors = {
   text: '#FFFFFF',
   muted: '#A3A3A3',
   border: '#262626',
+  outline: '#404040',
   primary: '#A78BFA',
   lunch: '#FBBF24',
   coffee: '#5EEAD4',
@@ -37,6 +40,7 @@ const dark: Colors = {
   rose: '#F9A8D4',
   onFill: '#0A0A0A',
   sun: '#FBBF24',
+  onSun: '#0A0A0A',
   knob: '#FFFFFF',
   scrim: '#000000B3',
   shadow: '#00000066',
@@ -60,6 +64,13 @@ export const TONES = [
 ] as const;
 
 export type Tone = (typeof TONES)[number];
+
+/** A filled area and what is written on it. Lunch fills with amber, as its brown is only for text. */
+export function fillOf(tone: Tone) {
+  return tone === 'lunch'
+    ? ({ background: 'sun', foreground: 'onSun' } as const)
+    : ({ background: tone, foreground: 'onFill' } as const);
+}
 
 /** The tones that tell people apart. */
 export const PERSON_TONES = ['primary', 'coffee', 'lunch', 'sky', 'rose'] as const;

@@ -34,6 +34,17 @@ export const typography = {
   },
 } as const;
 
+/** How far text grows with the phone's setting. */
+export const maxTextScale = {
+  usual: 2,
+  /** For what stays on screen or stands beside other text, which would be left without room. */
+  tight: 1.4,
+  /** A headline is large already, and its words would break in the middle. */
+  headline: 1.25,
+  /** For a fixed number of columns, which have to fit the narrowest phone. */
+  column: 1.2,
+} as const;
+
 export const SPRING = { damping: 15, stiffness: 150, mass: 1 } as const;
 
 export const opacity = { pressed: 0.8, disabled: 0.45 } as const;

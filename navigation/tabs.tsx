@@ -35,6 +35,8 @@ export function Tabs() {
         tabBarAccessibilityLabel: name,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        // As on iOS, because the bar's height is fixed.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.tab,
         tabBarBadgeStyle: { color: colors.onFill },
         tabBarIcon: ({ focused }) => (

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { tint } from '@/constants/palette';
 import { themedStyles } from '@/constants/theme';
-import { radius, space, TOUCH_TARGET } from '@/constants/tokens';
+import { maxTextScale, radius, space, TOUCH_TARGET } from '@/constants/tokens';
 
 type Props = {
   icon: IconName;
@@ -13,15 +13,17 @@ type Props = {
   onPress: () => void;
 };
 
-// Like a tab, it grows only a little with the text size, so that four always fit side by side.
-const MAX_SCALE = 1.2;
-
 export function ActionTile({ icon, label, spokenLabel, ...press }: Props) {
   const styles = useStyles();
   return (
     <Touchable aria-label={spokenLabel} style={styles.tile} {...press}>
       <Icon name={icon} tone="primary" size={18} />
-      <Text aria-hidden variant="smallStrong" tone="primary" maxFontSizeMultiplier={MAX_SCALE}>
+      <Text
+        aria-hidden
+        variant="smallStrong"
+        tone="primary"
+        maxFontSizeMultiplier={maxTextScale.column}
+      >
         {label}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import { FieldNote } from '@/components/ui/field-note';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { themedStyles, useColors } from '@/constants/theme';
-import { radius, space, TOUCH_TARGET, typography } from '@/constants/tokens';
+import { maxTextScale, radius, space, TOUCH_TARGET, typography } from '@/constants/tokens';
 import { readDraft } from '@/core/chat/draft';
 import { MAX_MESSAGE_LENGTH } from '@/core/model/message';
 
@@ -29,7 +29,7 @@ export function Composer({ text, onChange, onSend }: Props) {
           value={text}
           onChangeText={onChange}
           maxLength={MAX_DRAFT_LENGTH}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxTextScale.usual}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           style={styles.input}
@@ -57,7 +57,7 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: 11,
     borderRadius: radius.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: typography.body.fontSize,

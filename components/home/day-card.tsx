@@ -5,11 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';
 import { RowGroup } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { space } from '@/constants/tokens';
+import { maxTextScale, space } from '@/constants/tokens';
 import type { CalendarDate, Instant } from '@/core/time/types';
-
-// The date grows only a little with the text size, so that the slots keep their room.
-const MAX_SCALE = 1.2;
 
 type Props = { date: CalendarDate; now: Instant; children: ReactNode };
 
@@ -24,11 +21,15 @@ export function DayCard({ date, now, children }: Props) {
         <Text
           variant="smallStrong"
           tone={isToday ? 'primary' : 'muted'}
-          maxFontSizeMultiplier={MAX_SCALE}
+          maxFontSizeMultiplier={maxTextScale.column}
         >
           {isToday ? 'Today' : format(day, 'EEE')}
         </Text>
-        <Text variant="title" tone={isToday ? 'primary' : 'text'} maxFontSizeMultiplier={MAX_SCALE}>
+        <Text
+          variant="title"
+          tone={isToday ? 'primary' : 'text'}
+          maxFontSizeMultiplier={maxTextScale.column}
+        >
           {format(day, 'd')}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { tint, type Colors } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
+import { maxTextScale } from '@/constants/tokens';
 import { formatFigure } from '@/core/overview/wording';
 
 type Bar = { label: string; value: number | null; isMarked: boolean };
@@ -18,7 +19,6 @@ const BAR_SHARE = 0.68;
 const MAX_LABELS = 6;
 // Keeps the bars of a new company from filling the whole width.
 const MIN_COLUMNS = 4;
-const MAX_LABEL_SCALE = 1.3;
 
 const percent = (share: number) => `${100 * share}%` as const;
 const columnsOf = (bars: Bar[]) => Math.max(MIN_COLUMNS, bars.length);
@@ -35,11 +35,11 @@ function Labels({ bars, isPercent }: Pick<Props, 'bars' | 'isPercent'>) {
           <Text
             variant="smallStrong"
             tone={isMarked ? 'text' : 'muted'}
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            maxFontSizeMultiplier={maxTextScale.column}
           >
             {formatFigure(value, isPercent)}
           </Text>
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <Text variant="small" tone="muted" maxFontSizeMultiplier={maxTextScale.column}>
             {label}
           </Text>
         </View>

@@ -69,7 +69,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   next: { borderWidth: 2, borderColor: colors.primary },

@@ -6,13 +6,11 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { tint } from '@/constants/palette';
 import { themedStyles, useColors } from '@/constants/theme';
-import { radius, space, TOUCH_TARGET } from '@/constants/tokens';
+import { maxTextScale, radius, space, TOUCH_TARGET } from '@/constants/tokens';
 import type { Chance } from '@/core/matching/hints';
 import type { Kind } from '@/core/model/slot';
 import { formatDate } from '@/core/time/format';
 import type { CalendarDate } from '@/core/time/types';
-
-import { MAX_DAY_SCALE } from './weekday-picker';
 
 export const CHANCE_LABELS: Record<Chance, string> = {
   likely: 'Someone fits',
@@ -55,12 +53,12 @@ export function DateCell({ date, kind, isToday, isChosen, note, chance, onPress 
         variant="smallStrong"
         tone={isChosen ? kind : 'muted'}
         centered
-        maxFontSizeMultiplier={MAX_DAY_SCALE}
+        maxFontSizeMultiplier={maxTextScale.column}
       >
         {isToday ? 'Today' : format(parseISO(date), 'd MMM')}
       </Text>
       {note ? (
-        <Text variant="tab" tone="muted" maxFontSizeMultiplier={MAX_DAY_SCALE}>
+        <Text variant="tab" tone="muted" maxFontSizeMultiplier={maxTextScale.column}>
           {note}
         </Text>
       ) : (

@@ -1,5 +1,6 @@
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { fillOf } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
 import { GROUP_SIZES, type SlotSettings } from '@/core/model/slot';
 
@@ -10,6 +11,7 @@ type Props = { settings: SlotSettings; onChange: (change: Partial<SlotSettings>)
 
 export function GroupSizePicker({ settings, onChange }: Props) {
   const colors = useColors();
+  const { foreground } = fillOf(settings.kind);
 
   return (
     <Row wrap gap="xs" role="radiogroup" aria-label="Group size">
@@ -25,8 +27,11 @@ export function GroupSizePicker({ settings, onChange }: Props) {
             onPress={() => onChange({ groupSize })}
           >
             <Row>
-              <TableDrawing seats={groupSize} color={isChosen ? colors.onFill : colors.muted} />
-              <Text variant="title" tone={isChosen ? 'onFill' : 'text'}>
+              <TableDrawing
+                seats={groupSize}
+                color={isChosen ? colors[foreground] : colors.muted}
+              />
+              <Text variant="title" tone={isChosen ? foreground : 'text'}>
                 {groupSize}
               </Text>
             </Row>

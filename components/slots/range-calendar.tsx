@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { tint } from '@/constants/palette';
 import { themedStyles } from '@/constants/theme';
-import { radius, TOUCH_TARGET } from '@/constants/tokens';
+import { maxTextScale, radius, TOUCH_TARGET } from '@/constants/tokens';
 import { WEEKDAYS } from '@/core/model/slot';
 import type { Absence } from '@/core/model/user';
 import { isAwayOn } from '@/core/slots/away';
@@ -71,7 +71,7 @@ export function RangeCalendar({ today, range, onPick }: Props) {
               variant="smallStrong"
               tone="muted"
               centered
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxTextScale.column}
               style={styles.cell}
             >
               {nameOfWeekday(weekday).short}

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { Touchable } from '@/components/ui/touchable';
+import { fillOf } from '@/constants/palette';
 import { themedStyles, useColors } from '@/constants/theme';
 import { radius, space, TOUCH_TARGET } from '@/constants/tokens';
 import type { Kind } from '@/core/model/slot';
@@ -10,7 +11,7 @@ type Props = ComponentProps<typeof Touchable> & { kind: Kind; isChosen: boolean 
 /** A tall chip, which fills with the hue of the slot's kind when it is chosen. */
 export function Tile({ kind, isChosen, ...props }: Props) {
   const styles = useStyles();
-  const hue = useColors()[kind];
+  const hue = useColors()[fillOf(kind).background];
   return (
     <Touchable
       aria-checked={isChosen}
@@ -29,7 +30,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
 }));

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { fillOf } from '@/constants/palette';
+import { maxTextScale } from '@/constants/tokens';
 import { WEEKDAYS, type Kind } from '@/core/model/slot';
 import { nameOfWeekday } from '@/core/slots/wording';
 
 import { Tile } from './tile';
-
-/** Five columns have to fit the narrowest phone. */
-export const MAX_DAY_SCALE = 1.2;
 
 type Props = {
   kind: Kind;
@@ -34,8 +33,8 @@ export function WeekdayPicker({ kind, weekdays, onToggle, renderDates }: Props) 
             >
               <Text
                 variant="label"
-                tone={isChosen ? 'onFill' : 'text'}
-                maxFontSizeMultiplier={MAX_DAY_SCALE}
+                tone={isChosen ? fillOf(kind).foreground : 'text'}
+                maxFontSizeMultiplier={maxTextScale.column}
               >
                 {short}
               </Text>

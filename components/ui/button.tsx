@@ -2,7 +2,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import { tint } from '@/constants/palette';
 import { themedStyles, useColors } from '@/constants/theme';
-import { radius, space, TOUCH_TARGET } from '@/constants/tokens';
+import { maxTextScale, radius, space, TOUCH_TARGET } from '@/constants/tokens';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -54,7 +54,12 @@ export function Button({
     >
       {pending && <ActivityIndicator color={colors[tone]} />}
       {icon && !pending && <Icon name={icon} tone={tone} size={compact ? 18 : 20} />}
-      <Text variant={compact ? 'calloutStrong' : 'label'} tone={tone} centered>
+      <Text
+        variant={compact ? 'calloutStrong' : 'label'}
+        tone={tone}
+        centered
+        {...(compact && { maxFontSizeMultiplier: maxTextScale.tight })}
+      >
         {label}
       </Text>
     </Touchable>
@@ -75,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg },
   filled: { backgroundColor: colors.primary },
   tinted: { backgroundColor: tint(colors.primary) },
-  outline: { borderWidth: 1, borderColor: colors.border },
+  outline: { borderWidth: 1, borderColor: colors.outline },
   danger: { borderWidth: 1, borderColor: tint(colors.danger, 0.5) },
   plain: {},
 }));

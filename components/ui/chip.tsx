@@ -57,7 +57,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { themedStyles } from '@/constants/theme';
-import { radius, space } from '@/constants/tokens';
+import { maxTextScale, radius, space } from '@/constants/tokens';
 
 import { Button, type Action } from './button';
 import { Column } from './layout';
@@ -40,7 +40,7 @@ export function Dialog({
         keyboardShouldPersistTaps="handled"
       >
         <Column gap="sm">
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={maxTextScale.tight}>
             {title}
           </Text>
           <Text variant="callout" tone="muted">

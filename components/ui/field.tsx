@@ -2,7 +2,7 @@ import { useState, type ComponentProps } from 'react';
 import { TextInput } from 'react-native';
 
 import { themedStyles, useColors } from '@/constants/theme';
-import { radius, space, typography } from '@/constants/tokens';
+import { maxTextScale, radius, space, typography } from '@/constants/tokens';
 
 import { FieldNote } from './field-note';
 import { useInputListener } from './inputListener';
@@ -28,7 +28,7 @@ export function Field({ label, hint, error, onChangeText, onFocus, onBlur, ...in
       </Text>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxTextScale.usual}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         onChangeText={(text) => {
@@ -63,7 +63,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: typography.body.fontSize,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/constants/theme';
-import { space, TOUCH_TARGET } from '@/constants/tokens';
+import { maxTextScale, space, TOUCH_TARGET } from '@/constants/tokens';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -11,9 +11,6 @@ import { Mark } from './mark';
 import { Text } from './text';
 
 export const HEADER_HEIGHT = 52;
-
-// Like the system's own bars, a header grows only a little with the text size.
-const MAX_SCALE = 1.3;
 
 function Bar({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -31,7 +28,7 @@ export function BrandHeader() {
     <Bar>
       <Row style={styles.brand}>
         <Mark size={30} />
-        <Text variant="title" maxFontSizeMultiplier={MAX_SCALE}>
+        <Text variant="title" maxFontSizeMultiplier={maxTextScale.tight}>
           Noonish
         </Text>
       </Row>
@@ -51,7 +48,7 @@ export function BackHeader({ title, onBack, action }: Props) {
         role="heading"
         centered
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_SCALE}
+        maxFontSizeMultiplier={maxTextScale.tight}
         style={styles.title}
       >
         {title}

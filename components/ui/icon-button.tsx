@@ -1,4 +1,6 @@
-import { themedStyles } from '@/constants/theme';
+import { ActivityIndicator } from 'react-native';
+
+import { themedStyles, useColors } from '@/constants/theme';
 import { radius, TOUCH_TARGET } from '@/constants/tokens';
 
 import { Icon, type IconName } from './icon';
@@ -10,18 +12,27 @@ type Props = {
   onPress: () => void;
   variant?: 'plain' | 'outline' | 'filled';
   disabled?: boolean;
+  pending?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = 'plain', disabled }: Props) {
+export function IconButton({ icon, label, onPress, variant = 'plain', disabled, pending }: Props) {
   const styles = useStyles();
+  const colors = useColors();
+  const tone = variant === 'filled' ? 'onFill' : 'text';
+
   return (
     <Touchable
       aria-label={label}
+      aria-busy={pending}
       onPress={onPress}
-      disabled={disabled}
+      disabled={disabled || pending}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={22} tone={variant === 'filled' ? 'onFill' : 'text'} />
+      {pending ? (
+        <ActivityIndicator color={colors[tone]} />
+      ) : (
+        <Icon name={icon} size={22} tone={tone} />
+      )}
     </Touchable>
   );
 }
@@ -35,6 +46,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
   },
   plain: {},
-  outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  outline: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
   filled: { backgroundColor: colors.primary },
 }));

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useColors } from '@/constants/theme';
 
+import { TextScaleContext } from './text';
 import { ToastHost } from './toast-host';
 
 const InWindowContext = createContext(false);
@@ -37,7 +38,9 @@ export function OverlayWindow({ onClose, children }: Props) {
           onPress={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        <InWindowContext value>{children}</InWindowContext>
+        <InWindowContext value>
+          <TextScaleContext value="usual">{children}</TextScaleContext>
+        </InWindowContext>
         <ToastHost />
       </GestureHandlerRootView>
     </Modal>

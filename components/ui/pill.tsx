@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { tint, type Tone } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
-import { radius, space } from '@/constants/tokens';
+import { maxTextScale, radius, space } from '@/constants/tokens';
 
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -16,7 +16,7 @@ export function Pill({ label, tone = 'muted', icon }: Props) {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: tint(colors[tone]) }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="smallStrong" tone={tone}>
+      <Text variant="smallStrong" tone={tone} maxFontSizeMultiplier={maxTextScale.tight}>
         {label}
       </Text>
     </Row>

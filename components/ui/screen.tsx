@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/constants/theme';
 import { space } from '@/constants/tokens';
 
+import { TextScaleContext } from './text';
+
 type Props = {
   children: ReactNode;
   /** Stays in view at the bottom, above the keyboard. */
@@ -40,7 +42,7 @@ export function Screen({ children, footer, edges = ['bottom'] }: Props) {
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottom + space.md }]}
         >
-          {footer}
+          <TextScaleContext value="tight">{footer}</TextScaleContext>
         </KeyboardStickyView>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Tone } from '@/constants/palette';
+import { fillOf, type Tone } from '@/constants/palette';
 import { themedStyles, useColors } from '@/constants/theme';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 
@@ -23,7 +23,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
-        const tone = isChosen ? 'onFill' : 'muted';
+        const fill = fillOf(option.tone ?? 'primary');
+        const tone = isChosen ? fill.foreground : 'muted';
         return (
           <Touchable
             key={option.label}
@@ -31,10 +32,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isChosen && { backgroundColor: colors[option.tone ?? 'primary'] },
-            ]}
+            style={[styles.segment, isChosen && { backgroundColor: colors[fill.background] }]}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
             <Text variant="calloutStrong" tone={tone} centered>
@@ -55,7 +53,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xs,
     borderRadius: TOUCH_TARGET / 2 + space.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   segment: {

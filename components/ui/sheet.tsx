@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/constants/theme';
-import { radius, space } from '@/constants/tokens';
+import { maxTextScale, radius, space } from '@/constants/tokens';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, children }: Props) {
             <View style={styles.handle} />
             <Row style={styles.header}>
               <Column fill>
-                <Text variant="title" role="heading">
+                <Text variant="title" role="heading" maxFontSizeMultiplier={maxTextScale.tight}>
                   {title}
                 </Text>
               </Column>

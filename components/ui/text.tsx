@@ -1,25 +1,27 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from '@/constants/palette';
 import { useColors } from '@/constants/theme';
-import { typography } from '@/constants/tokens';
+import { maxTextScale, typography } from '@/constants/tokens';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
-  tone?: Tone | 'onFill';
+  tone?: Tone | 'onFill' | 'onSun';
   centered?: boolean;
 };
 
-// A headline is large already. At twice the size its words would break in the middle.
-const HEADLINE_MAX_SCALE = 1.25;
+/** How far the text inside it grows with the phone's setting. */
+export const TextScaleContext = createContext<keyof typeof maxTextScale>('usual');
 
 const WITHIN_PARENT = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
 
 export function Text({ variant = 'body', tone = 'text', centered, style, ...props }: Props) {
   const colors = useColors();
+  const maxScale = use(TextScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? HEADLINE_MAX_SCALE : 2}
+      maxFontSizeMultiplier={maxTextScale[variant === 'display' ? 'headline' : maxScale]}
       style={[
         typography[variant],
         WITHIN_PARENT,

@@ -32,4 +32,8 @@ describe.each(Object.entries(palettes))('the %s palette', (_, colors) => {
   test.each(TONES)('a label reads at 4.5:1 on a fill of %s', (tone) => {
     expect(contrast(channels(colors.onFill), channels(colors[tone]))).toBeGreaterThanOrEqual(4.5);
   });
+
+  test('a label reads at 4.5:1 on the sun', () => {
+    expect(contrast(channels(colors.onSun), channels(colors.sun))).toBeGreaterThanOrEqual(4.5);
+  });
 });

@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import type { TextProps } from 'react-native';
 
 import { LOOPBACK, ports } from '@/dev/ports';
 import { HELSINKI_ZONE } from '@/dev/testing/fixtures';
@@ -28,16 +29,21 @@ export async function openPhone(browser: Browser, { width }: Framing): Promise<P
   return page;
 }
 
+type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
+
 /** Runs in the page. A browser has no text-size setting, so this does what a phone does at 200%. */
 function enlargeText() {
-  for (const element of document.querySelectorAll<HTMLElement>(
-    'div[dir=auto], h1, input, textarea',
-  )) {
+  const texts = ':is([dir=auto], input, textarea):not([data-enlarged])';
+  for (const element of document.querySelectorAll<HTMLElement>(texts)) {
+    // react-native-web drops the props that limit a text's growth, so only React's tree has them.
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber')) ?? '';
+    let props: TextProps = {};
+    for (let fiber = Reflect.get(element, fiberKey) as Fiber | null; fiber; fiber = fiber.return) {
+      props = { ...fiber.memoizedProps, ...props };
+    }
+    const scale = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? 2);
+
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const keepsItsSize = element.closest('[aria-hidden=true], [role=tablist], [data-enlarged]');
-    if (keepsItsSize) continue;
-    const growsLittle = parseFloat(fontSize) >= 36 || element.closest('header');
-    const scale = growsLittle ? 1.3 : 2;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
     element.dataset.enlarged = '';

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { OverlayWindow } from '@/components/ui/overlay-window';
+import { TextScaleContext } from '@/components/ui/text';
 import { chatTitle } from '@/core/chat/wording';
 import type { Match } from '@/core/model/match';
 import { useAccount } from '@/domains/session/account';
@@ -42,9 +43,13 @@ export function ChatRoom({ match }: { match: Match }) {
 
   return (
     <Column fill>
-      <PlanPanel match={match} isTyping={isTyping} />
+      <TextScaleContext value="tight">
+        <PlanPanel match={match} isTyping={isTyping} />
+      </TextScaleContext>
       <Thread match={match} isTyping={isTyping} onOpen={open} />
-      <ChatFooter match={match} isTyping={isTyping} />
+      <TextScaleContext value="tight">
+        <ChatFooter match={match} isTyping={isTyping} />
+      </TextScaleContext>
       {overlay && (
         <OverlayWindow onClose={close}>
           <ChatOverlay match={match} overlay={overlay} onOpen={open} onClose={close} />

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/button';
 import { ChoiceRow, type Choice } from '@/components/ui/choice-row';
 import { Dialog } from '@/components/ui/dialog';
 import { Heading } from '@/components/ui/heading';
+import { IconButton } from '@/components/ui/icon-button';
 import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
@@ -21,11 +22,10 @@ function ClosedDayRow({ day, where = 'A deleted office' }: { day: ClosedDay; whe
   const date = formatDate(day.date);
   return (
     <InfoRow icon="calendar-clear" label={date} detail={where}>
-      <Button
-        label="Remove"
-        spokenLabel={`Remove ${date}`}
-        variant="plain"
-        compact
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${date}`}
+        variant="outline"
         pending={isPending}
         onPress={() => run(day)}
       />

@@ -122,5 +122,5 @@ export function PositionPicker({
 
 const styles = StyleSheet.create({
   // Runs out to the screen's sides and down to the footer.
-  map: { flex: 1, minHeight: 280, margin: -space.gutter, marginTop: -space.sm },
+  map: { flex: 1, minHeight: 220, margin: -space.gutter, marginTop: -space.sm },
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/form-field';
+import { IconButton } from '@/components/ui/icon-button';
 import { InfoRow, LinkRow, RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { whyNotOffer } from '@/core/company/officeOffers';
@@ -35,11 +35,10 @@ function OfferedRow({ office }: { office: Office }) {
 
   return (
     <InfoRow icon="people" tone="sky" label={office.name} detail="Shared without your name">
-      <Button
-        label="Remove"
-        spokenLabel={`Remove ${office.name}`}
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${office.name}`}
         variant="outline"
-        compact
         onPress={() => setAsking(true)}
       />
       {isAsking && (

@@ -16,7 +16,7 @@ import { PlaceCard } from './place-card';
 import { PlanStep } from './plan-step';
 
 // What doesn't fit scrolls, so that the thread keeps its room with large text too.
-const MAX_SHARE_OF_SCREEN = 0.35;
+const MAX_SHARE_OF_SCREEN = 0.42;
 
 /** The plan and its next step, pinned above the chat. It is one line while the member types. */
 export function PlanPanel({ match, isTyping }: { match: Match; isTyping: boolean }) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Heading } from '@/components/ui/heading';
+import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { InfoRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
@@ -16,11 +17,10 @@ function AvoidedRow({ email }: { email: string }) {
   const { run, isPending } = useCall('avoidAddress');
   return (
     <InfoRow label={email}>
-      <Button
-        label="Remove"
-        spokenLabel={`Remove ${email}`}
-        variant="plain"
-        compact
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${email}`}
+        variant="outline"
         pending={isPending}
         onPress={() => run({ email, isAvoided: false })}
       />

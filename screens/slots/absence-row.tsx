@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { InfoRow } from '@/components/ui/rows';
 import type { Absence } from '@/core/model/user';
 import { describeAway } from '@/core/slots/wording';
@@ -11,11 +11,10 @@ export function AbsenceRow({ absence }: { absence: Absence }) {
 
   return (
     <InfoRow icon="airplane" label={days}>
-      <Button
-        label="Remove"
-        spokenLabel={`Remove ${days}`}
-        variant="plain"
-        compact
+      <IconButton
+        icon="trash-outline"
+        label={`Remove ${days}`}
+        variant="outline"
         pending={end.isPending}
         onPress={() => end.run({ absence })}
       />
