@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
-import { openApp, setAirplaneMode, setPhoneClock, stage } from '@/__tests__/support/phone';
+import { expectGone, expectToSee, tap, tapEach, type } from '@/__tests__/support/gestures';
+import {
+  openApp,
+  restartApp,
+  setAirplaneMode,
+  setPhoneClock,
+  stage,
+} from '@/__tests__/support/phone';
 import { HOUR, SECOND } from '@/core/time/durations';
 import { storeAll } from '@/dev/testing/records';
 import { aPost, aRepeat } from '@/dev/testing/slots';
@@ -9,6 +15,7 @@ import { repeatsIn } from '@/functions/src/slots/ownSlots';
 import { call, Unreachable } from '@/services/firebase/requests';
 
 const UNREACHABLE = 'Couldn’t reach Noonish.';
+const BEFORE_A_TOAST_ENDS = { timeout: 5 * SECOND };
 
 const noConnection = () => Promise.reject(new TypeError('Network request failed'));
 const noAnswer = () => new Promise(() => {});
@@ -18,8 +25,8 @@ function answer(address, reply) {
   const usualFetch = globalThis.fetch;
   jest
     .spyOn(globalThis, 'fetch')
-    .mockImplementation((url, init) =>
-      address.test(String(url)) ? reply() : usualFetch(url, init),
+    .mockImplementation((input, init) =>
+      address.test(input.url ?? input) ? reply() : usualFetch(input, init),
     );
 }
 
@@ -72,6 +79,20 @@ test('Retry does not stay behind a sheet', async () => {
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
+test('Retry goes with a dialog that closes by itself', async () => {
+  const [kim, lee] = [await stage.addMember(), await stage.addMember()];
+  const match = await stage.addMatch([kim, lee]);
+  await openApp(kim);
+  answer(/cancelMatch/, noConnection);
+  await tapEach(/^Matched lunch/, 'Delete slot', 'Cancel the match');
+  await expectToSee('Retry');
+
+  await stage.call(lee, 'cancelMatch', { matchId: match.id });
+
+  await expectGone('Cancel the match');
+  await waitFor(() => expect(screen.queryByText('Retry')).toBeNull(), BEFORE_A_TOAST_ENDS);
+});
+
 describe('when a sheet opens by itself over a failure’s toast', () => {
   beforeEach(async () => {
     const kim = await stage.addMember();
@@ -115,6 +136,17 @@ test('a change from Wi-Fi to mobile data opens a new connection', async () => {
   // Only the first request of a connection has no session id.
   const opening = expect.stringMatching(/Listen\/channel(?!.*SID=)/);
   await waitFor(() => expect(requests.mock.calls.map(([{ url }]) => url)).toContainEqual(opening));
+});
+
+test('a network that looks fine but answers nothing shows the offline banner', async () => {
+  await openApp(await stage.addMember());
+  await expectToSee(/No slots yet/);
+  answer(/Listen/, noAnswer);
+  jest.useFakeTimers({ advanceTimers: true });
+
+  await restartApp();
+
+  await expectToSee('Offline. This may be out of date.');
 });
 
 test('a question that failed is asked again when the phone is back online', async () => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { HOUR } from '@/core/time/durations';
 import { createNotifier } from '@/services/notifier';
 import { createPushReceiver } from '@/services/pushReceiver';
 
@@ -58,6 +59,10 @@ test('somebody who refused gets no token and no second prompt', async () => {
 
   expect(await createPushReceiver().register()).toBeNull();
   expect(system.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('only Android may show a reminder late', () => {
+  expect(createNotifier().maxDelayMs).toBe(Platform.select({ android: HOUR, ios: 0 }));
 });
 
 test('a reminder that is withdrawn while it is being set does not stay', async () => {

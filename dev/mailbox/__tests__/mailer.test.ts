@@ -126,9 +126,9 @@ test('many mails share a few connections', async () => {
 test('an urgent mail passes those that are stuck', async () => {
   const onRcptTo = ({ address }, _, done) => address === 'urgent@acme.test' && done();
   const mailer = mailerAt(await listen({ onRcptTo }));
-  void Promise.allSettled(Array(3).fill(MAIL).map(mailer.send));
+  const stuck = Array(3).fill(MAIL).map(mailer.send);
 
-  await expect(
-    mailer.send({ ...MAIL, to: 'urgent@acme.test', isUrgent: true }),
-  ).resolves.toBeUndefined();
+  const urgent = mailer.send({ ...MAIL, to: 'urgent@acme.test', isUrgent: true });
+
+  await expect(Promise.race([...stuck, urgent])).resolves.toBeUndefined();
 });

@@ -13,3 +13,13 @@ test('every trigger is deployed to be retried when it fails', () => {
     new Set(Object.values(triggers).map(({ document }) => document)),
   );
 });
+
+test('a backend that can’t be built gives its reason on the second call too', async () => {
+  const { requestCode } = createFunctions(() => {
+    throw new Error('SMTP_URL is not set.');
+  });
+  const request = { rawRequest: new Headers() };
+  await Promise.allSettled([requestCode.run(request)]);
+
+  await expect(requestCode.run(request)).rejects.toThrow('SMTP_URL is not set.');
+});

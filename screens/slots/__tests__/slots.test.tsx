@@ -178,6 +178,21 @@ describe('a slot', () => {
     await expectToSee(/you won’t be able to post slots for 7 days/);
   });
 
+  test('that gets a new partner does not ask again about cancelling', async () => {
+    const [kim, lee] = [await stage.addMember(), await stage.addMember()];
+    const { dates } = await post(lee);
+    await post(kim, { seriesId: 'mondays' });
+    await openApp(kim);
+    await tapEach(/^Matched lunch/, 'Delete slot');
+    const { matchId } = await stage.read(`slots/${kim.id}_mondays_${dates.at(-1)}`);
+
+    await stage.call(lee, 'cancelMatch', { matchId });
+    await post(await stage.addMember({ displayName: 'Max' }));
+
+    await expectToSee('Max');
+    expect(screen.queryByText('Cancel the match')).toBeNull();
+  });
+
   test('that was cancelled can be posted again', async () => {
     await post(await stage.addMember());
     await openWithMondays();

@@ -20,6 +20,12 @@ test('mails six digits to the plain address, not to the alias', async () => {
   ]);
 });
 
+test('a code goes ahead of other mail', async () => {
+  await request();
+
+  expect(server.mailer.sent).toMatchObject([{ isUrgent: true }]);
+});
+
 test.each(['gmail.com', 'GMAIL.com', 'ｇｍａｉｌ.com'])(
   'refuses an address at %s',
   async (domain) => {
