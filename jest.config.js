@@ -14,6 +14,8 @@ const PHONE_ES_MODULES = [
   'standard-navigation',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 const transforming = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
 
 const onNode = (displayName, testMatch) => ({
@@ -24,6 +26,12 @@ const onNode = (displayName, testMatch) => ({
   transformIgnorePatterns: transforming(SERVER_ES_MODULES),
 });
 
+/** The preset's Babel, compiling for Hermes as Metro does, and not for the slower default. */
+function babelForHermes(platform) {
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return [babel, { ...options, caller: { ...options.caller, engine: 'hermes' } }];
+}
+
 const onPhone = (platform, testMatch) => ({
   ...shared,
   displayName: platform,
@@ -33,7 +41,11 @@ const onPhone = (platform, testMatch) => ({
   setupFiles: ['<rootDir>/__tests__/support/phoneSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/indexes/watchPhoneQueries.ts'],
   // SWC is many times faster than Babel, which only React Native code needs.
-  transform: { [`/node_modules/(${PLAIN_ES_MODULES.join('|')})/.+\\.m?js$`]: '@swc/jest' },
+  transform: {
+    [`/node_modules/(${PLAIN_ES_MODULES.join('|')})/.+\\.m?js$`]: '@swc/jest',
+    '<rootDir>/(core|dev|functions|scripts)/.+\\.ts$': '@swc/jest',
+    [SCRIPTS]: babelForHermes(platform),
+  },
   transformIgnorePatterns: transforming([...PLAIN_ES_MODULES, ...PHONE_ES_MODULES]),
 });
 
@@ -46,6 +58,7 @@ module.exports = {
   testTimeout: 90_000,
   // A test mostly waits for the emulators, so three at once pay off even on two cores.
   maxWorkers: 3,
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   workerIdleMemoryLimit: '1500MB',
   // The Firestore SDK leaves a 45-second timer behind when it is terminated.
   forceExit: true,

@@ -6,7 +6,13 @@ import { createInterface } from 'node:readline';
 import { once as onlyOnce } from 'es-toolkit';
 
 type Command = [program: string, ...args: string[]];
-type Server = { command: Command; cwd?: string; readyText: string; logFile: string };
+type Server = {
+  command: Command;
+  cwd?: string;
+  env?: NodeJS.ProcessEnv;
+  readyText: string;
+  logFile: string;
+};
 
 const INTERRUPTED = 130;
 
@@ -50,13 +56,17 @@ export async function runInTerminal([program, ...args]: Command): Promise<void> 
 /** Starts a program that runs until shutdown, and waits until it says that it is ready. */
 export async function startServer({
   command: [program, ...args],
-  cwd,
   readyText,
   logFile,
+  ...options
 }: Server) {
   // In a process group of its own, so that Ctrl-C reaches it once, through us. A second
   // interrupt makes the Firebase CLI quit without stopping the Java process that it started.
-  const server = spawn(program, args, { cwd, detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const server = spawn(program, args, {
+    ...options,
+    detached: true,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const exited = track(server);
   const log = createWriteStream(logFile);
   server.stdout.pipe(log, { end: false });

@@ -22,3 +22,6 @@ jest.mock('expo-haptics');
 
 // Firestore's transactions go over XMLHttpRequest, which Node lacks.
 globalThis.XMLHttpRequest = require('xhr2');
+
+// The preset makes this a spy, which would keep a record of React's every look at the clock.
+performance.now = () => Date.now();

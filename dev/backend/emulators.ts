@@ -13,6 +13,15 @@ const inFolder = (file: string) => path.join(EMULATOR_FOLDER, file);
 
 const USED_BY_THE_APP = ['auth', 'firestore', 'functions'];
 
+const TUNING = {
+  // The emulator starts a process for each event that finds none idle, by default up to 50 at once.
+  FUNCTIONS_EMULATOR_PARALLEL: '3',
+  // Each of those processes would otherwise compile the same bundle again.
+  NODE_COMPILE_CACHE: inFolder('compiled'),
+  // Java's default collector works beside the program, which a machine with two cores can't spare.
+  JAVA_TOOL_OPTIONS: '-XX:+UseSerialGC',
+};
+
 function firebaseConfig(host: string) {
   const addresses = mapValues(emulatorPorts, (port, name) => ({
     port,
@@ -48,7 +57,7 @@ export async function startEmulators({ host = LOOPBACK, watch = false } = {}) {
     outfile: inFolder('functions/lib/index.js'),
     bundle: true,
     platform: 'node',
-    packages: 'external',
+    external: ['firebase-admin', 'firebase-functions', 'geo-tz'],
     logLevel: 'error',
   });
   await build.rebuild();
@@ -64,6 +73,7 @@ export async function startEmulators({ host = LOOPBACK, watch = false } = {}) {
       USED_BY_THE_APP.join(),
     ],
     cwd: EMULATOR_FOLDER,
+    env: { ...process.env, ...TUNING },
     readyText: 'All emulators ready',
     logFile: inFolder('emulators.log'),
   });

@@ -1,0 +1,15 @@
+const { default: Sequencer } = require('@jest/test-sequencer');
+const { difference, partition, uniqBy } = require('es-toolkit');
+
+/**
+ * Babel takes a minute over the app for each platform. One file of each goes first and fills the
+ * cache, or every worker would do that same work at once.
+ */
+module.exports = class extends Sequencer {
+  sort(tests) {
+    const [onPhone, onNode] = partition(super.sort(tests), ({ path }) => path.endsWith('.tsx'));
+    const wholeApp = onPhone.filter(({ path }) => path.includes('acceptance'));
+    const first = uniqBy(wholeApp, ({ context }) => context);
+    return [...first, ...onNode, ...difference(onPhone, first)];
+  }
+};
