@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Match } from '@/core/model/match';
 import type { Kind } from '@/core/model/slot';
 import { lineSchema } from '@/core/text/characters';
 import { isVisible } from '@/core/text/tidy';
@@ -16,15 +17,19 @@ export const rolesSchema = z.array(roleSchema).min(MIN_ROLES, HOW_MANY).max(MAX_
 type RoleSet = { name: string; roles: string[] };
 
 const SMALL_JOBS: Record<Kind, string[]> = {
-  lunch: ['Picks the place', 'Books the table', 'Finds the way', 'Checks the time'],
+  lunch: ['Books the table', 'Finds the way', 'Checks the time', 'Gets the water'],
   coffee: ['Gets the order', 'Finds the seats', 'Picks the pastry', 'Checks the time'],
 };
 
 /** Ready suggestions, with a role for each player. */
-export function roleSetsFor(kind: Kind, playerCount: number): [RoleSet, ...RoleSet[]] {
+export function roleSetsFor(
+  { kind, venueName }: Pick<Match, 'kind' | 'venueName'>,
+  playerCount: number,
+): [RoleSet, ...RoleSet[]] {
   const set = (name: string, roles: string[]) => ({ name, roles: roles.slice(0, playerCount) });
+  const placeJob = kind === 'lunch' && !venueName ? ['Picks the place'] : [];
   return [
-    set('Small jobs', SMALL_JOBS[kind]),
+    set('Small jobs', [...placeJob, ...SMALL_JOBS[kind]]),
     set('Who pays', ['Pays', 'Doesn’t pay', 'Doesn’t pay', 'Doesn’t pay']),
     set('Conversation', [
       'Brings a fun fact',

@@ -26,7 +26,7 @@ export function useLadderForm(match: Match, onStarted: (resultId: string) => voi
     },
   });
   const playerCount = playersOf(match).length;
-  const roleSets = roleSetsFor(match.kind, playerCount);
+  const roleSets = roleSetsFor(match, playerCount);
 
   const { control, handleSubmit, reset, formState } = useForm({
     resolver,

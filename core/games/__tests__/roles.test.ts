@@ -16,7 +16,19 @@ test.each([
 });
 
 test.each([2, 3, 4])('every suggestion is ready to run for %i players', (playerCount) => {
-  for (const { roles } of ['lunch', 'coffee'].flatMap((kind) => roleSetsFor(kind, playerCount))) {
+  const matches = [
+    { kind: 'lunch', venueName: null },
+    { kind: 'lunch', venueName: 'Kappeli' },
+    { kind: 'coffee', venueName: null },
+  ];
+
+  for (const { roles } of matches.flatMap((match) => roleSetsFor(match, playerCount))) {
     expect(rolesSchema.parse(roles)).toHaveLength(playerCount);
   }
+});
+
+test('nobody is asked to pick a place that is agreed already', () => {
+  const [smallJobs] = roleSetsFor({ kind: 'lunch', venueName: 'Kappeli' }, 2);
+
+  expect(smallJobs.roles).toEqual(['Books the table', 'Finds the way']);
 });
