@@ -1,6 +1,6 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { space } from '@/constants/tokens';
+import { maxTextScale, space } from '@/constants/tokens';
 
 type Props = ViewProps & {
   gap?: keyof typeof space;
@@ -16,14 +16,18 @@ export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: bool
   return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
+const MIN_WORDS_WIDTH = 116;
+
 /** The words of a row that wraps. Before they get too narrow to read, what follows moves beneath. */
 export function Words(props: ViewProps) {
-  return <View style={styles.words} {...props} />;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_WORDS_WIDTH * Math.min(fontScale, maxTextScale.tight);
+  return <View style={[styles.words, { flexBasis }]} {...props} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
