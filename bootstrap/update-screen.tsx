@@ -14,7 +14,7 @@ export function UpdateScreen() {
       <EmptyState
         icon="arrow-up-circle"
         title="Update Noonish"
-        message="This version is too old to go on. Your slots, matches and messages are safe."
+        message="This version no longer works. Your slots, matches and messages are safe."
         action={{ label: 'Get the new version', onPress: openStores.run }}
       />
     </Screen>

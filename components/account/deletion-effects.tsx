@@ -4,7 +4,7 @@ import { Section } from '@/components/ui/section';
 export function DeletionEffects({ erasesMessages }: { erasesMessages: boolean }) {
   return (
     <>
-      <Section title="What goes">
+      <Section title="What is deleted">
         <RowGroup>
           <InfoRow
             icon="person"
@@ -32,7 +32,7 @@ export function DeletionEffects({ erasesMessages }: { erasesMessages: boolean })
             icon="shield-checkmark"
             tone="muted"
             label="Stars and reports"
-            detail="Any ban, removal or block on you also holds if you come back."
+            detail="Any ban, removal or block on you still applies if you come back."
           />
         </RowGroup>
       </Section>

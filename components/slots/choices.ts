@@ -26,7 +26,7 @@ export const PEOPLE_MET_CHOICES: Record<
   newFirst: {
     label: 'New people first',
     detail:
-      'Your first date is matched at once. Later dates look for someone new until the afternoon before, then take anyone.',
+      'Your first slot is matched at once. Later slots look for someone new until the afternoon before, then take anyone.',
     icon: 'sparkles',
   },
   onlyNew: {
@@ -34,5 +34,5 @@ export const PEOPLE_MET_CHOICES: Record<
     detail: 'Never someone you’ve met in the last 30 days.',
     icon: 'person-add',
   },
-  anyone: { label: 'Anyone', detail: 'Every date is matched at once.', icon: 'people' },
+  anyone: { label: 'Anyone', detail: 'Every slot is matched at once.', icon: 'people' },
 };

@@ -20,7 +20,7 @@ type Props = {
 /** Chooses between one date and its whole series, and names the dates that are meant. */
 export function ScopeControl({ slot, series, scope, onChange }: Props) {
   const openDates = series.openSlots.map(({ date }) => formatDate(date)).join(', ');
-  const wholeSeries = series.repeat ? `${openDates} and the weekly repeat` : openDates;
+  const wholeSeries = series.repeat ? `${openDates} and the routine` : openDates;
 
   return (
     <Column gap="sm">

@@ -22,7 +22,7 @@ export const TERMS_TOPICS: Topic[] = [
     title: 'Meeting people',
     paragraphs: [
       'Noonish checks a member’s work email and nothing else about them. Meet in a public place.',
-      'A slot is no promise of a match. Opening hours and diets come from public data and can be wrong, so ask the place about allergies. A game’s result binds nobody.',
+      'A slot is no promise of a match. Opening hours and diets come from public data and can be wrong, so ask the place about allergies. Nobody has to follow a game’s result.',
     ],
   },
   {

@@ -9,7 +9,7 @@ const MAX_LENGTH = 2000;
 
 const ERRORS = {
   tooLong: 'That’s too long for an address or a map link.',
-  link: 'That link holds no coordinates. Open it in your maps app and copy them from there.',
+  link: 'That link has no coordinates. Open it in your maps app and copy them from there.',
   plusCode: 'That’s a plus code. Copy the coordinates from your maps app instead.',
   range: 'Latitude comes first and goes up to 90°. Longitude goes up to 180°.',
   form: 'Write coordinates as 60.1699, 24.9384, or in degrees with N, S, E and W.',

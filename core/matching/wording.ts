@@ -16,7 +16,7 @@ const FIT_SENTENCES: Record<FitBand, string> = {
 
 const OPEN_SENTENCES: Record<OpenReason, string> = {
   searching: 'Looking for a match. This takes a few minutes at most.',
-  tooLate: 'Too little of this window is left to meet.',
+  tooLate: 'This slot has too little time left to meet.',
   nobody: 'No other team seems to have a slot like this near you yet.',
   tooFew: 'Someone probably fits, but the group isn’t full yet.',
   noFit: 'There are slots near you that day, but none fits yours yet.',

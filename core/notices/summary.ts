@@ -23,7 +23,7 @@ const COUNTED: [News['type'], string, string][] = [
   ['confirmed', 'confirmed plan', 'confirmed plans'],
   ['message', 'chat with new messages', 'chats with new messages'],
   ['rate', 'meal to rate', 'meals to rate'],
-  ['repeatPaused', 'paused repeat', 'paused repeats'],
+  ['repeatPaused', 'paused routine', 'paused routines'],
 ];
 
 /** Keeps the last notice of each kind for each match, such as a chat's newest message. */
@@ -61,8 +61,8 @@ function bannerOfOne(news: News, reader: Reader): Banner {
   if (news.type === 'repeatPaused') {
     return {
       id: news.type,
-      title: 'Your weekly repeat is paused',
-      body: 'Your last two matches went unopened. You can resume it on Home.',
+      title: 'Your routine is paused',
+      body: 'You didn’t open your last two matches. You can resume it on Home.',
       destination: { screen: 'Home' },
     };
   }

@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <RowGroup>
         <SwitchRow
           label="Erase my messages too"
-          detail="They go from every chat, for everyone."
+          detail="They are removed from every chat, for everyone."
           value={erasesMessages}
           onChange={setErasesMessages}
         />

@@ -39,7 +39,9 @@ export function LadderSetup({ match, onStarted }: Props) {
       />
       <Column gap="sm">
         <LaneHeads players={players} laneCount={form.fields.length} />
-        {form.hasFreeLanes && <FieldNote hint="A role that a free lane leads to goes to nobody." />}
+        {form.hasFreeLanes && (
+          <FieldNote hint="With more roles than people, the extra roles go to nobody." />
+        )}
       </Column>
       <Row wrap>
         {form.suggestions.map(({ name, isChosen, choose }) => (

@@ -64,7 +64,7 @@ export function AwayScreen() {
       <Heading
         eyebrow="Time off"
         title="Days away"
-        message="Nobody is matched with you on these days. Routines go on after them."
+        message="Nobody is matched with you on these days. Routines continue after them."
       />
       <Absences />
       <RangeCalendar today={form.today} range={away} onPick={form.pick} />

@@ -33,7 +33,7 @@ export function WhyOpen({ slot, onPostOn }: Props) {
       </Row>
       {wasChanged && reason && <Text>Your change is saved, but it has matched nobody yet.</Text>}
       <Text tone="muted">
-        {reason ? describeOpenReason(reason) : (failure ?? 'Checking who’s around…')}
+        {reason ? describeOpenReason(reason) : (failure ?? 'Checking who is nearby…')}
       </Text>
       {change && (
         <Button

@@ -39,7 +39,7 @@ export function addDataCommands(program: Command, project: Project): void {
 
   seed
     .command('questions')
-    .description('add the balance questions that are missing')
+    .description('add the balance questions, and update their wording')
     .action(async () => {
       say(`Questions added: ${await seedQuestions(await project.toChange())}.`);
     });

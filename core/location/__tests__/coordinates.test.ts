@@ -76,9 +76,9 @@ test.each([
 });
 
 test.each([
-  ['https://maps.app.goo.gl/a1B2c3', /holds no coordinates/],
-  ['geo:0,0?q=Kaivokatu+8', /holds no coordinates/],
-  ['https://maps.google.com/?q=12,+5th+Avenue', /holds no coordinates/],
+  ['https://maps.app.goo.gl/a1B2c3', /has no coordinates/],
+  ['geo:0,0?q=Kaivokatu+8', /has no coordinates/],
+  ['https://maps.google.com/?q=12,+5th+Avenue', /has no coordinates/],
   ['5W9Q+X9 Helsinki', /plus code/],
   ['126.978, 37.5665', /Latitude comes first/],
   ['60.1699, 240.9384', /up to 180/],

@@ -18,7 +18,7 @@ const FOLLOWED_MOVES = {
   uses: 30,
   windowMs: DAY,
   message:
-    'Your location has moved a lot today, so it stays put until tomorrow. You can still pin it.',
+    'Your location has moved a lot today, so it won’t move again until tomorrow. You can still pin it.',
 };
 
 export const setSpot = memberCall('setSpot', async (backend, member, input) => {

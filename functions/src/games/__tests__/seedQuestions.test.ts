@@ -18,3 +18,15 @@ test('seeding again leaves a question that was switched off as it is', async () 
 
   expect(await server.read('balanceQuestions/window-seat')).toMatchObject({ active: false });
 });
+
+test('seeding again rewords a question that an earlier release stored', async () => {
+  const { db } = server.backend;
+  const stored = { id: 'inbox-zero', optionA: 'Inbox zero', optionB: 'Unread mail', active: true };
+  await questionsIn(db).doc(stored.id).set(stored);
+
+  await seedQuestions(db);
+
+  expect(await server.read('balanceQuestions/inbox-zero')).toMatchObject({
+    optionA: 'An empty inbox',
+  });
+});
