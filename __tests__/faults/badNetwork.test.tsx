@@ -142,7 +142,6 @@ test('a network that looks fine but answers nothing shows the offline banner', a
   await openApp(await stage.addMember());
   await expectToSee(/No slots yet/);
   answer(/Listen/, noAnswer);
-  jest.useFakeTimers({ advanceTimers: true });
 
   await restartApp();
 
