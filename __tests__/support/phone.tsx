@@ -6,12 +6,13 @@ import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
+import { disableNetwork, doc, getDocFromServer } from 'firebase/firestore';
 import XMLHttpRequest from 'xhr2';
 import { createStore } from 'zustand';
 
 import { App } from '@/bootstrap/app';
 import type { User } from '@/core/model/user';
+import { SECOND } from '@/core/time/durations';
 import { createLocalBackend } from '@/dev/backend/localBackend';
 import { connectToEmulators, SUPPORT_EMAIL } from '@/dev/emulatorConnection';
 import { FakeNotifier } from '@/dev/fakeNotifier';
@@ -78,9 +79,19 @@ export async function openApp(member?: User, standIns: Partial<Services> = {}) {
   return services;
 }
 
+/**
+ * The emulator keeps the listeners of a closed connection, and each one slows every later write.
+ * A read follows the app's unsubscribing on that connection, unless a test has stalled it.
+ */
+function waitForListenersToEnd({ firebase }: Services) {
+  const read = getDocFromServer(doc(firebase.db, 'config/app'));
+  return Promise.race([Promise.allSettled([read]), delay(2 * SECOND)]);
+}
+
 async function closeApp() {
   if (!running) return;
   await cleanup();
+  await waitForListenersToEnd(running.services);
   await deleteApp(running.services.firebase.auth.app);
   running = undefined;
 }
