@@ -9,7 +9,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { connectFirebase, type Firebase } from '@/services/firebase/connection';
 
-import { emulatorPorts, localWebUrl, LOOPBACK, PROJECT_ID } from './ports';
+import { emulatorPorts, localFunctionUrl, LOOPBACK, PROJECT_ID } from './ports';
 
 type Options = {
   persistence: Persistence;
@@ -34,5 +34,5 @@ export function connectToEmulators({
   });
   connectFirestoreEmulator(firebase.db, host, emulatorPorts.firestore);
   connectFunctionsEmulator(firebase.functions, host, emulatorPorts.functions);
-  return { ...firebase, webUrl: localWebUrl(host) };
+  return { ...firebase, webUrl: localFunctionUrl('web', host) };
 }

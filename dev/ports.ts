@@ -28,6 +28,6 @@ export const ports = mapValues(
   shifted,
 );
 
-export function localWebUrl(host = LOOPBACK): string {
-  return `http://${host}:${emulatorPorts.functions}/${PROJECT_ID}/${REGION}/web`;
+export function localFunctionUrl(name: string, host = LOOPBACK): string {
+  return `http://${host}:${emulatorPorts.functions}/${PROJECT_ID}/${REGION}/${name}`;
 }

@@ -1,5 +1,5 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
-const { difference, partition, uniqBy } = require('es-toolkit');
+const { partition } = require('es-toolkit');
 
 /**
  * Babel takes a minute over the app for each platform. One file of each goes first and fills the
@@ -8,8 +8,7 @@ const { difference, partition, uniqBy } = require('es-toolkit');
 module.exports = class extends Sequencer {
   sort(tests) {
     const [onPhone, onNode] = partition(super.sort(tests), ({ path }) => path.endsWith('.tsx'));
-    const wholeApp = onPhone.filter(({ path }) => path.includes('acceptance'));
-    const first = uniqBy(wholeApp, ({ context }) => context);
-    return [...first, ...onNode, ...difference(onPhone, first)];
+    const [first, rest] = partition(onPhone, ({ path }) => /acceptance.signIn/.test(path));
+    return [...first, ...onNode, ...rest];
   }
 };

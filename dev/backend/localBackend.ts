@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { emulatorPorts, localWebUrl, LOOPBACK, ports, PROJECT_ID } from '@/dev/ports';
+import { emulatorPorts, localFunctionUrl, LOOPBACK, ports, PROJECT_ID } from '@/dev/ports';
 import { createInboxPush } from '@/functions/src/notices/inboxPush';
 import type { Backend } from '@/functions/src/platform/backend';
 import { createSmtpMailer } from '@/functions/src/platform/mailer';
@@ -27,7 +27,7 @@ export function createLocalBackend(projectId = PROJECT_ID): Backend {
       `smtp://${LOOPBACK}:${ports.smtp}?requireTLS=false`,
       'Noonish <hello@noonish.test>',
     ),
-    links: { webUrl: localWebUrl(), appUrl: `http://localhost:${ports.expo}/` },
+    links: { webUrl: localFunctionUrl('web'), appUrl: `http://localhost:${ports.expo}/` },
     push: createInboxPush(db, Date.now),
     hashKey: 'a key for the emulators',
     now: Date.now,

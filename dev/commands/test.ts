@@ -1,17 +1,19 @@
+import type { CallName } from '@/core/calls';
 import { startEmulators } from '@/dev/backend/emulators';
 import { startMailbox } from '@/dev/mailbox/server';
+import { localFunctionUrl } from '@/dev/ports';
 import { runCommand, runInTerminal } from '@/dev/processes';
 
-// Rendering makes much short-lived garbage, which a larger young heap collects less often.
-const NODE_FLAGS = ['--min-semi-space-size=64', '--single-threaded-gc'];
+// The app asks for these in a row, and on a busy machine their cold starts add up to its time-out.
+const WARMED_CALLS: CallName[] = ['readSpotClock', 'readCompanySize', 'countFits', 'postSlots'];
+
+function warmUp(name: CallName) {
+  return fetch(localFunctionUrl(name), { method: 'OPTIONS' });
+}
 
 runCommand(async () => {
   await startMailbox();
   await startEmulators();
-  await runInTerminal([
-    'node',
-    ...NODE_FLAGS,
-    require.resolve('jest/bin/jest'),
-    ...process.argv.slice(2),
-  ]);
+  await Promise.all(WARMED_CALLS.map(warmUp));
+  await runInTerminal(['jest', ...process.argv.slice(2)]);
 });
