@@ -16,6 +16,16 @@ const PHONE_ES_MODULES = [
 
 const SCRIPTS = '\\.[jt]sx?$';
 
+const SWC_WITH_JSX = [
+  '@swc/jest',
+  {
+    jsc: {
+      parser: { syntax: 'typescript', tsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
+];
+
 const transforming = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
 
 const onNode = (displayName, testMatch) => ({
@@ -44,6 +54,8 @@ const onPhone = (platform, testMatch) => ({
   transform: {
     [`/node_modules/(${PLAIN_ES_MODULES.join('|')})/.+\\.m?js$`]: '@swc/jest',
     '<rootDir>/(core|dev|functions|scripts)/.+\\.ts$': '@swc/jest',
+    [`/node_modules/(react-native-reanimated|@react-navigation|@shopify)/.+${SCRIPTS}`]:
+      SWC_WITH_JSX,
     [SCRIPTS]: babelForHermes(platform),
   },
   transformIgnorePatterns: transforming([...PLAIN_ES_MODULES, ...PHONE_ES_MODULES]),
