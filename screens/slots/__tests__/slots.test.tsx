@@ -94,10 +94,13 @@ describe('the editor', () => {
   test('posts a single date', async () => {
     const date = [8, 9, 10].map(inDays).find((day) => weekdayOf(day) <= 5);
     await openApp(await stage.addMember());
+    await tap('New slot');
+    // This default comes with the company's size, which may arrive after the editor opens.
+    await expectToSee('Anyone');
 
-    await tapEach('New slot', formatDate(date), 'Post 1 slot');
+    await tapEach(formatDate(date), 'Post 1 slot');
 
-    await expectToSee(/^1 date is looking for/);
+    await expectToSee('1 date is looking for a match.');
   });
 
   test('remembers an explicit choice about people met', async () => {
